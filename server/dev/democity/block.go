@@ -1,0 +1,102 @@
+package democity
+
+import "slices"
+
+const (
+	buildingSetbackM = 17
+	minBuildingGapM  = 7
+	minBlockAreaM2   = 2500
+	// No park lies this close to the central square, so that the avenues start with houses.
+	builtUpRadiusM = 800
+)
+
+// fillBlock turns block into a park, or lines its streets with buildings.
+func (t *town) fillBlock(block polygon, style districtStyle) {
+	if len(block) < 3 || block.measureArea() < minBlockAreaM2 {
+		return
+	}
+	center := block.findCenter()
+	isByRiver := slices.ContainsFunc(block.listCorners(), t.isOnRiverbank) || t.isOnRiverbank(center)
+	isOnAvenue := slices.ContainsFunc(block, func(side side) bool { return side.road.class == classPrimary })
+	mustHaveHouses := isOnAvenue && center.length() < builtUpRadiusM
+	if t.random.Float64() < style.parkShare && !isByRiver && !mustHaveHouses {
+		t.addPark(block)
+		return
+	}
+
+	var occupied []rectangle
+	if style.hasCourtyards && !isByRiver {
+		occupied = t.addCourtyard(block, style)
+	}
+	for index, side := range block {
+		end := block.getEnd(index)
+		direction := side.start.directionTo(end)
+		start := side.start.move(direction.turnLeft(), buildingSetbackM+t.pickBetween(0, 6))
+		houses := t.addBuildingRow(block, style, &occupied, start, direction, side.start.measureTo(end))
+		side.road.houses = append(side.road.houses, houses...)
+	}
+}
+
+func (t *town) isOnRiverbank(position vector) bool {
+	return t.measureToRiver(position) < embankmentOffsetM+buildingSetbackM
+}
+
+func (t *town) addPark(block polygon) {
+	if lawn := block.inset(buildingSetbackM); len(lawn) >= 3 {
+		t.areas = append(t.areas, area{AreaPark, lawn.listCorners()})
+		t.parks = append(t.parks, lawn.findCenter())
+	}
+}
+
+// addCourtyard adds a service road from the block's first street to its centre, and an unnumbered building at its end.
+// It returns the ground that the two occupy.
+func (t *town) addCourtyard(block polygon, style districtStyle) []rectangle {
+	const minDepthM, roadWidthM = 55, 4
+	sideIndex := t.random.IntN(len(block))
+	entrance := block[sideIndex].start.interpolate(block.getEnd(sideIndex), t.pickBetween(0.35, 0.65))
+	inward := block[sideIndex].start.directionTo(block.getEnd(sideIndex)).turnLeft()
+	depthM := block.findCenter().subtract(entrance).dot(inward)
+	end := entrance.move(inward, depthM)
+	if !block.contains(end, minDepthM) {
+		return nil
+	}
+	t.addRoad(classService, "", entrance, end)
+	occupied := []rectangle{newRectangle(entrance.move(inward.turnLeft(), -roadWidthM/2), inward, depthM, roadWidthM)}
+
+	across := inward.turnLeft().scale(-1)
+	rowLengthM := style.blockWidthM - 2*minDepthM + style.buildingLengthM
+	t.addBuildingRow(block, style, &occupied, end.move(inward, 12).move(across, -rowLengthM/2), across, rowLengthM)
+	return occupied
+}
+
+// addBuildingRow places buildings to the left of the line from start, wherever they fit, and returns them.
+func (t *town) addBuildingRow(block polygon, style districtStyle, occupied *[]rectangle, start, direction vector, rowLengthM float64) []rectangle {
+	const retryStepM = 9
+	var buildings []rectangle
+	for offsetM := t.pickBetween(0, style.buildingGapM); offsetM < rowLengthM; {
+		lengthM, depthM := style.buildingLengthM*t.pickBetween(0.55, 1.3), style.buildingDepthM*t.pickBetween(0.85, 1.3)
+		// Some buildings stand with their end to the street.
+		if t.random.IntN(6) == 0 {
+			lengthM, depthM = depthM, lengthM*0.7
+		}
+		building := newRectangle(start.move(direction, offsetM), direction, lengthM, depthM)
+		if !t.canBuild(building, block, *occupied) {
+			offsetM += retryStepM
+			continue
+		}
+		buildings = append(buildings, building)
+		*occupied = append(*occupied, building)
+		t.areas = append(t.areas, area{AreaBuilding, building[:]})
+		offsetM += lengthM + style.buildingGapM*t.pickBetween(0.8, 1.5)
+	}
+	return buildings
+}
+
+func (t *town) canBuild(building rectangle, block polygon, occupied []rectangle) bool {
+	for _, corner := range building {
+		if !block.contains(corner, buildingSetbackM-1) || t.isOnRiverbank(corner) {
+			return false
+		}
+	}
+	return !slices.ContainsFunc(occupied, func(other rectangle) bool { return building.isNear(other, minBuildingGapM) })
+}
