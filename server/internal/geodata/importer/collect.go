@@ -1,0 +1,156 @@
+package importer
+
+import (
+	"context"
+	"fmt"
+	"io"
+	"maps"
+	"slices"
+	"strings"
+
+	"github.com/paulmach/osm"
+
+	"porukam/server/internal/geo"
+	"porukam/server/internal/geodata/routing"
+)
+
+// collection holds the objects that any of the areas may need. Neighbouring extracts overlap,
+// so objects are keyed by ID.
+type collection struct {
+	extents []extent
+	// detailNodeIDs holds the sorted IDs of the nodes in the detailed part of any area.
+	detailNodeIDs []osm.NodeID
+	nodes         *nodeTable
+
+	roads        map[osm.WayID]wayProfile
+	restrictions map[osm.RelationID][]routing.Restriction
+
+	pointFeatures    map[osm.NodeID]feature
+	wayFeatures      map[osm.WayID]osm.Tags
+	relationFeatures map[osm.RelationID]multipolygon
+	// isRegionalByOutlineID holds the outer ways of relationFeatures, and whether any of their relations is regional.
+	isRegionalByOutlineID map[osm.WayID]bool
+	// wayNodeIDs holds the geometry of roads, wayFeatures and outlines.
+	wayNodeIDs map[osm.WayID][]osm.NodeID
+}
+
+// feature is an object that yields search entries, or an airport terminal.
+type feature struct {
+	tags  osm.Tags
+	point geo.Point
+}
+
+type multipolygon struct {
+	tags        osm.Tags
+	outerWayIDs []int64
+}
+
+// collectObjects reads the sources three times, so that it stores the coordinates of the needed nodes only.
+func collectObjects(ctx context.Context, sources []Source, extents []extent, progress io.Writer) (*collection, error) {
+	c := &collection{
+		extents:               extents,
+		roads:                 map[osm.WayID]wayProfile{},
+		restrictions:          map[osm.RelationID][]routing.Restriction{},
+		pointFeatures:         map[osm.NodeID]feature{},
+		wayFeatures:           map[osm.WayID]osm.Tags{},
+		relationFeatures:      map[osm.RelationID]multipolygon{},
+		isRegionalByOutlineID: map[osm.WayID]bool{},
+		wayNodeIDs:            map[osm.WayID][]osm.NodeID{},
+	}
+	for _, source := range sources {
+		hasNodes := false
+		visitNode := func(node *osm.Node) {
+			hasNodes = true
+			c.addNode(node)
+		}
+		if err := source.scan(ctx, visitor{visitNode: visitNode, visitRelation: c.addRelation}, progress, "1/3 places"); err != nil {
+			return nil, err
+		}
+		if !hasNodes {
+			return nil, fmt.Errorf("%s: %w", source.name, ErrEmptySource)
+		}
+	}
+
+	slices.Sort(c.detailNodeIDs)
+	for _, source := range sources {
+		if err := source.scan(ctx, visitor{visitWay: c.addWay}, progress, "2/3 ways"); err != nil {
+			return nil, err
+		}
+	}
+	c.detailNodeIDs = nil
+
+	c.nodes = newNodeTable(slices.Concat(slices.Collect(maps.Values(c.wayNodeIDs))...))
+	for _, source := range sources {
+		if err := source.scan(ctx, visitor{visitNode: c.nodes.setNode}, progress, "3/3 coordinates"); err != nil {
+			return nil, err
+		}
+	}
+	return c, nil
+}
+
+func (c *collection) addNode(node *osm.Node) {
+	point := geo.Point{Lat: node.Lat, Lon: node.Lon}
+	isDetailed := false
+	for index := range c.extents {
+		isDetailed = isDetailed || c.extents[index].detail.contains(point)
+	}
+	if isDetailed {
+		c.detailNodeIDs = append(c.detailNodeIDs, node.ID)
+	}
+	if len(node.Tags) > 0 && isFeatureNeeded(node.Tags, isDetailed) {
+		c.pointFeatures[node.ID] = feature{tags: node.Tags, point: point}
+	}
+}
+
+func isFeatureNeeded(tags osm.Tags, isDetailed bool) bool {
+	if isDetailed {
+		return isFeature(tags)
+	}
+	return isRegionalFeature(tags)
+}
+
+func (c *collection) addRelation(relation *osm.Relation) {
+	relationType := relation.Tags.Find("type")
+	if strings.HasPrefix(relationType, "restriction") {
+		c.restrictions[relation.ID] = parseRestrictions(relation)
+	}
+	if relationType == "multipolygon" && isFeature(relation.Tags) {
+		outerWayIDs := listMemberIDs(relation, osm.TypeWay, "outer")
+		c.relationFeatures[relation.ID] = multipolygon{tags: relation.Tags, outerWayIDs: outerWayIDs}
+		isRegional := isRegionalFeature(relation.Tags)
+		for _, id := range outerWayIDs {
+			c.isRegionalByOutlineID[osm.WayID(id)] = c.isRegionalByOutlineID[osm.WayID(id)] || isRegional
+		}
+	}
+}
+
+func (c *collection) addWay(way *osm.Way) {
+	if len(way.Nodes) < 2 {
+		return
+	}
+	isDetailed := c.isDetailedWay(way)
+	isRegionalOutline, isOutline := c.isRegionalByOutlineID[way.ID]
+	isNeeded := isRegionalOutline || isOutline && isDetailed
+	if profile, isRoad := parseWayProfile(way.Tags); isRoad && (isDetailed || profile.isMain) {
+		c.roads[way.ID] = profile
+		isNeeded = true
+	}
+	if isFeatureNeeded(way.Tags, isDetailed) {
+		c.wayFeatures[way.ID] = way.Tags
+		isNeeded = true
+	}
+	// Of two copies from overlapping extracts, the longer one is the uncut one.
+	if isNeeded && len(way.Nodes) > len(c.wayNodeIDs[way.ID]) {
+		c.wayNodeIDs[way.ID] = slices.Compact(way.Nodes.NodeIDs())
+	}
+}
+
+// isDetailedWay tests three nodes only. A way that enters the suburbs between them is not needed.
+func (c *collection) isDetailedWay(way *osm.Way) bool {
+	for _, index := range []int{0, len(way.Nodes) / 2, len(way.Nodes) - 1} {
+		if _, isFound := slices.BinarySearch(c.detailNodeIDs, way.Nodes[index].ID); isFound {
+			return true
+		}
+	}
+	return false
+}

@@ -1,0 +1,114 @@
+package routing
+
+import (
+	"math"
+	"slices"
+
+	orbgeo "github.com/paulmach/orb/geo"
+)
+
+// addTurns fills the graph's turns. A car that may be in the middle of a forbidden path is on a copy of its edge.
+// Each copy stands for one history: the last original edges that the car drove.
+func (b *builder) addTurns(forbidden forbiddenPaths) {
+	graph := b.graph
+	var copyHistories [][]edgeID
+	copiesByEdge := map[edgeID][]edgeID{}
+	getHistory := func(edge edgeID) []edgeID {
+		if edge < graph.countOriginalEdges() {
+			return []edgeID{edge}
+		}
+		return copyHistories[edge-graph.countOriginalEdges()]
+	}
+	findOrAddEdge := func(history []edgeID) edgeID {
+		original := history[len(history)-1]
+		if len(history) == 1 {
+			return original
+		}
+		for _, edge := range copiesByEdge[original] {
+			if slices.Equal(getHistory(edge), history) {
+				return edge
+			}
+		}
+		edge := graph.countEdges()
+		graph.CopiedEdges = append(graph.CopiedEdges, original)
+		copyHistories = append(copyHistories, history)
+		copiesByEdge[original] = append(copiesByEdge[original], edge)
+		return edge
+	}
+
+	graph.TurnOffsets = []int32{0}
+	// The loop also visits the copies that it adds.
+	for edge := edgeID(0); edge < graph.countEdges(); edge++ {
+		from := graph.getOriginalEdge(edge)
+		for _, to := range b.heads[from].edges {
+			history := append(slices.Clone(getHistory(edge)), to)
+			if b.isTurnPossible(from, to) && !forbidden.containsSuffixOf(history) {
+				target := findOrAddEdge(forbidden.trimHistory(history))
+				graph.Turns = append(graph.Turns, turn{To: target, Cost: b.calculateTurnCost(from, to)})
+			}
+		}
+		graph.TurnOffsets = append(graph.TurnOffsets, int32(len(graph.Turns)))
+	}
+}
+
+// isTurnPossible applies every rule except turn restrictions.
+func (b *builder) isTurnPossible(from, to edgeID) bool {
+	if !b.graph.isOpen(from) || !b.graph.isOpen(to) {
+		return false
+	}
+	junction := b.heads[from]
+	if to != getReverseEdge(from) {
+		return junction.Control != ControlBarrier
+	}
+	// A car reverses at an intersection or where it cannot continue, but not where one way merely follows another.
+	if len(junction.edges) != 2 || junction.Control == ControlBarrier || junction.Control == ControlGate {
+		return true
+	}
+	next := junction.edges[0]
+	if next == to {
+		next = junction.edges[1]
+	}
+	nextWay := b.graph.getWay(next)
+	return !nextWay.AllowsForward || !nextWay.AllowsBackward || nextWay.IsLocal || nextWay.IsFerry
+}
+
+func (b *builder) calculateTurnCost(from, to edgeID) cost {
+	junction := b.heads[from]
+	fromWay, toWay := b.graph.getWay(from), b.graph.getWay(to)
+	var result cost
+	if to == getReverseEdge(from) {
+		result = newDelay(uTurnDelayMs)
+	} else {
+		result = getControlCost(junction.Control)
+		if len(junction.edges) > 2 {
+			result = result.add(getSteeringCost(b.measureTurnAngleDeg(from, to)))
+		}
+	}
+	if toWay.IsFerry && !fromWay.IsFerry {
+		result = result.add(newDelay(ferryBoardingDelayMs))
+	}
+	// Crossing a public road counts as an entry too, or a route could run from yard to yard across the town.
+	if toWay.IsLocal && slices.ContainsFunc(junction.edges, b.isPublic) {
+		result.Weight += localEntryWeight
+	}
+	return result
+}
+
+func (b *builder) isPublic(edge edgeID) bool {
+	return !b.graph.getWay(edge).IsLocal
+}
+
+// measureTurnAngleDeg returns the change of bearing, from -180 to 180.
+func (b *builder) measureTurnAngleDeg(from, to edgeID) float64 {
+	arrivalBearingDeg := b.measureStartBearingDeg(getReverseEdge(from)) + 180
+	return math.Remainder(b.measureStartBearingDeg(to)-arrivalBearingDeg, 360)
+}
+
+func (b *builder) measureStartBearingDeg(edge edgeID) float64 {
+	coordinates := b.graph.listCoordinates(b.graph.getSegment(edge))
+	first, second := coordinates[0], coordinates[1]
+	if isBackward(edge) {
+		first, second = coordinates[len(coordinates)-1], coordinates[len(coordinates)-2]
+	}
+	return orbgeo.Bearing(first.toPoint().ToOrb(), second.toPoint().ToOrb())
+}
