@@ -1,6 +1,7 @@
 import type { Position } from '@porukam/api';
 import { Fragment } from 'react';
 import { TextInput, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { MapViewProps, PermissionStatus, Platform } from '../src/platform';
 
@@ -47,6 +48,7 @@ export function createFakePlatform(options: Options = {}) {
 
   const platform = {
     apiUrl: 'http://api.test',
+    SafeAreaProvider,
     MapView: FakeMapView,
     WebView: (props) => <View testID="web-view" {...props} />,
     TimePicker: (props) => <View testID="time-picker" {...props} />,

@@ -17,7 +17,7 @@ export type MapMarker = {
   content: ReactNode;
 };
 
-/** A car glides and turns to each new position that has the same `id`. */
+/** A car glides to each new position that has the same `id`. */
 export type MapCar = Coordinate & { id: string; heading?: number };
 
 export type MapViewProps = {
@@ -41,13 +41,8 @@ export type MapViewProps = {
   onUserMoveEnd?: (center: Coordinate) => void;
 };
 
-export const DEFAULT_ZOOM = 16;
 export const NO_INSETS: MapInsets = { top: 0, bottom: 0 };
-/** Space around fitted coordinates, in points. The top leaves room for a pin and its label. */
-export const FIT_PADDING = { top: 76, right: 56, bottom: 32, left: 56 };
 export const CAMERA_ANIMATION_MS = 450;
 /** Equals the interval between a driver's positions, so a moving car never pauses. */
 export const CAR_GLIDE_MS = 4000;
-export const PULSE_PERIOD_MS = 3600;
-export const PULSE_RING_COUNT = 3;
 export const ROUTE_WIDTH = 5;

@@ -1,5 +1,5 @@
 import type { Position } from '@porukam/api';
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType, ReactNode, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
 import type { MapViewProps } from './map';
@@ -86,6 +86,8 @@ export type SheetTextInputProps = TextInputProps & { ref?: Ref<TextInput> };
 export type Platform = {
   /** The server's origin, with no trailing slash. */
   apiUrl: string;
+  /** Supplies react-native-safe-area-context with the device's insets. */
+  SafeAreaProvider: ComponentType<{ children: ReactNode }>;
   /** Fills its parent. */
   MapView: ComponentType<MapViewProps>;
   /** Fills its parent. */
