@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createThemedStyles } from '../theme';
+import { Text } from './text';
+
+/** "А123ВС62" → "А 123 ВС" and "62". The taxi series "АВ12362" → "АВ 123" and "62". */
+export function splitPlate(plate: string): { serial: string; region?: string } {
+  const match = /^(\D+)(\d{3})(\D*)(\d{2,3})$/.exec(plate);
+  if (!match) {
+    return { serial: plate };
+  }
+  return { serial: match.slice(1, 4).join(' ').trim(), region: match[4] };
+}
+
+interface PlateProps {
+  plate: string;
+  size?: 'small' | 'large';
+}
+
+/** A Russian number plate. It renders nothing for the empty `plate` of a deleted account. */
+export function Plate({ plate, size = 'small' }: PlateProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { serial, region } = splitPlate(plate);
+  const fontSize = size === 'large' ? 17 : 14;
+  if (plate === '') {
+    return null;
+  }
+
+  const textProps = { variant: 'subtitle', color: 'onPlate', maxFontSizeMultiplier: 1.3 } as const;
+  return (
+    <View accessible role="img" aria-label={t('common.plate', { plate })} style={styles.plate}>
+      <View style={[styles.part, size === 'large' && styles.largePart]}>
+        <Text {...textProps} style={{ fontSize }}>
+          {serial}
+        </Text>
+      </View>
+      {region !== undefined && (
+        <View style={[styles.part, styles.region]}>
+          <Text {...textProps} style={{ fontSize: fontSize - 3 }}>
+            {region}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  plate: {
+    flexDirection: 'row',
+    borderRadius: 6,
+    borderWidth: 1.5,
+    borderColor: colors.onPlate,
+    backgroundColor: colors.plate,
+  },
+  part: { justifyContent: 'center', paddingHorizontal: 7 },
+  largePart: { paddingHorizontal: 9, paddingVertical: 3 },
+  region: { paddingHorizontal: 6, borderLeftWidth: 1.5, borderColor: colors.onPlate },
+}));

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, GUTTER } from '../theme';
+import { IconButton } from './icon-button';
+import { Text } from './text';
+import { useBottomPadding } from './use-bottom-padding';
+
+interface ScreenProps {
+  title?: string;
+  onBack?: () => void;
+  headerRight?: ReactNode;
+  /** Stays above the keyboard and the home bar while the content scrolls. */
+  footer?: ReactNode;
+  /** False when the content scrolls itself, as a list does; it then has no padding. */
+  scrollable?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  onBack,
+  headerRight,
+  footer,
+  scrollable = true,
+  contentStyle,
+  children,
+}: ScreenProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+      {(title !== undefined || onBack) && (
+        <View style={styles.header}>
+          {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
+          {title !== undefined && (
+            <Text role="heading" variant="title" numberOfLines={2} style={styles.fill}>
+              {title}
+            </Text>
+          )}
+          {headerRight}
+        </View>
+      )}
+      {scrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, !footer && { paddingBottom }, contentStyle]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, contentStyle]}>{children}</View>
+      )}
+      {footer ? <View style={[styles.footer, { paddingBottom }]}>{footer}</View> : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  header: {
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 12,
+  },
+  fill: { flex: 1 },
+  content: { flexGrow: 1, gap: 16, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
+  footer: { gap: 4, paddingHorizontal: GUTTER, paddingTop: 8 },
+}));

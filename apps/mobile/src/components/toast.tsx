@@ -1,0 +1,77 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { createShadow, createThemedStyles, GUTTER, radii, type Tone } from '../theme';
+import { IconCircle, type IconName } from './icon';
+import { Text } from './text';
+
+export const TOAST_DURATION_MS = 4000;
+
+const ICONS: Record<Tone, IconName> = {
+  neutral: 'information',
+  accent: 'information',
+  highlight: 'gift',
+  success: 'checkmark',
+  warning: 'alert',
+  error: 'alert',
+};
+
+const useToastStore = create<{ toast?: { message: string; tone: Tone } }>(() => ({}));
+
+/** Shows `message` at the top of the screen, in place of any earlier toast. */
+export function showToast(message: string, tone: Tone = 'neutral'): void {
+  useToastStore.setState({ toast: { message, tone } });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideToast(): void {
+  useToastStore.setState({ toast: undefined });
+}
+
+/** Mounted once, inside ThemeProvider. */
+export function ToastHost() {
+  const styles = useStyles();
+  const top = useSafeAreaInsets().top + 8;
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timeout = setTimeout(hideToast, TOAST_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  if (!toast) {
+    return null;
+  }
+  // A portal that mounts last renders above any open dialog.
+  return (
+    <Portal>
+      <View pointerEvents="none" style={[styles.host, { top }]}>
+        <Animated.View role="alert" entering={FadeInUp.duration(200)} style={styles.toast}>
+          <IconCircle icon={ICONS[toast.tone]} tone={toast.tone} size={32} />
+          <Text variant="label" color="onInverse" style={styles.message}>
+            {toast.message}
+          </Text>
+        </Animated.View>
+      </View>
+    </Portal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  host: { position: 'absolute', left: GUTTER, right: GUTTER },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 12,
+    borderRadius: radii.card,
+    backgroundColor: colors.inverse,
+    ...createShadow(colors),
+  },
+  message: { flex: 1 },
+}));

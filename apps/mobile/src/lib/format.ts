@@ -1,0 +1,116 @@
+import { TZDate } from '@date-fns/tz';
+import type { CardBrand, City, DriverSummary, Language, Route } from '@porukam/api';
+import { format, isSameYear } from 'date-fns';
+import { enUS } from 'date-fns/locale/en-US';
+import { ru } from 'date-fns/locale/ru';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { common } from '../i18n/locales/en/common';
+
+const NO_BREAK_SPACE = '\u00A0';
+const MINUS_SIGN = '\u2212';
+const DATE_LOCALES = { en: enUS, ru };
+
+export type CarColor = keyof typeof common.carColors;
+export const CAR_COLORS = Object.keys(common.carColors) as CarColor[];
+
+/** 1840 → "1 840 ₽". */
+export function formatPrice(amount: number): string {
+  const digits = String(Math.abs(amount)).replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE);
+  return `${amount < 0 ? MINUS_SIGN : ''}${digits}${NO_BREAK_SPACE}₽`;
+}
+
+/** 60 → "+60 ₽"; -50 → "−50 ₽". */
+export function formatPriceChange(amount: number): string {
+  return `${amount > 0 ? '+' : ''}${formatPrice(amount)}`;
+}
+
+/** 282 → "4:42". A negative `durationS` gives "0:00". */
+export function formatTimer(durationS: number): string {
+  const wholeSeconds = Math.max(0, Math.floor(durationS));
+  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}
+
+/** "+79000000001" → "+7 900 000-00-01". Any other input is returned unchanged. */
+export function formatPhone(phone: string): string {
+  return phone.replace(/^\+7(\d{3})(\d{3})(\d{2})(\d{2})$/, '+7 $1 $2-$3-$4');
+}
+
+/** Creates the formatters whose output depends on `language`. */
+export function createFormatters(t: TFunction, language: Language) {
+  function formatDecimal(value: number, fractionDigitCount: number): string {
+    return value.toFixed(fractionDigitCount).replace('.', language === 'ru' ? ',' : '.');
+  }
+
+  function formatDistance(distanceM: number): string {
+    const roundedM = Math.round(distanceM / 10) * 10;
+    if (roundedM < 1000) {
+      return t('common.units.meters', { value: String(roundedM) });
+    }
+    const distanceKm = Math.round(distanceM / 100) / 10;
+    const fractionDigitCount = distanceKm >= 10 || Number.isInteger(distanceKm) ? 0 : 1;
+    return t('common.units.kilometers', { value: formatDecimal(distanceKm, fractionDigitCount) });
+  }
+
+  function formatDuration(durationS: number): string {
+    const totalMinutes = Math.max(1, Math.round(durationS / 60));
+    const hours = Math.floor(totalMinutes / 60);
+    const minutes = totalMinutes % 60;
+    return [
+      hours > 0 && t('common.units.hours', { hours }),
+      minutes > 0 && t('common.units.minutes', { minutes }),
+    ]
+      .filter(Boolean)
+      .join(' ');
+  }
+
+  function formatTimestamp(timestamp: string, pattern: string, timeZone?: string): string {
+    const date = timeZone ? new TZDate(timestamp, timeZone) : new Date(timestamp);
+    return format(date, pattern, { locale: DATE_LOCALES[language] });
+  }
+
+  function formatDate(timestamp: string, timeZone?: string): string {
+    const pattern = isSameYear(timestamp, new Date()) ? 'd MMM' : 'd MMM yyyy';
+    return formatTimestamp(timestamp, pattern, timeZone);
+  }
+
+  function formatTime(timestamp: string, timeZone?: string): string {
+    return formatTimestamp(timestamp, 'HH:mm', timeZone);
+  }
+
+  function formatCarColor(carColor: string): string {
+    const knownColor = CAR_COLORS.find((color) => color === carColor);
+    return knownColor ? t(`common.carColors.${knownColor}`) : carColor;
+  }
+
+  return {
+    formatDistance,
+    formatDuration,
+    formatDate,
+    formatTime,
+    formatCarColor,
+    formatDateTime: (timestamp: string, timeZone?: string) =>
+      `${formatDate(timestamp, timeZone)}, ${formatTime(timestamp, timeZone)}`,
+    formatWeekday: (timestamp: string, timeZone?: string) =>
+      formatTimestamp(timestamp, 'EEEEEE', timeZone),
+    formatRouteLength: (route: Pick<Route, 'distanceM' | 'durationS'>) =>
+      `${formatDistance(route.distanceM)} · ${formatDuration(route.durationS)}`,
+    formatRating: (rating: number) => formatDecimal(rating, 2),
+    formatCar: (car: Pick<DriverSummary, 'carColor' | 'carMake' | 'carModel'>) =>
+      `${formatCarColor(car.carColor)} ${car.carMake} ${car.carModel}`,
+    formatCard: (brand: CardBrand, last4: string) =>
+      [t(`common.cardBrands.${brand}`), '··', last4].join(NO_BREAK_SPACE),
+    formatCityName: (city: Pick<City, 'name' | 'nameEn'>) =>
+      language === 'ru' ? city.name : city.nameEn,
+    /** The API sends an empty `name` after account deletion. */
+    formatPersonName: (name: string) => name || t('common.deletedUser'),
+  };
+}
+
+export function useFormatters() {
+  const { t, i18n } = useTranslation();
+  const language = i18n.language === 'ru' ? 'ru' : 'en';
+  return useMemo(() => createFormatters(t, language), [t, language]);
+}

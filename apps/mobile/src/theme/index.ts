@@ -1,0 +1,5 @@
+export * from './colors';
+export * from './metrics';
+export * from './theme';
+export * from './theme-provider';
+export * from './typography';
