@@ -18,7 +18,7 @@ import (
 )
 
 // FormatVersion identifies the layout of File. Increment it when File or a type inside it changes.
-const FormatVersion = 2
+const FormatVersion = 3
 
 // headerFormat is the first line of a dataset file. A gzip stream with the gob encoding of File follows.
 const headerFormat = "porukam-geodata %d\n"

@@ -49,8 +49,9 @@ const (
 )
 
 var (
-	unpavedSurfaces = []string{"unpaved", "ground", "dirt", "earth", "grass", "mud", "sand"}
-	implicitLimits  = map[string]float64{"RU:living_street": 20, "RU:urban": 60, "RU:rural": 90, "RU:motorway": 110}
+	unpavedSurfaces     = []string{"unpaved", "ground", "dirt", "earth", "grass", "mud", "sand"}
+	destinationServices = []string{"parking_aisle", "drive-through"}
+	implicitLimits      = map[string]float64{"RU:living_street": 20, "RU:urban": 60, "RU:rural": 90, "RU:motorway": 110}
 )
 
 // wayProfile is what the tags of a way mean for a taxi.
@@ -84,7 +85,7 @@ func parseWayProfile(tags osm.Tags) (wayProfile, bool) {
 		Attributes: routing.Attributes{
 			Name:         findFirstValue(tags, "name:ru", "name"),
 			Class:        roadType.class,
-			IsLocal:      access == accessLocal || tags.Find("highway") == "service",
+			Use:          parseUse(tags, access),
 			IsFerry:      isFerry,
 			IsWinterRoad: !isFerry && isWinterRoad(tags),
 		},
@@ -95,6 +96,18 @@ func parseWayProfile(tags osm.Tags) (wayProfile, bool) {
 	profile.AllowsForward, profile.AllowsBackward = parseDirections(tags, oneway)
 	profile.isMain = profile.isMain || profile.IsWinterRoad
 	return profile, profile.AllowsForward || profile.AllowsBackward
+}
+
+func parseUse(tags osm.Tags, access access) routing.Use {
+	isService := tags.Find("highway") == "service"
+	switch {
+	case access == accessLocal || isService && slices.Contains(destinationServices, tags.Find("service")):
+		return routing.UseDestination
+	case isService:
+		return routing.UseService
+	default:
+		return routing.UsePublic
+	}
 }
 
 func isCarFerry(tags osm.Tags) bool {

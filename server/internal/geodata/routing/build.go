@@ -1,6 +1,8 @@
 package routing
 
 import (
+	"sync"
+
 	orbgeo "github.com/paulmach/orb/geo"
 
 	"porukam/server/internal/geodata/contraction"
@@ -32,7 +34,11 @@ func BuildGraph(network Network) *Graph {
 
 	graph := b.graph
 	graph.markConnectedSegments()
-	graph.Hierarchy = contraction.Build(int(graph.countEdges()), graph.listArcs())
+	var group sync.WaitGroup
+	for policy := range servicePolicyCount {
+		group.Go(func() { graph.Hierarchies[policy] = contraction.Build(int(graph.countEdges()), graph.listArcs(policy)) })
+	}
+	group.Wait()
 	return graph
 }
 
@@ -89,11 +95,11 @@ func (b *builder) addSegment(way *Way, nodes []Node) {
 }
 
 // listArcs returns one arc per turn. It leads from the start of one edge to the start of the next.
-func (g *Graph) listArcs() []contraction.Arc {
+func (g *Graph) listArcs(policy servicePolicy) []contraction.Arc {
 	arcs := make([]contraction.Arc, 0, len(g.Turns))
 	for edge := range g.countEdges() {
 		for _, turn := range g.listTurns(edge) {
-			arcs = append(arcs, contraction.Arc{From: edge, To: turn.To, Weight: g.getSegment(edge).Cost.Weight + turn.Cost.Weight})
+			arcs = append(arcs, contraction.Arc{From: edge, To: turn.To, Weight: g.getSegment(edge).Cost.Weight + turn.getWeight(policy)})
 		}
 	}
 	return arcs

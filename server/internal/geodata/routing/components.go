@@ -17,7 +17,7 @@ func (g *Graph) markConnectedSegments() {
 		size := &sizes[components[edge]]
 		size.edgeCount++
 		size.lengthM += g.getSegment(edge).LengthM
-		if !g.getWay(edge).IsLocal {
+		if g.getWay(edge).Use == UsePublic {
 			size.publicLengthM += g.getSegment(edge).LengthM
 		}
 		if size.edgeCount > 1 && (largest == noComponent || size.lengthM > sizes[largest].lengthM) {

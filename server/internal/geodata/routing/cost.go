@@ -10,11 +10,12 @@ type cost struct {
 }
 
 const (
-	// weightPerM makes a detour of 1 km worthwhile only if it saves over 40 s, since the fare grows with distance.
-	weightPerM = 40
-	// localEntryWeight is added for entering a local way or passing a gate. It equals 30 minutes,
-	// so a route does either only to reach an end or where no reasonable public road exists.
-	localEntryWeight = 30 * 60 * 1000
+	// weightPerM makes a detour of 1 km worthwhile only if it saves over 80 s, since the fare grows with distance.
+	weightPerM = 80
+	// serviceEntryWeight makes a service road a shortcut only if it saves about 600 m of town streets.
+	serviceEntryWeight = 150 * 1000
+	// lastResortWeight equals an hour. A route accepts it only to reach an end or if all other roads are far longer.
+	lastResortWeight = 60 * 60 * 1000
 	// winterRoadWeightFactor makes a route prefer roads that are open all year.
 	winterRoadWeightFactor = 3
 
@@ -62,7 +63,7 @@ func getControlCost(control Control) cost {
 	case ControlTrafficSignals:
 		return newDelay(trafficSignalsDelayMs)
 	case ControlGate:
-		return cost{DurationMs: gateDelayMs, Weight: localEntryWeight}
+		return cost{DurationMs: gateDelayMs, Weight: lastResortWeight}
 	default:
 		return cost{}
 	}

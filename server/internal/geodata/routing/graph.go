@@ -20,7 +20,8 @@ type Graph struct {
 	// Turns holds the turns out of edge e at the indexes from TurnOffsets[e] up to TurnOffsets[e+1].
 	TurnOffsets []int32
 	Turns       []turn
-	Hierarchy   *contraction.Hierarchy
+	// Hierarchies holds the prepared graph for each servicePolicy.
+	Hierarchies [servicePolicyCount]*contraction.Hierarchy
 }
 
 // edgeID is 2s for segment s in the order of its coordinates and 2s+1 for the reverse.
@@ -39,6 +40,8 @@ type segment struct {
 type turn struct {
 	To   edgeID
 	Cost cost
+	// EntersService marks a turn from a public road's junction into a service road.
+	EntersService bool
 }
 
 // coordinate is a point in units of 1e-7 degrees, the precision of OpenStreetMap.

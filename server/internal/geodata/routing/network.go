@@ -23,11 +23,23 @@ type Attributes struct {
 	Class string
 	// AllowsForward and AllowsBackward are relative to the order of the way's nodes.
 	AllowsForward, AllowsBackward bool
-	// IsLocal marks a way that is not for through traffic, such as a service road.
-	IsLocal      bool
-	IsFerry      bool
-	IsWinterRoad bool
+	Use                           Use
+	IsFerry                       bool
+	IsWinterRoad                  bool
 }
+
+// Use says which routes may include a way.
+type Use uint8
+
+// The values of Use, from the least to the most restricted. Any way is used where no other one leads to the destination.
+const (
+	// UsePublic is for every route.
+	UsePublic Use = iota
+	// UseService is for routes that start or end nearby.
+	UseService
+	// UseDestination is for routes that start or end on the way or behind it.
+	UseDestination
+)
 
 // Node is a point of a way.
 type Node struct {

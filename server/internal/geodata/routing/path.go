@@ -47,16 +47,21 @@ func (g *Graph) calculateDurationS(p *path) int {
 	return int(math.Round(float64(g.calculatePathCost(p).DurationMs) / 1000))
 }
 
-func (g *Graph) newRoute(p *path) Route {
-	route := Route{DurationS: g.calculateDurationS(p), Points: g.listPoints(p)}
-	distanceM := 0.0
+func (g *Graph) measurePathM(p *path) float64 {
+	lengthM := 0.0
 	for index, edge := range p.edges {
-		distanceM += float64(g.getSegment(edge).LengthM) * p.getUsedFraction(index)
+		lengthM += float64(g.getSegment(edge).LengthM) * p.getUsedFraction(index)
+	}
+	return lengthM
+}
+
+func (g *Graph) newRoute(p *path) Route {
+	route := Route{DistanceM: int(math.Round(g.measurePathM(p))), DurationS: g.calculateDurationS(p), Points: g.listPoints(p)}
+	for _, edge := range p.edges {
 		way := g.getWay(edge)
 		route.UsesFerry = route.UsesFerry || way.IsFerry
 		route.UsesWinterRoad = route.UsesWinterRoad || way.IsWinterRoad
 	}
-	route.DistanceM = int(math.Round(distanceM))
 	return route
 }
 

@@ -34,7 +34,7 @@ type Router struct {
 	graph        *Graph
 	snapper      *snapper
 	copiesByEdge map[edgeID][]edgeID
-	searchers    sync.Pool
+	searchers    [servicePolicyCount]sync.Pool
 }
 
 // NewRouter indexes graph for queries.
@@ -43,7 +43,9 @@ func NewRouter(graph *Graph) *Router {
 	for index, original := range graph.CopiedEdges {
 		router.copiesByEdge[original] = append(router.copiesByEdge[original], graph.countOriginalEdges()+edgeID(index))
 	}
-	router.searchers.New = func() any { return contraction.NewSearcher(graph.Hierarchy) }
+	for policy, hierarchy := range graph.Hierarchies {
+		router.searchers[policy].New = func() any { return contraction.NewSearcher(hierarchy) }
+	}
 	return router
 }
 
@@ -106,7 +108,19 @@ func (r *Router) findPath(from, to geo.Point) (*path, error) {
 		return nil, ErrDestinationOffRoad
 	}
 
-	best, bestWeight := r.findPathWithTurns(origins, destinations)
+	best := r.findBestPath(origins, destinations, permitServiceShortcuts)
+	if best == nil {
+		return nil, ErrNoRoute
+	}
+	if r.graph.hasServiceShortcutMidRoute(best) {
+		best = r.findBestPath(origins, destinations, avoidServiceShortcuts)
+	}
+	return best, nil
+}
+
+// findBestPath returns nil if there is no path.
+func (r *Router) findBestPath(origins, destinations []edgePosition, policy servicePolicy) *path {
+	best, bestWeight := r.findPathWithTurns(origins, destinations, policy)
 	for _, origin := range origins {
 		for _, destination := range destinations {
 			if origin.edge != destination.edge || origin.progress > destination.progress {
@@ -118,10 +132,7 @@ func (r *Router) findPath(from, to geo.Point) (*path, error) {
 			}
 		}
 	}
-	if best == nil {
-		return nil, ErrNoRoute
-	}
-	return best, nil
+	return best
 }
 
 // findEdgePositions snaps point and returns the result once per permitted direction.
@@ -142,13 +153,13 @@ func (r *Router) findEdgePositions(point geo.Point) []edgePosition {
 
 // findPathWithTurns returns the best path of at least two edges and its weight, or nil and the highest weight.
 // The search starts after the first turn, so that it also finds a path that returns to its first edge.
-func (r *Router) findPathWithTurns(origins, destinations []edgePosition) (*path, int32) {
+func (r *Router) findPathWithTurns(origins, destinations []edgePosition, policy servicePolicy) (*path, int32) {
 	const typicalCount = 8
 	sources, sourcePositions := make([]contraction.Endpoint, 0, typicalCount), make([]edgePosition, 0, typicalCount)
 	for _, origin := range origins {
 		weight := r.graph.getSegment(origin.edge).Cost.scale(1 - origin.progress).Weight
 		for _, turn := range r.graph.listTurns(origin.edge) {
-			sources = append(sources, contraction.Endpoint{Vertex: turn.To, Weight: weight + turn.Cost.Weight})
+			sources = append(sources, contraction.Endpoint{Vertex: turn.To, Weight: weight + turn.getWeight(policy)})
 			sourcePositions = append(sourcePositions, origin)
 		}
 	}
@@ -161,8 +172,8 @@ func (r *Router) findPathWithTurns(origins, destinations []edgePosition) (*path,
 		}
 	}
 
-	searcher := r.searchers.Get().(*contraction.Searcher)
-	defer r.searchers.Put(searcher)
+	searcher := r.searchers[policy].Get().(*contraction.Searcher)
+	defer r.searchers[policy].Put(searcher)
 	found, isFound := searcher.FindPath(sources, targets)
 	if !isFound {
 		return nil, math.MaxInt32

@@ -44,7 +44,7 @@ func (b *builder) addTurns(forbidden forbiddenPaths) {
 			history := append(slices.Clone(getHistory(edge)), to)
 			if b.isTurnPossible(from, to) && !forbidden.containsSuffixOf(history) {
 				target := findOrAddEdge(forbidden.trimHistory(history))
-				graph.Turns = append(graph.Turns, turn{To: target, Cost: b.calculateTurnCost(from, to)})
+				graph.Turns = append(graph.Turns, turn{To: target, Cost: b.calculateTurnCost(from, to), EntersService: b.isEntry(from, to, UseService)})
 			}
 		}
 		graph.TurnOffsets = append(graph.TurnOffsets, int32(len(graph.Turns)))
@@ -69,7 +69,7 @@ func (b *builder) isTurnPossible(from, to edgeID) bool {
 		next = junction.edges[1]
 	}
 	nextWay := b.graph.getWay(next)
-	return !nextWay.AllowsForward || !nextWay.AllowsBackward || nextWay.IsLocal || nextWay.IsFerry
+	return !nextWay.AllowsForward || !nextWay.AllowsBackward || nextWay.Use != UsePublic || nextWay.IsFerry
 }
 
 func (b *builder) calculateTurnCost(from, to edgeID) cost {
@@ -87,15 +87,18 @@ func (b *builder) calculateTurnCost(from, to edgeID) cost {
 	if toWay.IsFerry && !fromWay.IsFerry {
 		result = result.add(newDelay(ferryBoardingDelayMs))
 	}
-	// Crossing a public road counts as an entry too, or a route could run from yard to yard across the town.
-	if toWay.IsLocal && slices.ContainsFunc(junction.edges, b.isPublic) {
-		result.Weight += localEntryWeight
+	if b.isEntry(from, to, UseDestination) {
+		result.Weight += lastResortWeight
 	}
 	return result
 }
 
-func (b *builder) isPublic(edge edgeID) bool {
-	return !b.graph.getWay(edge).IsLocal
+// isEntry reports whether a turn enters a way with the given use at a junction that has a less restricted way.
+// Crossing a public road counts too, or a route could run from yard to yard across the town.
+func (b *builder) isEntry(from, to edgeID, use Use) bool {
+	return b.graph.getWay(to).Use == use && slices.ContainsFunc(b.heads[from].edges, func(edge edgeID) bool {
+		return b.graph.getWay(edge).Use < use
+	})
 }
 
 // measureTurnAngleDeg returns the change of bearing, from -180 to 180.
