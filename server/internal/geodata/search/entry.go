@@ -28,7 +28,7 @@ const (
 type Entry struct {
 	Kind  Kind
 	Point geo.Point
-	// Name is empty for an address and for an unnamed bus station.
+	// Name is empty for an address, and may be empty for an airport terminal.
 	Name string
 	// OtherNames are searched but never shown.
 	OtherNames []string
@@ -39,10 +39,19 @@ type Entry struct {
 	Settlement  string
 }
 
+// Categories that this package gives a meaning to.
+const (
+	categoryBuilding = "building"
+	categoryHalt     = "halt"
+	categoryTerminal = "terminal"
+)
+
 var (
 	poiKeys       = []string{"amenity", "shop", "tourism", "leisure", "healthcare", "office", "historic", "craft"}
 	otherNameKeys = []string{"name", "name:en", "alt_name", "short_name", "official_name", "loc_name", "old_name", "brand"}
 	placeTypes    = []string{"city", "town", "village", "hamlet", "suburb", "quarter", "neighbourhood", "allotments"}
+	// Aerodromes of other types and without an IATA code have no passenger flights.
+	passengerAerodromeTypes = []string{"international", "regional", "public"}
 	// Platforms, paths and planned roads carry names of streets or routes that no car can reach.
 	nonStreetHighways = []string{"platform", "path", "footway", "cycleway", "steps", "proposed", "construction", "corridor"}
 )
@@ -64,6 +73,9 @@ func ExtractEntries(tags osm.Tags, point geo.Point) []Entry {
 		HouseNumber: findFirstValue(tags, "addr:housenumber"),
 		Settlement:  findFirstValue(tags, "addr:city"),
 	}
+	if tags.Find("building") != "" {
+		address.Category = categoryBuilding
+	}
 	var entries []Entry
 	if address.Street != "" && address.HouseNumber != "" {
 		entries = append(entries, address)
@@ -72,7 +84,10 @@ func ExtractEntries(tags osm.Tags, point geo.Point) []Entry {
 	named := address
 	named.Name = findFirstValue(tags, "name:ru", "name")
 	named.Kind, named.Category = classifyObject(tags)
-	if named.Kind != "" && (named.Name != "" || named.Kind == KindBusStation) {
+	if named.Kind == KindBusStation && named.Name == "" {
+		named.Name = "Автостанция"
+	}
+	if named.Kind != "" && (named.Name != "" || named.Category == categoryTerminal) {
 		named.OtherNames = listOtherNames(tags, named.Name)
 		entries = append(entries, named)
 	}
@@ -81,11 +96,15 @@ func ExtractEntries(tags osm.Tags, point geo.Point) []Entry {
 
 // classifyObject returns an empty kind for an object that is not searched by name.
 func classifyObject(tags osm.Tags) (kind Kind, category string) {
-	highway, railway := tags.Find("highway"), tags.Find("railway")
+	highway, railway, aeroway := tags.Find("highway"), tags.Find("railway"), tags.Find("aeroway")
 	switch {
-	case tags.Find("aeroway") == "aerodrome":
-		return KindAirport, "aerodrome"
-	case railway == "station" || railway == "halt":
+	case aeroway == "aerodrome" && !hasPassengerFlights(tags):
+		return KindPOI, aeroway
+	case aeroway == "aerodrome" || aeroway == categoryTerminal:
+		return KindAirport, aeroway
+	case railway == "tram_stop" || railway == "station" && slices.Contains([]string{"light_rail", "subway"}, tags.Find("station")):
+		return KindPOI, "tram_stop"
+	case railway == "station" || railway == categoryHalt:
 		return KindRailwayStation, railway
 	case tags.Find("amenity") == "bus_station":
 		return KindBusStation, "bus_station"
@@ -100,9 +119,14 @@ func classifyObject(tags osm.Tags) (kind Kind, category string) {
 		return KindPOI, category
 	}
 	if tags.Find("building") != "" {
-		return KindPOI, "building"
+		return KindPOI, categoryBuilding
 	}
 	return "", ""
+}
+
+func hasPassengerFlights(tags osm.Tags) bool {
+	aerodromeType := findFirstValue(tags, "aerodrome:type", "aerodrome")
+	return slices.Contains(passengerAerodromeTypes, aerodromeType) || tags.Find("iata") != "" && aerodromeType != "military"
 }
 
 func listOtherNames(tags osm.Tags, name string) []string {

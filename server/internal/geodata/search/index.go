@@ -1,20 +1,24 @@
 package search
 
 import (
-	"cmp"
 	"slices"
-	"strings"
+
+	"github.com/tidwall/rtree"
 
 	"porukam/server/internal/geo"
 )
 
-const maxNearestDistanceM = 150
+const (
+	maxNearestDistanceM = 100
+	// A POI labels a point only when it is this much nearer than any house.
+	addressPreferenceM = 20
+)
 
 // Result is a found place.
 type Result struct {
 	geo.Place
 	Kind Kind
-	// Description is the settlement, or a POI's address.
+	// Description is the settlement, or a POI's address. It may be empty.
 	Description string
 	// DistanceM is the straight-line distance from the point that the caller passed.
 	DistanceM int
@@ -22,54 +26,126 @@ type Result struct {
 
 // Index answers queries over one dataset. It is immutable, so it is safe for concurrent use.
 type Index struct {
-	results []Result
+	cityWord      string
+	vocabulary    vocabulary
+	documentCount int
+	targetsByArea rtree.RTreeG[target]
+	hubs          []*place
 }
 
 // NewIndex indexes the entries of the city named cityName.
 func NewIndex(cityName string, entries []Entry) *Index {
-	index := &Index{}
-	for _, entry := range entries {
-		label := cmp.Or(entry.Name, entry.Street+", "+entry.HouseNumber)
-		place := geo.Place{Label: label, Point: entry.Point}
-		index.results = append(index.results, Result{Place: place, Kind: entry.Kind, Description: cmp.Or(entry.Settlement, cityName)})
+	settlements := newSettlementLocator(cityName, entries)
+	builder := documentBuilder{formsByWord: map[string][]string{}}
+	index := &Index{cityWord: romanize(getToken(splitTokens(cityName), 0).text)}
+	index.addStreets(entries, settlements, &builder)
+	namedPlaces := index.addNamedPlaces(entries, settlements, &builder)
+	index.vocabulary, index.documentCount = newVocabulary(builder.documents), len(builder.documents)
+
+	index.hubs = selectHubs(namedPlaces, cityName, findCityCenter(cityName, entries))
+	for _, hub := range index.hubs {
+		hub.isHub = true
 	}
 	return index
 }
 
-// Search returns at most limit matches of query, best first and nearest to near among equals.
-func (index *Index) Search(query string, near geo.Point, limit int) []Result {
-	words := strings.Fields(strings.ToLower(query))
-	results := index.listNearest(near, func(result Result) bool {
-		label := strings.ToLower(result.Label)
-		return !slices.ContainsFunc(words, func(word string) bool { return !strings.Contains(label, word) })
-	})
-	return results[:min(limit, len(results))]
-}
-
-// FindNearest returns the address or POI nearest to point, or false when none is near.
-func (index *Index) FindNearest(point geo.Point) (Result, bool) {
-	results := index.listNearest(point, func(result Result) bool { return result.Kind != KindStreet && result.Kind != KindSettlement })
-	if len(results) == 0 || results[0].DistanceM > maxNearestDistanceM {
-		return Result{}, false
-	}
-	return results[0], true
-}
-
-// ListHubs returns the city's main railway stations, bus station and airport.
-func (index *Index) ListHubs(near geo.Point) []Result {
-	return index.listNearest(near, func(result Result) bool {
-		return result.Kind == KindRailwayStation || result.Kind == KindBusStation || result.Kind == KindAirport
-	})
-}
-
-func (index *Index) listNearest(near geo.Point, isMatch func(Result) bool) []Result {
-	var results []Result
-	for _, result := range index.results {
-		if isMatch(result) {
-			result.DistanceM = geo.MeasureDistanceM(near, result.Point)
-			results = append(results, result)
+func (index *Index) addStreets(entries []Entry, settlements *settlementLocator, builder *documentBuilder) {
+	parsedNumbers := map[string]houseNumber{}
+	for _, group := range groupStreets(entries, settlements) {
+		street, otherNames := newStreet(group, parsedNumbers)
+		for _, name := range append([]string{street.label}, otherNames...) {
+			builder.addDocument(street, name, group.settlement)
+		}
+		for houseIndex := range street.houses {
+			index.insertTarget(target{street, &street.houses[houseIndex]})
 		}
 	}
-	slices.SortFunc(results, func(a, b Result) int { return a.DistanceM - b.DistanceM })
+}
+
+func (index *Index) addNamedPlaces(entries []Entry, settlements *settlementLocator, builder *documentBuilder) []*place {
+	var terminals []geo.Point
+	for _, entry := range entries {
+		if entry.Category == categoryTerminal {
+			terminals = append(terminals, entry.Point)
+		}
+	}
+	var places []*place
+	for entryIndex := range entries {
+		entry := &entries[entryIndex]
+		if entry.Kind == KindAddress || entry.Kind == KindStreet || entry.Category == categoryTerminal {
+			continue
+		}
+		settlement := settlements.findName(entry)
+		named := newNamedPlace(entry, settlement, terminals)
+		places = append(places, named)
+		for _, name := range append([]string{entry.Name}, entry.OtherNames...) {
+			builder.addDocument(named, name, settlement, entry.Street)
+		}
+		if entry.Kind != KindSettlement {
+			index.insertTarget(target{place: named})
+		}
+	}
+	return places
+}
+
+func (index *Index) insertTarget(target target) {
+	position := target.getPoint().ToOrb()
+	index.targetsByArea.Insert(position, position, target)
+}
+
+// findCityCenter returns the city's own point or, in an extract that lacks it, the middle of the entries.
+func findCityCenter(cityName string, entries []Entry) geo.Point {
+	isCity := func(entry Entry) bool {
+		return entry.Name == cityName && (entry.Category == "city" || entry.Category == "town")
+	}
+	if cityIndex := slices.IndexFunc(entries, isCity); cityIndex >= 0 {
+		return entries[cityIndex].Point
+	}
+	if len(entries) == 0 {
+		return geo.Point{}
+	}
+	points := make([]geo.Point, len(entries))
+	for entryIndex, entry := range entries {
+		points[entryIndex] = entry.Point
+	}
+	return findMiddlePoint(points)
+}
+
+// Search returns at most limit matches of query: best first, and nearest to near among equals.
+// When a street lacks the requested house, the street itself precedes the houses with the nearest numbers.
+func (index *Index) Search(query string, near geo.Point, limit int) []Result {
+	return rankMatches(index.findMatches(parseQuery(query, index.cityWord)), near, limit)
+}
+
+// FindNearest returns the address or POI nearest to point, or false when there is none within 100 m.
+func (index *Index) FindNearest(point geo.Point) (Result, bool) {
+	var nearest target
+	lowestCostM := 0
+	box := geo.NewBoxAround(point, maxNearestDistanceM)
+	index.targetsByArea.Search(box.Min.ToOrb(), box.Max.ToOrb(), func(_, _ [2]float64, candidate target) bool {
+		costM := geo.MeasureDistanceM(point, candidate.getPoint())
+		if costM > maxNearestDistanceM {
+			return true
+		}
+		if candidate.house == nil && !candidate.place.isHub {
+			costM += addressPreferenceM
+		}
+		if nearest.place == nil || costM < lowestCostM {
+			nearest, lowestCostM = candidate, costM
+		}
+		return true
+	})
+	if nearest.place == nil {
+		return Result{}, false
+	}
+	return nearest.toResult(point), true
+}
+
+// ListHubs returns the city's main railway stations (at most two), bus station and airport, in that order.
+func (index *Index) ListHubs(near geo.Point) []Result {
+	results := make([]Result, len(index.hubs))
+	for hubIndex, hub := range index.hubs {
+		results[hubIndex] = target{place: hub}.toResult(near)
+	}
 	return results
 }

@@ -1,0 +1,185 @@
+package search
+
+import (
+	"cmp"
+	"slices"
+	"strings"
+
+	"porukam/server/internal/geo"
+)
+
+const (
+	// Objects with one name or address within this distance are one place, such as a building and a shop inside it.
+	duplicateDistanceM   = 150
+	maxTerminalDistanceM = 4000
+)
+
+// place is a street with its houses, or a named object.
+type place struct {
+	kind        Kind
+	category    string
+	label       string
+	description string
+	// identity is equal for places whose names differ only in spelling.
+	identity string
+	point    geo.Point
+	// address is the house number of a POI.
+	address houseNumber
+	// houses are sorted by number.
+	houses []house
+	isHub  bool
+}
+
+type house struct {
+	houseNumber
+	// label is the number as OSM spells it.
+	label      string
+	point      geo.Point
+	isBuilding bool
+}
+
+// target is one possible result: a place, or one house of a street.
+type target struct {
+	place *place
+	house *house
+}
+
+func (t target) getPoint() geo.Point {
+	if t.house != nil {
+		return t.house.point
+	}
+	return t.place.point
+}
+
+func (t target) toResult(near geo.Point) Result {
+	result := Result{
+		Place:       geo.Place{Label: t.place.label, Point: t.getPoint()},
+		Kind:        t.place.kind,
+		Description: t.place.description,
+		DistanceM:   geo.MeasureDistanceM(near, t.getPoint()),
+	}
+	if t.house != nil {
+		result.Label, result.Kind = formatAddress(t.place.label, t.house.label), KindAddress
+	}
+	return result
+}
+
+func formatAddress(street, houseNumber string) string {
+	return street + ", " + houseNumber
+}
+
+// streetGroup holds the addresses and road sections that have one street name in one settlement.
+type streetGroup struct {
+	name, settlement string
+	entries          []*Entry
+}
+
+func groupStreets(entries []Entry, settlements *settlementLocator) []*streetGroup {
+	var groups []*streetGroup
+	groupsByName := map[[2]string]*streetGroup{}
+	for index := range entries {
+		entry := &entries[index]
+		if entry.Kind != KindAddress && entry.Kind != KindStreet {
+			continue
+		}
+		key := [2]string{cmp.Or(entry.Name, entry.Street), settlements.findName(entry)}
+		if groupsByName[key] == nil {
+			groupsByName[key] = &streetGroup{name: key[0], settlement: key[1]}
+			groups = append(groups, groupsByName[key])
+		}
+		groupsByName[key].entries = append(groupsByName[key].entries, entry)
+	}
+	return groups
+}
+
+// newStreet also returns the street's other names. parsedNumbers caches parseHouseNumber.
+func newStreet(group *streetGroup, parsedNumbers map[string]houseNumber) (street *place, otherNames []string) {
+	street = &place{kind: KindStreet, label: group.name, description: group.settlement}
+	var roadPoints, housePoints []geo.Point
+	for _, entry := range group.entries {
+		if entry.Kind == KindStreet {
+			roadPoints = append(roadPoints, entry.Point)
+			otherNames = append(otherNames, entry.OtherNames...)
+			continue
+		}
+		number, isParsed := parsedNumbers[entry.HouseNumber]
+		if !isParsed {
+			number = parseHouseNumber(entry.HouseNumber)
+			parsedNumbers[entry.HouseNumber] = number
+		}
+		housePoints = append(housePoints, entry.Point)
+		street.houses = append(street.houses, house{number, entry.HouseNumber, entry.Point, entry.Category == categoryBuilding})
+	}
+	if len(roadPoints) == 0 {
+		roadPoints = housePoints
+	}
+	street.point = findMiddlePoint(roadPoints)
+	street.houses = mergeHouses(street.houses)
+	slices.Sort(otherNames)
+	return street, slices.Compact(otherNames)
+}
+
+// findMiddlePoint returns the one of points that is nearest to their mean.
+func findMiddlePoint(points []geo.Point) geo.Point {
+	var mean geo.Point
+	for _, point := range points {
+		mean.Lat += point.Lat / float64(len(points))
+		mean.Lon += point.Lon / float64(len(points))
+	}
+	return slices.MinFunc(points, func(a, b geo.Point) int { return compareDistances(mean, a, b) })
+}
+
+func compareDistances(origin, a, b geo.Point) int {
+	return cmp.Compare(geo.MeasureDistanceM(origin, a), geo.MeasureDistanceM(origin, b))
+}
+
+// mergeHouses sorts houses and keeps one of each set of duplicates, a building if there is one.
+func mergeHouses(houses []house) []house {
+	slices.SortStableFunc(houses, func(a, b house) int {
+		return cmp.Or(a.compare(b.houseNumber), compareFlags(a.isBuilding, b.isBuilding))
+	})
+	return slices.Clone(slices.CompactFunc(houses, func(a, b house) bool {
+		return a.key == b.key && geo.MeasureDistanceM(a.point, b.point) <= duplicateDistanceM
+	}))
+}
+
+// compareFlags sorts true before false.
+func compareFlags(a, b bool) int {
+	switch {
+	case a == b:
+		return 0
+	case a:
+		return -1
+	}
+	return 1
+}
+
+func newNamedPlace(entry *Entry, settlement string, terminals []geo.Point) *place {
+	named := &place{kind: entry.Kind, category: entry.Category, label: entry.Name, description: settlement, point: entry.Point}
+	if entry.Street != "" && entry.HouseNumber != "" {
+		named.description = formatAddress(entry.Street, entry.HouseNumber)
+		named.address = parseHouseNumber(entry.HouseNumber)
+	}
+	if named.description == named.label {
+		named.description = ""
+	}
+	if entry.Kind == KindAirport {
+		named.point = findTerminal(entry.Point, terminals)
+		if !strings.Contains(strings.ToLower(entry.Name), "аэропорт") {
+			named.label = "Аэропорт " + entry.Name
+		}
+	}
+	return named
+}
+
+// findTerminal returns the point to which a taxi drives, since an aerodrome's own point is on the runway.
+func findTerminal(aerodrome geo.Point, terminals []geo.Point) geo.Point {
+	if len(terminals) == 0 {
+		return aerodrome
+	}
+	nearest := slices.MinFunc(terminals, func(a, b geo.Point) int { return compareDistances(aerodrome, a, b) })
+	if geo.MeasureDistanceM(aerodrome, nearest) > maxTerminalDistanceM {
+		return aerodrome
+	}
+	return nearest
+}
