@@ -7,7 +7,8 @@ const (
 	minBuildingGapM  = 7
 	minBlockAreaM2   = 2500
 	// No park lies this close to the central square, so that the avenues start with houses.
-	builtUpRadiusM = 800
+	builtUpRadiusM     = 800
+	avenueStyleRadiusM = 2000
 )
 
 // fillBlock turns block into a park, or lines its streets with buildings.
@@ -28,12 +29,22 @@ func (t *town) fillBlock(block polygon, style districtStyle) {
 	if style.hasCourtyards && !isByRiver {
 		occupied = t.addCourtyard(block, style)
 	}
-	for index, side := range block {
-		end := block.getEnd(index)
-		direction := side.start.directionTo(end)
-		start := side.start.move(direction.turnLeft(), buildingSetbackM+t.pickBetween(0, 6))
-		houses := t.addBuildingRow(block, style, &occupied, start, direction, side.start.measureTo(end))
-		side.road.houses = append(side.road.houses, houses...)
+	// Avenues go first, so that the corner houses are theirs.
+	for _, isAvenue := range []bool{true, false} {
+		rowStyle := style
+		if isAvenue && center.length() < avenueStyleRadiusM {
+			rowStyle = avenueStyle
+		}
+		for index, side := range block {
+			if (side.road.class == classPrimary) != isAvenue {
+				continue
+			}
+			end := block.getEnd(index)
+			direction := side.start.directionTo(end)
+			start := side.start.move(direction.turnLeft(), buildingSetbackM+t.pickBetween(0, 6))
+			houses := t.addBuildingRow(block, rowStyle, &occupied, start, direction, side.start.measureTo(end))
+			side.road.houses = append(side.road.houses, houses...)
+		}
 	}
 }
 

@@ -13,6 +13,7 @@ type districtStyle struct {
 
 var (
 	centerStyle    = districtStyle{250, 165, 64, 16, 10, 0.06, true}
+	avenueStyle    = districtStyle{buildingLengthM: 42, buildingDepthM: 17, buildingGapM: 10}
 	apartmentStyle = districtStyle{330, 220, 92, 14, 26, 0.07, true}
 	suburbStyle    = districtStyle{400, 125, 26, 16, 75, 0.04, false}
 	industryStyle  = districtStyle{470, 340, 115, 48, 90, 0.1, false}

@@ -51,7 +51,7 @@ type town struct {
 }
 
 func generateTown(center geo.Point, facts cityFacts) *town {
-	random := rand.New(rand.NewPCG(uint64(crc32.ChecksumIEEE([]byte(facts.ID))), 0)) //nolint:gosec // Demo data must be reproducible.
+	random := rand.New(rand.NewPCG(uint64(crc32.ChecksumIEEE([]byte(facts.ID))), 0))
 	t := &town{terrain: newTerrain(center, facts, random), random: random, landmarks: facts.Landmarks}
 	t.addRingRoad()
 	t.addRiver()

@@ -34,6 +34,8 @@ type document struct {
 	id    int
 	place *place
 	words []documentWord
+	// penalty is zero for the name that is shown.
+	penalty int
 }
 
 // documentBuilder shares the forms of repeated words between documents.
@@ -42,7 +44,7 @@ type documentBuilder struct {
 	documents   []*document
 }
 
-func (b *documentBuilder) addDocument(place *place, name string, contexts ...string) {
+func (b *documentBuilder) addDocument(place *place, name string, penalty int, contexts ...string) {
 	words := b.splitName(name, place.kind == KindStreet)
 	if place.identity == "" {
 		place.identity = computeIdentity(words)
@@ -57,7 +59,7 @@ func (b *documentBuilder) addDocument(place *place, name string, contexts ...str
 		}
 	}
 	words = slices.Clone(words[:min(len(words), maxDocumentWordCount)])
-	b.documents = append(b.documents, &document{len(b.documents), place, words})
+	b.documents = append(b.documents, &document{len(b.documents), place, words, penalty})
 }
 
 func (b *documentBuilder) splitName(name string, isStreet bool) []documentWord {

@@ -28,7 +28,7 @@ const (
 type Entry struct {
 	Kind  Kind
 	Point geo.Point
-	// Name is empty for an address, and may be empty for an airport terminal.
+	// Name is empty for an address.
 	Name string
 	// OtherNames are searched but never shown.
 	OtherNames []string
@@ -43,7 +43,6 @@ type Entry struct {
 const (
 	categoryBuilding = "building"
 	categoryHalt     = "halt"
-	categoryTerminal = "terminal"
 )
 
 var (
@@ -87,7 +86,7 @@ func ExtractEntries(tags osm.Tags, point geo.Point) []Entry {
 	if named.Kind == KindBusStation && named.Name == "" {
 		named.Name = "Автостанция"
 	}
-	if named.Kind != "" && (named.Name != "" || named.Category == categoryTerminal) {
+	if named.Kind != "" && named.Name != "" {
 		named.OtherNames = listOtherNames(tags, named.Name)
 		entries = append(entries, named)
 	}
@@ -100,7 +99,7 @@ func classifyObject(tags osm.Tags) (kind Kind, category string) {
 	switch {
 	case aeroway == "aerodrome" && !hasPassengerFlights(tags):
 		return KindPOI, aeroway
-	case aeroway == "aerodrome" || aeroway == categoryTerminal:
+	case aeroway == "aerodrome":
 		return KindAirport, aeroway
 	case railway == "tram_stop" || railway == "station" && slices.Contains([]string{"light_rail", "subway"}, tags.Find("station")):
 		return KindPOI, "tram_stop"

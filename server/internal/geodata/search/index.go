@@ -53,8 +53,9 @@ func (index *Index) addStreets(entries []Entry, settlements *settlementLocator, 
 	parsedNumbers := map[string]houseNumber{}
 	for _, group := range groupStreets(entries, settlements) {
 		street, otherNames := newStreet(group, parsedNumbers)
-		for _, name := range append([]string{street.label}, otherNames...) {
-			builder.addDocument(street, name, group.settlement)
+		builder.addDocument(street, street.label, 0, group.settlement)
+		for _, name := range otherNames {
+			builder.addDocument(street, name, penaltyOtherStreetName, group.settlement)
 		}
 		for houseIndex := range street.houses {
 			index.insertTarget(target{street, &street.houses[houseIndex]})
@@ -63,23 +64,18 @@ func (index *Index) addStreets(entries []Entry, settlements *settlementLocator, 
 }
 
 func (index *Index) addNamedPlaces(entries []Entry, settlements *settlementLocator, builder *documentBuilder) []*place {
-	var terminals []geo.Point
-	for _, entry := range entries {
-		if entry.Category == categoryTerminal {
-			terminals = append(terminals, entry.Point)
-		}
-	}
 	var places []*place
 	for entryIndex := range entries {
 		entry := &entries[entryIndex]
-		if entry.Kind == KindAddress || entry.Kind == KindStreet || entry.Category == categoryTerminal {
+		if entry.Kind == KindAddress || entry.Kind == KindStreet {
 			continue
 		}
 		settlement := settlements.findName(entry)
-		named := newNamedPlace(entry, settlement, terminals)
+		named := newNamedPlace(entry, settlement)
 		places = append(places, named)
-		for _, name := range append([]string{entry.Name}, entry.OtherNames...) {
-			builder.addDocument(named, name, settlement, entry.Street)
+		builder.addDocument(named, entry.Name, 0, settlement, entry.Street)
+		for _, name := range entry.OtherNames {
+			builder.addDocument(named, name, penaltyOtherName, settlement, entry.Street)
 		}
 		if entry.Kind != KindSettlement {
 			index.insertTarget(target{place: named})

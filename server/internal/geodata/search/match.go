@@ -84,7 +84,7 @@ func scoreDocument(document *document, reading *reading, patterns [][]pattern) (
 	if !hasKeyword {
 		penalty += scoreUntypedWords(document, pairedWords)
 	}
-	return penalty + reading.penalty + getKindPenalty(place), pairedWords != 0 && plainWordBalance >= 0
+	return penalty + document.penalty + reading.penalty + getKindPenalty(place), pairedWords != 0 && plainWordBalance >= 0
 }
 
 // findPair returns the index of the best unpaired document word, or -1.

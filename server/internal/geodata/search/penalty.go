@@ -1,13 +1,15 @@
 package search
 
 // Results are ordered by the sum of these penalties. A missing house costs less than any doubt about the street
-// (a prefix, a typo, another type or number), so a house on a similar street never outranks the requested street.
+// (a prefix, a typo, a former name, another type or number), so a house on a similar street never outranks the requested street.
 const (
-	penaltyKeyboardLayout = 1
-	penaltySameSound      = 5
-	penaltyPrefix         = 14
-	penaltyTypo           = 22
-	penaltyTwoTypos       = 28
+	penaltyKeyboardLayout  = 1
+	penaltyOtherName       = 2
+	penaltySameSound       = 5
+	penaltyPrefix          = 14
+	penaltyOtherStreetName = 15
+	penaltyTypo            = 22
+	penaltyTwoTypos        = 28
 
 	penaltySlashVariant = 4
 	penaltyMissingHouse = 10

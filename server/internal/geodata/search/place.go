@@ -3,16 +3,12 @@ package search
 import (
 	"cmp"
 	"slices"
-	"strings"
 
 	"porukam/server/internal/geo"
 )
 
-const (
-	// Objects with one name or address within this distance are one place, such as a building and a shop inside it.
-	duplicateDistanceM   = 150
-	maxTerminalDistanceM = 4000
-)
+// Objects with one name or address within this distance are one place, such as a building and a shop inside it.
+const duplicateDistanceM = 150
 
 // place is a street with its houses, or a named object.
 type place struct {
@@ -154,7 +150,7 @@ func compareFlags(a, b bool) int {
 	return 1
 }
 
-func newNamedPlace(entry *Entry, settlement string, terminals []geo.Point) *place {
+func newNamedPlace(entry *Entry, settlement string) *place {
 	named := &place{kind: entry.Kind, category: entry.Category, label: entry.Name, description: settlement, point: entry.Point}
 	if entry.Street != "" && entry.HouseNumber != "" {
 		named.description = formatAddress(entry.Street, entry.HouseNumber)
@@ -163,23 +159,8 @@ func newNamedPlace(entry *Entry, settlement string, terminals []geo.Point) *plac
 	if named.description == named.label {
 		named.description = ""
 	}
-	if entry.Kind == KindAirport {
-		named.point = findTerminal(entry.Point, terminals)
-		if !strings.Contains(strings.ToLower(entry.Name), "аэропорт") {
-			named.label = "Аэропорт " + entry.Name
-		}
+	if entry.Kind == KindAirport && !containsAny(entry.Name, "аэропорт") {
+		named.label = "Аэропорт " + entry.Name
 	}
 	return named
-}
-
-// findTerminal returns the point to which a taxi drives, since an aerodrome's own point is on the runway.
-func findTerminal(aerodrome geo.Point, terminals []geo.Point) geo.Point {
-	if len(terminals) == 0 {
-		return aerodrome
-	}
-	nearest := slices.MinFunc(terminals, func(a, b geo.Point) int { return compareDistances(aerodrome, a, b) })
-	if geo.MeasureDistanceM(aerodrome, nearest) > maxTerminalDistanceM {
-		return aerodrome
-	}
-	return nearest
 }

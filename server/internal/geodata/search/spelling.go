@@ -28,6 +28,13 @@ func romanize(word string) string {
 	return removeDoubles(latinVariants.Replace(removeDoubles(cyrillicToLatin.Replace(word))))
 }
 
+var letterCAsTs = strings.NewReplacer("ch", "ch", "c", "ts")
+
+// listRomanizations returns a second form for a word with "c", which is к in "Sovetscaia" and ц in "Cvetnoj".
+func listRomanizations(word string) []string {
+	return slices.Compact([]string{romanize(word), romanize(letterCAsTs.Replace(word))})
+}
+
 const (
 	latinKeys   = "qwertyuiop[]asdfghjkl;'zxcvbnm,.`{}:\"<>~/?|"
 	russianKeys = "йцукенгшщзхъфывапролджэячсмитьбюёхъжэбюё.,/"

@@ -13,10 +13,10 @@ import (
 
 // Word lengths from which a looser comparison is allowed.
 const (
-	minLengthForRomanizedPrefix = 4
-	minLengthForOneTypo         = 4
-	minLengthForPrefixTypo      = 6
-	minLengthForTwoTypos        = 8
+	minLengthForSameSound  = 4
+	minLengthForOneTypo    = 4
+	minLengthForPrefixTypo = 6
+	minLengthForTwoTypos   = 8
 )
 
 // term is one form of a word, with the documents that it finds.
@@ -95,10 +95,12 @@ func (v vocabulary) listPatterns(word queryWord) []pattern {
 	// A match must cost less than ignoring the word.
 	prefixPenalty := min(penaltyPrefix, unmatchedQueryWordPenalties[word.class]-1)
 	patterns = append(patterns, pattern{word.text, true, prefixPenalty})
-	if romanized := romanize(word.text); isLatin(word.text) {
-		patterns = append(patterns, pattern{romanized, false, 0}, pattern{romanized, true, prefixPenalty})
-	} else if len(romanized) >= minLengthForRomanizedPrefix && utf8.RuneCountInString(word.text) >= minLengthForRomanizedPrefix {
-		patterns = append(patterns, pattern{romanized, false, penaltySameSound}, pattern{romanized, true, prefixPenalty + penaltySameSound})
+	for _, romanized := range listRomanizations(word.text) {
+		if isLatin(word.text) {
+			patterns = append(patterns, pattern{romanized, false, 0}, pattern{romanized, true, prefixPenalty})
+		} else if utf8.RuneCountInString(word.text) >= minLengthForSameSound && romanized != "" {
+			patterns = append(patterns, pattern{romanized, false, penaltySameSound}, pattern{romanized, true, prefixPenalty + penaltySameSound})
+		}
 	}
 	if word.class == classPlain {
 		patterns = append(patterns, v.findMisspelledTerms(word.text)...)
