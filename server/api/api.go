@@ -14,7 +14,16 @@ import (
 //go:embed openapi.yaml
 var specFile []byte
 
-// LoadSpec parses the OpenAPI file on the first call. Callers must not modify the result.
-var LoadSpec = sync.OnceValues(func() (*openapi3.T, error) {
-	return openapi3.NewLoader().LoadFromData(specFile)
+// GetSpec returns the parsed OpenAPI file. Callers must not modify it.
+var GetSpec = sync.OnceValue(func() *openapi3.T {
+	spec, err := openapi3.NewLoader().LoadFromData(specFile)
+	if err != nil {
+		panic("the embedded openapi.yaml is invalid: " + err.Error())
+	}
+	return spec
 })
+
+// GetSchema returns the schema with the given name under components.
+func GetSchema(name string) *openapi3.Schema {
+	return GetSpec().Components.Schemas[name].Value
+}

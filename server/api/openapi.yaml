@@ -2369,7 +2369,6 @@ components:
         - driver:location
         - account:changed
         - push:message
-        - sync:required
       properties:
         order:new:
           description: To each recipient, and again after a price raise.
@@ -2396,9 +2395,6 @@ components:
           allOf:
             - { $ref: '#/components/schemas/AccountChangedEvent' }
         push:message: { $ref: '#/components/schemas/PushMessage' }
-        sync:required:
-          description: Events may have been lost. The client refetches everything.
-          type: object
     ClientEvents:
       description: Socket.IO events from the client, by name.
       type: object

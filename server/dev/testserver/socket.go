@@ -1,0 +1,114 @@
+package testserver
+
+import (
+	"encoding/json"
+	"slices"
+	"sync"
+	"sync/atomic"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"porukam/server/api"
+	"porukam/server/dev/apiclient"
+	"porukam/server/internal/event"
+)
+
+// markerName is an event that only TakeEventNames publishes.
+const markerName event.Name = "test:marker"
+
+// Socket collects the events of one connection.
+type Socket struct {
+	*apiclient.Socket
+	client         *Client
+	isDisconnected atomic.Bool
+
+	mutex  sync.Mutex
+	unread []event.Event
+}
+
+// OpenSocket connects a socket that closes with the test.
+func (c *Client) OpenSocket() *Socket {
+	c.t.Helper()
+	socket, err := c.TryOpenSocket()
+	require.NoError(c.t, err)
+	return socket
+}
+
+// TryOpenSocket returns the handshake's rejection instead of failing the test.
+func (c *Client) TryOpenSocket() (*Socket, error) {
+	socket := &Socket{client: c}
+	var err error
+	socket.Socket, err = c.API.OpenSocket(c.t.Context(), apiclient.SocketHandlers{
+		OnEvent: func(name event.Name, payload any) {
+			socket.mutex.Lock()
+			defer socket.mutex.Unlock()
+			socket.unread = append(socket.unread, event.Event{Name: name, Payload: payload})
+		},
+		OnDisconnect: func() { socket.isDisconnected.Store(true) },
+	})
+	if err != nil {
+		return nil, err
+	}
+	c.t.Cleanup(func() { socket.Close() })
+	return socket, nil
+}
+
+// WaitForEvent returns the payload of the oldest unread event with the given name.
+func WaitForEvent[Payload any](socket *Socket, name event.Name) Payload {
+	t := socket.client.t
+	t.Helper()
+	return decodeEvent[Payload](t, name, socket.waitForPayload(name))
+}
+
+// TakeEventNames waits until everything published so far has arrived, and returns the names of the
+// unread events, which then count as read. It shows that an event was not sent, without a sleep.
+func (s *Server) TakeEventNames(socket *Socket) []event.Name {
+	s.T.Helper()
+	marker := event.Event{UserID: socket.client.User.ID, Name: markerName, Payload: true}
+	require.NoError(s.T, event.Publish(s.DB.WithContext(s.T.Context()), marker))
+	socket.waitForPayload(markerName)
+
+	socket.mutex.Lock()
+	defer socket.mutex.Unlock()
+	var names []event.Name
+	for _, unread := range socket.unread {
+		if unread.Name != markerName {
+			names = append(names, unread.Name)
+		}
+	}
+	socket.unread = nil
+	return names
+}
+
+// WaitForDisconnect waits until the connection has ended.
+func (s *Socket) WaitForDisconnect() {
+	s.client.t.Helper()
+	WaitUntil(s.client.t, "the socket is disconnected", s.isDisconnected.Load)
+}
+
+func (s *Socket) waitForPayload(name event.Name) (payload any) {
+	s.client.t.Helper()
+	WaitUntil(s.client.t, "the socket receives "+string(name), func() bool {
+		s.mutex.Lock()
+		defer s.mutex.Unlock()
+		index := slices.IndexFunc(s.unread, func(unread event.Event) bool { return unread.Name == name })
+		if index < 0 {
+			return false
+		}
+		payload = s.unread[index].Payload
+		s.unread = slices.Delete(s.unread, index, index+1)
+		return true
+	})
+	return payload
+}
+
+func decodeEvent[Payload any](t testing.TB, name event.Name, payload any) Payload {
+	t.Helper()
+	require.NoError(t, api.GetSchema("ServerEvents").Properties[string(name)].Value.VisitJSON(payload))
+	encoded, err := json.Marshal(payload)
+	require.NoError(t, err)
+	var decoded Payload
+	require.NoError(t, json.Unmarshal(encoded, &decoded))
+	return decoded
+}

@@ -1,0 +1,89 @@
+package event
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"log/slog"
+	"sync/atomic"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgxlisten"
+
+	"porukam/server/internal/database"
+)
+
+const reconnectDelay = 250 * time.Millisecond
+
+// Received is an Event whose payload is still encoded.
+type Received struct {
+	UserID  uuid.UUID       `json:"userId"`
+	Name    Name            `json:"name"`
+	Payload json.RawMessage `json:"payload"`
+}
+
+// Subscriber takes the events of all processes.
+type Subscriber interface {
+	DeliverEvent(event Received)
+	// HandleMissedEvents is called after each connect: events published before it are lost.
+	HandleMissedEvents()
+}
+
+// Listener feeds a Subscriber from one dedicated connection.
+type Listener struct {
+	DB         *database.DB
+	Subscriber Subscriber
+
+	isConnected atomic.Bool
+	joiner      chunkJoiner
+}
+
+// Run listens, and reconnects after failures, until ctx ends.
+func (l *Listener) Run(ctx context.Context) {
+	listener := pgxlisten.Listener{
+		Connect: func(ctx context.Context) (*pgx.Conn, error) {
+			l.isConnected.Store(false)
+			return l.DB.Connect(ctx)
+		},
+		ReconnectDelay: reconnectDelay,
+		LogError: func(ctx context.Context, err error) {
+			if ctx.Err() == nil {
+				slog.ErrorContext(ctx, "event listener failed", "error", err)
+			}
+		},
+	}
+	listener.Handle(channel, l)
+	_ = listener.Listen(ctx) // Returns only the context's error.
+}
+
+// IsConnected reports whether events are being received.
+func (l *Listener) IsConnected() bool {
+	return l.isConnected.Load()
+}
+
+// HandleBacklog implements pgxlisten.BacklogHandler, which runs after every LISTEN.
+func (l *Listener) HandleBacklog(context.Context, string, *pgx.Conn) error {
+	l.joiner = chunkJoiner{}
+	l.Subscriber.HandleMissedEvents()
+	l.isConnected.Store(true)
+	return nil
+}
+
+// HandleNotification implements pgxlisten.Handler.
+func (l *Listener) HandleNotification(_ context.Context, notification *pgconn.Notification, _ *pgx.Conn) error {
+	batch, isComplete := l.joiner.addChunk(notification.Payload)
+	if !isComplete {
+		return nil
+	}
+	var events []Received
+	if err := json.Unmarshal(batch, &events); err != nil {
+		return fmt.Errorf("decode events: %w", err)
+	}
+	for _, event := range events {
+		l.Subscriber.DeliverEvent(event)
+	}
+	return nil
+}

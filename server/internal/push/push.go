@@ -1,0 +1,57 @@
+// Package push notifies users of changes that matter while the app is not on screen.
+package push
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"porukam/server/api"
+	"porukam/server/internal/database"
+	"porukam/server/internal/event"
+	"porukam/server/internal/model"
+)
+
+// Sender delivers a notification to a user's phone.
+type Sender interface {
+	Send(ctx context.Context, userID uuid.UUID, title, body string, data api.PushData) error
+}
+
+// Notifier words notifications in the user's language.
+type Notifier struct {
+	DB     *database.DB
+	Sender Sender
+}
+
+// Notify sends the text of data.Kind, formatted with args, after tx commits.
+// A failure is only logged, because the app shows the same change when it is opened.
+func (n *Notifier) Notify(tx *gorm.DB, userID uuid.UUID, data api.PushData, args ...any) {
+	database.AfterCommit(tx, func(ctx context.Context) {
+		if err := n.send(ctx, userID, data, args); err != nil {
+			slog.ErrorContext(ctx, "push notification failed", "kind", data.Kind, "error", err)
+		}
+	})
+}
+
+func (n *Notifier) send(ctx context.Context, userID uuid.UUID, data api.PushData, args []any) error {
+	var recipient model.User
+	if err := n.DB.WithContext(ctx).Select("language").Take(&recipient, userID).Error; err != nil {
+		return err
+	}
+	text := textsByLanguage[recipient.Language][data.Kind]
+	return n.Sender.Send(ctx, userID, text.title, fmt.Sprintf(text.bodyFormat, args...), data)
+}
+
+// SocketSender is the production Sender: it emits to the user's sockets, and the app raises a local notification.
+type SocketSender struct {
+	DB *database.DB
+}
+
+// Send implements Sender.
+func (s SocketSender) Send(ctx context.Context, userID uuid.UUID, title, body string, data api.PushData) error {
+	message := api.PushMessage{Title: title, Body: body, Data: data}
+	return event.Publish(s.DB.WithContext(ctx), event.Event{UserID: userID, Name: event.PushMessage, Payload: message})
+}

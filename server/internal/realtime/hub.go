@@ -1,0 +1,139 @@
+// Package realtime serves Socket.IO: it authenticates sockets, delivers events and takes driver positions.
+package realtime
+
+import (
+	"context"
+	"encoding/json"
+	"log/slog"
+	"net/http"
+	"regexp"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/zishang520/socket.io/servers/socket/v3"
+	"github.com/zishang520/socket.io/v3/pkg/types"
+
+	"porukam/server/api"
+	"porukam/server/internal/apperror"
+	"porukam/server/internal/auth"
+	"porukam/server/internal/event"
+	"porukam/server/internal/order"
+)
+
+const (
+	maxPayloadSize    = 2048
+	maxSocketsPerUser = 5
+	handshakeTimeout  = 10 * time.Second
+	// The library arms the timeout after it sends a ping, so a fast pong can leave the timer running.
+	// With an interval below the timeout, the next ping resets that timer before it fires.
+	pingInterval = 15 * time.Second
+	pingTimeout  = 20 * time.Second
+)
+
+// Hub holds the sockets of this process. Each socket is in the room of its user and of its session.
+type Hub struct {
+	auth   *auth.Service
+	orders *order.Service
+	server *socket.Server
+	// Handler serves /socket.io/.
+	Handler http.Handler
+}
+
+// NewHub returns a hub. Browsers must be on the server's own origin, or on one that allowedOrigins, if given, matches.
+func NewHub(authService *auth.Service, orders *order.Service, allowedOrigins *regexp.Regexp) *Hub {
+	options := socket.DefaultServerOptions()
+	options.SetTransports(types.NewSet(socket.WebSocket))
+	options.SetMaxHttpBufferSize(maxPayloadSize)
+	options.SetConnectTimeout(handshakeTimeout)
+	options.SetPingInterval(pingInterval)
+	options.SetPingTimeout(pingTimeout)
+	if allowedOrigins != nil {
+		options.SetCors(&types.Cors{Origin: allowedOrigins})
+	}
+
+	hub := &Hub{auth: authService, orders: orders, server: socket.NewServer(nil, options)}
+	hub.server.Use(hub.authenticateSocket)
+	hub.Handler = hub.server.ServeHandler(nil)
+	return hub
+}
+
+// authenticateSocket rejects a handshake with an error code as the message. Clients retry all but unauthorized.
+func (h *Hub) authenticateSocket(client *socket.Socket, next func(*socket.ExtendedError)) {
+	reject := func(code api.ErrorCode) { next(socket.NewExtendedError(string(code), map[string]any{"code": code})) }
+	ctx, cancel := context.WithTimeout(context.Background(), handshakeTimeout)
+	defer cancel()
+
+	token, _ := client.Handshake().Auth["token"].(string)
+	principal, err := h.auth.Authenticate(ctx, token)
+	switch {
+	case apperror.HasCode(err, api.ErrorCodeUnauthorized):
+		reject(api.ErrorCodeUnauthorized)
+	case err != nil:
+		slog.Error("socket authentication failed", "error", err)
+		reject(api.ErrorCodeServiceUnavailable)
+	case principal.User == nil:
+		reject(api.ErrorCodeSignUpRequired)
+	case h.countRoomSockets(getRoom(principal.User.ID)) >= maxSocketsPerUser:
+		reject(api.ErrorCodeRateLimited)
+	default:
+		// Joining before the handshake completes means that a connected client misses no event.
+		client.Join(getRoom(principal.User.ID), getRoom(principal.SessionID))
+		h.receivePositions(client, principal.User.ID)
+		next(nil)
+	}
+}
+
+// DeliverEvent implements event.Subscriber.
+func (h *Hub) DeliverEvent(received event.Received) {
+	if received.Name == event.SessionRevoked {
+		h.disconnectSession(received.Payload)
+		return
+	}
+	room := getRoom(received.UserID)
+	if h.countRoomSockets(room) == 0 {
+		return
+	}
+	if err := h.server.To(room).Emit(string(received.Name), received.Payload); err != nil {
+		slog.Error("socket emit failed", "event", received.Name, "error", err)
+	}
+}
+
+// HandleMissedEvents implements event.Subscriber. A missed event may have been a revocation, so all
+// connections are closed: clients reconnect, authenticate again and refetch.
+func (h *Hub) HandleMissedEvents() {
+	h.server.Sockets().Sockets().Range(func(_ socket.SocketId, client *socket.Socket) bool {
+		client.Conn().Close(false)
+		return true
+	})
+}
+
+// CountSockets returns the number of connected sockets.
+func (h *Hub) CountSockets() int {
+	return h.server.Sockets().Sockets().Len()
+}
+
+// Close closes every socket in a way that makes clients reconnect.
+func (h *Hub) Close() {
+	h.server.Close(nil)
+}
+
+func (h *Hub) disconnectSession(payload json.RawMessage) {
+	var sessionID uuid.UUID
+	if err := json.Unmarshal(payload, &sessionID); err != nil {
+		slog.Error("revoked session id is invalid", "error", err)
+		return
+	}
+	h.server.In(getRoom(sessionID)).DisconnectSockets(true)
+}
+
+func (h *Hub) countRoomSockets(room socket.Room) int {
+	socketIDs, exists := h.server.Sockets().Adapter().Rooms().Load(room)
+	if !exists {
+		return 0
+	}
+	return socketIDs.Len()
+}
+
+func getRoom(id uuid.UUID) socket.Room {
+	return socket.Room(id.String())
+}
