@@ -18,7 +18,7 @@ import (
 )
 
 // FormatVersion identifies the layout of File. Increment it when File or a type inside it changes.
-const FormatVersion = 3
+const FormatVersion = 4
 
 // headerFormat is the first line of a dataset file. A gzip stream with the gob encoding of File follows.
 const headerFormat = "porukam-geodata %d\n"
@@ -66,11 +66,11 @@ func WriteFile(directory string, file *File) error {
 // ReadFile reads the city's dataset. The error wraps fs.ErrNotExist when there is none.
 func ReadFile(directory, cityID string) (*File, error) {
 	path := GetFilePath(directory, cityID)
-	input, err := os.Open(filepath.Clean(path))
+	input, err := os.Open(path)
 	if err != nil {
 		return nil, fmt.Errorf("open dataset: %w", err)
 	}
-	defer func() { _ = input.Close() }()
+	defer input.Close()
 
 	file, err := decodeFile(bufio.NewReader(input))
 	if err != nil {
@@ -86,7 +86,8 @@ func encodeFile(output io.Writer, file *File) error {
 	if _, err := fmt.Fprintf(output, headerFormat, FormatVersion); err != nil {
 		return err
 	}
-	compressor, err := gzip.NewWriterLevel(output, gzip.BestSpeed)
+	// gzip is here for its checksum. Compression would save a third of the size and triple the load time.
+	compressor, err := gzip.NewWriterLevel(output, gzip.NoCompression)
 	if err != nil {
 		return err
 	}

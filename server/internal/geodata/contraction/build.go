@@ -3,7 +3,7 @@ package contraction
 import "slices"
 
 // maxWitnessVertexCount bounds one witness search. Stopping early only adds a shortcut that was not needed.
-const maxWitnessVertexCount = 500
+const maxWitnessVertexCount = 100
 
 // builder holds the remaining graph. A contracted vertex keeps its own links but leaves its neighbours' lists.
 type builder struct {
@@ -127,7 +127,8 @@ func (b *builder) searchWitnesses(in builderLink, bypassed int32) {
 func (b *builder) getUnwitnessedWeight(in builderLink, bypassed int32) int32 {
 	highestWeight := int32(-1)
 	for _, out := range b.outgoing[bypassed] {
-		if weight := in.Weight + out.Weight; weight < b.witnesses.weights[out.Neighbor] {
+		hasOtherEntry := len(b.incoming[out.Neighbor]) > 1
+		if weight := in.Weight + out.Weight; hasOtherEntry && weight < b.witnesses.weights[out.Neighbor] {
 			highestWeight = max(highestWeight, weight)
 		}
 	}

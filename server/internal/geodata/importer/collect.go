@@ -58,23 +58,23 @@ func collectObjects(ctx context.Context, sources []Source, extents []extent, pro
 		wayNodeIDs:            map[osm.WayID][]osm.NodeID{},
 	}
 	for _, source := range sources {
-		hasNodes := false
-		visitNode := func(node *osm.Node) {
-			hasNodes = true
-			c.addNode(node)
-		}
-		if err := source.scan(ctx, visitor{visitNode: visitNode, visitRelation: c.addRelation}, progress, "1/3 places"); err != nil {
+		if err := source.scan(ctx, visitor{visitNode: c.addNode, visitRelation: c.addRelation}, progress, "1/3 places"); err != nil {
 			return nil, err
-		}
-		if !hasNodes {
-			return nil, fmt.Errorf("%s: %w", source.name, ErrEmptySource)
 		}
 	}
 
 	slices.Sort(c.detailNodeIDs)
 	for _, source := range sources {
-		if err := source.scan(ctx, visitor{visitWay: c.addWay}, progress, "2/3 ways"); err != nil {
+		hasWays := false
+		visitWay := func(way *osm.Way) {
+			hasWays = true
+			c.addWay(way)
+		}
+		if err := source.scan(ctx, visitor{visitWay: visitWay}, progress, "2/3 ways"); err != nil {
 			return nil, err
+		}
+		if !hasWays {
+			return nil, fmt.Errorf("%s: %w", source.name, ErrEmptySource)
 		}
 	}
 	c.detailNodeIDs = nil

@@ -21,7 +21,7 @@ import (
 // Errors of Import about one source.
 var (
 	ErrUnknownFileType = errors.New("unknown file type, expected .osm.pbf or .osm")
-	ErrEmptySource     = errors.New("file is empty or holds no OpenStreetMap nodes")
+	ErrEmptySource     = errors.New("file is empty or holds no OpenStreetMap ways")
 	ErrCorruptSource   = errors.New("file is truncated or corrupt")
 )
 
@@ -66,21 +66,38 @@ func (v visitor) visitObject(object osm.Object) {
 	}
 }
 
-// validate finds the errors that need no reading, so that a mistyped last argument fails at once.
+// validate finds the errors that need no decoding, so that a bad last argument fails at once.
 func (s Source) validate() error {
 	if s.data != nil {
 		return nil
 	}
-	info, err := os.Stat(s.name)
+	file, size, err := s.openFile()
+	if err != nil {
+		return err
+	}
+	defer file.Close()
 	switch {
-	case err != nil:
-		return fmt.Errorf("open extract: %w", err)
-	case info.IsDir() || !s.hasExtension(".pbf") && !s.hasExtension(".osm"):
+	case !s.hasExtension(".pbf") && !s.hasExtension(".osm"):
 		return fmt.Errorf("%s: %w", s.name, ErrUnknownFileType)
-	case info.Size() == 0:
+	case size == 0:
 		return fmt.Errorf("%s: %w", s.name, ErrEmptySource)
+	case s.hasExtension(".pbf"):
+		if err := checkPBFBlocks(file, size); err != nil {
+			return fmt.Errorf("%s: %w: %w", s.name, ErrCorruptSource, err)
+		}
 	}
 	return nil
+}
+
+func (s Source) openFile() (file *os.File, size int64, err error) {
+	info, err := os.Stat(s.name)
+	if err == nil {
+		file, err = os.Open(s.name)
+	}
+	if err != nil {
+		return nil, 0, fmt.Errorf("open extract: %w", err)
+	}
+	return file, info.Size(), nil
 }
 
 func (s Source) hasExtension(extension string) bool {
@@ -96,20 +113,16 @@ func (s Source) scan(ctx context.Context, v visitor, progress io.Writer, passNam
 		return ctx.Err()
 	}
 
-	file, err := os.Open(s.name)
+	file, size, err := s.openFile()
 	if err != nil {
-		return fmt.Errorf("open extract: %w", err)
+		return err
 	}
-	defer func() { _ = file.Close() }()
-	info, err := file.Stat()
-	if err != nil {
-		return fmt.Errorf("open extract: %w", err)
-	}
-	bar := newProgressBar(progress, info.Size(), passName+" "+filepath.Base(s.name))
+	defer file.Close()
+	bar := newProgressBar(progress, size, passName+" "+filepath.Base(s.name))
 	input := progressbar.NewReader(file, bar)
 
 	scanner := s.newScanner(ctx, bufio.NewReader(&input), v)
-	defer func() { _ = scanner.Close() }()
+	defer scanner.Close()
 	for scanner.Scan() {
 		v.visitObject(scanner.Object())
 	}

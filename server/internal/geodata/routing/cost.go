@@ -10,10 +10,10 @@ type cost struct {
 }
 
 const (
-	// weightPerM makes a detour of 1 km worthwhile only if it saves over 80 s, since the fare grows with distance.
-	weightPerM = 80
-	// serviceEntryWeight makes a service road a shortcut only if it saves about 600 m of town streets.
-	serviceEntryWeight = 150 * 1000
+	// weightPerM makes a detour of 1 km worthwhile only if it saves over 100 s, since the fare grows with distance.
+	weightPerM = 100
+	// serviceEntryWeight makes a service road a shortcut only if it saves about 500 m of town streets.
+	serviceEntryWeight = 120 * 1000
 	// lastResortWeight equals an hour. A route accepts it only to reach an end or if all other roads are far longer.
 	lastResortWeight = 60 * 60 * 1000
 	// winterRoadWeightFactor makes a route prefer roads that are open all year.

@@ -99,11 +99,11 @@ func (g *Graph) listTurns(from edgeID) []turn {
 	return g.Turns[g.TurnOffsets[from]:g.TurnOffsets[from+1]]
 }
 
-// getTurnCost requires that the turn exists.
-func (g *Graph) getTurnCost(from, to edgeID) cost {
+// findTurn requires that the turn exists.
+func (g *Graph) findTurn(from, to edgeID) turn {
 	index := g.TurnOffsets[from]
 	for g.Turns[index].To != to {
 		index++
 	}
-	return g.Turns[index].Cost
+	return g.Turns[index]
 }

@@ -37,7 +37,7 @@ func (g *Graph) calculatePathCost(p *path) cost {
 	for index, edge := range p.edges {
 		total = total.add(g.getSegment(edge).Cost.scale(p.getUsedFraction(index)))
 		if index > 0 {
-			total = total.add(g.getTurnCost(p.edges[index-1], edge))
+			total = total.add(g.findTurn(p.edges[index-1], edge).Cost)
 		}
 	}
 	return total

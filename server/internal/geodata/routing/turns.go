@@ -56,20 +56,26 @@ func (b *builder) isTurnPossible(from, to edgeID) bool {
 	if !b.graph.isOpen(from) || !b.graph.isOpen(to) {
 		return false
 	}
-	junction := b.heads[from]
-	if to != getReverseEdge(from) {
-		return junction.Control != ControlBarrier
+	if to == getReverseEdge(from) {
+		return b.isUTurnPossible(from)
 	}
-	// A car reverses at an intersection or where it cannot continue, but not where one way merely follows another.
-	if len(junction.edges) != 2 || junction.Control == ControlBarrier || junction.Control == ControlGate {
+	return b.heads[from].Control != ControlBarrier
+}
+
+// isUTurnPossible permits a U-turn at an intersection of public roads and where the road ends for through traffic.
+func (b *builder) isUTurnPossible(from edgeID) bool {
+	junction, way := b.heads[from], b.graph.getWay(from)
+	if junction.Control == ControlBarrier || junction.Control == ControlGate {
 		return true
 	}
-	next := junction.edges[0]
-	if next == to {
-		next = junction.edges[1]
+	exitCount := 0
+	for _, edge := range junction.edges {
+		next := b.graph.getWay(edge)
+		if edge != getReverseEdge(from) && b.graph.isOpen(edge) && next.Use <= way.Use && !next.IsFerry {
+			exitCount++
+		}
 	}
-	nextWay := b.graph.getWay(next)
-	return !nextWay.AllowsForward || !nextWay.AllowsBackward || nextWay.Use != UsePublic || nextWay.IsFerry
+	return exitCount == 0 || exitCount > 1 && way.Use == UsePublic
 }
 
 func (b *builder) calculateTurnCost(from, to edgeID) cost {
