@@ -76,9 +76,8 @@ export function useUpdateUser() {
   return useMutation({
     mutationFn: api.account.update,
     onSuccess: (user) => {
-      // The navigator remounts for a new role or city, and its screens then fetch these again.
       if (user.role !== previous.role || user.cityId !== previous.cityId) {
-        ROLE_AND_CITY_KEYS.forEach((queryKey) => queryClient.removeQueries({ queryKey }));
+        ROLE_AND_CITY_KEYS.forEach((queryKey) => void queryClient.resetQueries({ queryKey }));
       }
       queryClient.setQueryData(queryKeys.user, user);
     },

@@ -10,7 +10,7 @@ import { useTripActionStore } from '../stores/trip-action-store';
 import { clearCache, queryClient, restoreCache } from './client';
 import { queryKeys } from './keys';
 
-const TOKEN_KEY = 'sessionToken';
+export const TOKEN_KEY = 'sessionToken';
 
 function activateToken(platform: Platform, token: string) {
   setHttpSession({

@@ -1,4 +1,50 @@
 import type { Translation } from '../../translation';
 import type { auth as english } from '../en/auth';
 
-export const auth: Translation<typeof english> = {};
+export const auth: Translation<typeof english> = {
+  phone: {
+    headline: 'Назовите цену.',
+    headlineAccent: 'Выберите водителя.',
+    tagline: 'Без диспетчера и наценок.',
+    invited: 'Вас пригласил друг. Код мы сохранили.',
+    deal: 'По рукам!',
+    label: 'Номер телефона',
+    submit: 'Получить код',
+  },
+  code: {
+    title: 'Введите код',
+    sentTo: 'Мы отправили СМС на {{phone}}',
+    label: 'Код из СМС',
+    checking: 'Проверяем код',
+    resend: 'Отправить новый код',
+    resendIn: 'Новый код через {{time}}',
+    resent: 'Мы отправили новый код',
+  },
+  signUp: {
+    title: 'Немного о вас',
+    name: 'Ваше имя',
+    namePlaceholder: 'Как к вам обращаться?',
+    nameRequired: 'Введите имя',
+    role: 'Роль',
+    city: 'Город',
+    chooseCity: 'Выберите город',
+    cityRequired: 'Выберите город',
+    locating: 'Определяем город…',
+    cityDetected: 'Определили по геопозиции',
+    cityNotOpen: 'Скоро откроемся',
+    outOfZone: 'Здесь сервис недоступен',
+    outOfZoneHint: 'Можно выбрать один из наших городов вручную.',
+    referralCode: 'Код друга (необязательно)',
+    referralHint: 'Код даёт скидку на первую поездку',
+    referralChecking: 'Проверяем код…',
+    referralAccepted: 'Код принят: скидка {{discount}} на первую поездку',
+    submit: 'Продолжить',
+  },
+  roles: {
+    passenger: 'Пассажир',
+    passengerHint: 'Называю свою цену',
+    driver: 'Водитель',
+    driverHint: 'Без комиссии',
+  },
+  inviteTooLate: 'Код друга действует только при регистрации, а у вас уже есть аккаунт.',
+};
