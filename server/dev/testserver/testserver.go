@@ -30,7 +30,7 @@ const (
 	// WaitTimeout bounds every wait for something that is expected to happen.
 	WaitTimeout = 20 * time.Second
 
-	pollInterval = 5 * time.Millisecond
+	pollInterval = time.Millisecond
 	poolSize     = 5
 )
 
@@ -99,9 +99,15 @@ func start(t testing.TB, databaseURL string, clock devserver.Clock, uploadDirect
 		assert.NoError(t, db.Close())
 	})
 
-	anonymous := server.NewClient("")
-	WaitUntil(t, "the server is ready", func() bool { return anonymous.Get("/healthz").Status == http.StatusOK })
+	server.WaitUntilReady()
 	return server
+}
+
+// WaitUntilReady waits until the server relays events.
+func (s *Server) WaitUntilReady() {
+	s.T.Helper()
+	anonymous := s.NewClient("")
+	WaitUntil(s.T, "the server is ready", func() bool { return anonymous.Get("/healthz").Status == http.StatusOK })
 }
 
 // AdvanceClock moves the clock and runs every job once.

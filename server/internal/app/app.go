@@ -122,6 +122,11 @@ func newMetrics(db *database.DB, hub *realtime.Hub) *prometheus.Registry {
 	return registry
 }
 
+// CountSockets returns the number of sockets connected to this process.
+func (a *App) CountSockets() int {
+	return a.hub.CountSockets()
+}
+
 func (a *App) checkReadiness(ctx context.Context) error {
 	if !a.listener.IsConnected() {
 		return apperror.New(api.ErrorCodeServiceUnavailable, "the event listener is not connected")

@@ -1,0 +1,96 @@
+package main
+
+import (
+	"context"
+	"log/slog"
+	"net"
+	"os"
+
+	"github.com/jonboulle/clockwork"
+	"github.com/prometheus/client_golang/prometheus/promhttp"
+	"github.com/urfave/cli/v3"
+	"golang.org/x/crypto/bcrypt"
+	"golang.org/x/sync/errgroup"
+
+	"porukam/server/internal/app"
+	"porukam/server/internal/auth"
+	"porukam/server/internal/database"
+	"porukam/server/internal/geodata"
+	"porukam/server/internal/httpapi"
+	"porukam/server/internal/push"
+)
+
+func newServeCommand() *cli.Command {
+	return &cli.Command{
+		Name:   "serve",
+		Usage:  "migrate the database, then serve the API, the sockets and the console",
+		Action: serve,
+	}
+}
+
+func serve(ctx context.Context, _ *cli.Command) error {
+	config, err := loadServeConfig()
+	if err != nil {
+		return err
+	}
+	slog.SetDefault(slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: config.LogLevel})))
+
+	db, err := openDatabase(ctx)
+	if err != nil {
+		return err
+	}
+	defer db.Close()
+	server, err := newApp(db, config)
+	if err != nil {
+		return err
+	}
+
+	listener, err := net.Listen("tcp", config.HTTPAddress)
+	if err != nil {
+		return err
+	}
+	group, ctx := errgroup.WithContext(ctx)
+	if config.MetricsAddress != "" {
+		metricsListener, err := net.Listen("tcp", config.MetricsAddress)
+		if err != nil {
+			return err
+		}
+		slog.Info("serving metrics", "address", metricsListener.Addr().String())
+		group.Go(func() error {
+			return app.ServeHTTP(ctx, metricsListener, promhttp.HandlerFor(server.Metrics, promhttp.HandlerOpts{}))
+		})
+	}
+	slog.Info("serving", "address", listener.Addr().String())
+	group.Go(func() error { return server.Serve(ctx, listener, server.Router) })
+	group.Go(func() error { server.RunJobs(ctx); return nil })
+	return group.Wait()
+}
+
+func newApp(db *database.DB, config serveConfig) (*app.App, error) {
+	datasets, err := loadDatasets(config.GeodataDirectory)
+	if err != nil {
+		return nil, err
+	}
+	options := app.Options{
+		DB: db, Clock: clockwork.NewRealClock(), Datasets: datasets, UploadDirectory: config.UploadDirectory,
+		Push: push.SocketSender{DB: db},
+		Auth: auth.Config{SessionSecret: config.SessionSecret, PhoneHashSecret: config.PhoneHashSecret, BcryptCost: bcrypt.DefaultCost},
+		HTTP: httpapi.Config{SupportEmail: config.SupportEmail, TrustedProxies: config.TrustedProxies, ConsoleDirectory: config.ConsoleDirectory},
+	}
+	return app.New(options)
+}
+
+// loadDatasets leaves a city closed when its dataset is missing or is demo data.
+func loadDatasets(directory string) (geodata.Catalog, error) {
+	datasets, err := geodata.LoadCatalog(directory)
+	if err != nil {
+		return nil, err
+	}
+	for _, area := range geodata.ListAreas() {
+		if dataset, exists := datasets[area.CityID]; !exists || dataset.IsDemo {
+			delete(datasets, area.CityID)
+			slog.Warn("city is not open: GEODATA_DIR has no imported dataset for it", "cityId", area.CityID)
+		}
+	}
+	return datasets, nil
+}

@@ -1,0 +1,181 @@
+package realtime_test
+
+import (
+	"runtime"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"go.uber.org/goleak"
+	"gorm.io/gorm"
+
+	"porukam/server/api"
+	"porukam/server/dev/apiclient"
+	"porukam/server/dev/testserver"
+	"porukam/server/internal/event"
+)
+
+func publishMessage(server *testserver.Server, recipient *testserver.Client, body string) {
+	message := api.PushMessage{Body: body, Data: api.PushData{Kind: api.PushKindDriverArrived}}
+	require.NoError(server.T, event.Publish(server.DB.WithContext(server.T.Context()),
+		event.Event{UserID: recipient.User.ID, Name: event.PushMessage, Payload: message}))
+}
+
+func TestHandshakeWithAnInvalidTokenIsUnauthorized(t *testing.T) {
+	t.Parallel()
+
+	_, err := testserver.Start(t).NewClient("invalid").TryOpenSocket()
+
+	assert.EqualError(t, err, "unauthorized")
+}
+
+func TestHandshakeBeforeSignUpIsRefused(t *testing.T) {
+	t.Parallel()
+
+	_, err := testserver.Start(t).SignIn(testserver.NewPhone()).TryOpenSocket()
+
+	assert.EqualError(t, err, "sign_up_required")
+}
+
+func TestHandshakeDuringADatabaseFailureIsNotUnauthorized(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	passenger := server.CreatePassenger()
+	require.NoError(t, server.DB.Close())
+
+	_, err := passenger.TryOpenSocket()
+
+	assert.EqualError(t, err, "service_unavailable")
+}
+
+func TestSixthSocketOfAUserIsRefused(t *testing.T) {
+	t.Parallel()
+	passenger := testserver.Start(t).CreatePassenger()
+	for range 5 {
+		passenger.OpenSocket()
+	}
+
+	_, err := passenger.TryOpenSocket()
+
+	assert.EqualError(t, err, "rate_limited")
+}
+
+func TestEventReachesOnlyItsUser(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	recipient := server.CreatePassenger()
+	recipientSocket, otherSocket := recipient.OpenSocket(), server.CreatePassenger().OpenSocket()
+
+	publishMessage(server, recipient, "")
+
+	assert.Equal(t, []event.Name{event.PushMessage}, server.TakeEventNames(recipientSocket))
+	assert.Empty(t, server.TakeEventNames(otherSocket))
+}
+
+func TestEventAboveTheNotifyLimitReachesASocketOnAnotherServer(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	recipient := server.CreatePassenger()
+	socket := server.StartPeer().NewClient(recipient.API.Token).OpenSocket()
+	expected := strings.Repeat("я", 20_000)
+
+	publishMessage(server, recipient, expected)
+
+	assert.Equal(t, expected, testserver.WaitForEvent[api.PushMessage](socket, event.PushMessage).Body)
+}
+
+func TestEventOfARolledBackTransactionIsNotSent(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	recipient := server.CreatePassenger()
+	socket := recipient.OpenSocket()
+
+	err := server.DB.Transact(t.Context(), func(tx *gorm.DB) error {
+		require.NoError(t, event.Publish(tx, event.NewAccountChanged(recipient.User.ID, api.AccountResourceCards)))
+		return assert.AnError
+	})
+
+	require.ErrorIs(t, err, assert.AnError)
+	assert.Empty(t, server.TakeEventNames(socket))
+}
+
+func TestLostListenConnectionMakesClientsReconnect(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	recipient := server.CreatePassenger()
+	socket := recipient.OpenSocket()
+
+	require.NoError(t, server.DB.WithContext(t.Context()).Exec(
+		"SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND query LIKE 'listen %'").Error)
+
+	socket.WaitForDisconnect()
+	server.WaitUntilReady()
+	reopened := recipient.OpenSocket()
+	publishMessage(server, recipient, "")
+	assert.Equal(t, []event.Name{event.PushMessage}, server.TakeEventNames(reopened))
+}
+
+func TestMalformedEventDisconnects(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	cases := map[string][]any{
+		"unknown event":         {"driver:pong", api.Position{}},
+		"no payload":            {"driver:ping"},
+		"payload is not object": {"driver:ping", "54,39"},
+		"missing longitude":     {"driver:ping", map[string]any{"lat": 54}},
+		"latitude is text":      {"driver:ping", map[string]any{"lat": "54", "lon": 39}},
+		"latitude out of range": {"driver:ping", api.Position{Lat: 91}},
+		"oversized payload":     {"driver:ping", map[string]any{"lat": 54, "lon": 39, "padding": strings.Repeat("x", 3000)}},
+	}
+	for name, arguments := range cases {
+		t.Run(name, func(t *testing.T) {
+			socket := server.CreateApprovedDriver().OpenSocket()
+
+			require.NoError(t, socket.Emit(arguments[0].(string), arguments[1:]...))
+
+			socket.WaitForDisconnect()
+		})
+	}
+}
+
+func TestPingFloodDisconnects(t *testing.T) {
+	t.Parallel()
+	socket := testserver.Start(t).CreateApprovedDriver().OpenSocket()
+
+	for range 200 {
+		require.NoError(t, socket.SendPing(api.Position{Lat: 54, Lon: 39}))
+	}
+
+	socket.WaitForDisconnect()
+}
+
+// Not parallel: it counts the goroutines of the whole process.
+func TestThousandConnectionsLeaveNoGoroutineOrMemory(t *testing.T) {
+	server := testserver.Start(t)
+	passenger := server.CreatePassenger()
+	reconnect := func(count int) {
+		for range count {
+			socket, err := passenger.API.OpenSocket(t.Context(), apiclient.SocketHandlers{OnEvent: func(event.Name, any) {}, OnDisconnect: func() {}})
+			require.NoError(t, err)
+			socket.Close()
+			testserver.WaitUntil(t, "the server drops the socket", func() bool { return server.CountSockets() == 0 })
+		}
+	}
+	reconnect(10)
+	baselineGoroutines, baselineHeapSize := goleak.IgnoreCurrent(), measureHeapSize()
+
+	reconnect(1000)
+
+	testserver.WaitUntil(t, "the goroutines have ended", func() bool { return goleak.Find(baselineGoroutines) == nil })
+	const allowedGrowth = 2 << 20 // A leaked socket holds about 50 KB.
+	assert.Less(t, measureHeapSize(), baselineHeapSize+allowedGrowth)
+}
+
+func measureHeapSize() uint64 {
+	runtime.GC()
+	runtime.GC() // The second cycle empties the sync.Pool caches.
+	var statistics runtime.MemStats
+	runtime.ReadMemStats(&statistics)
+	return statistics.HeapAlloc
+}
