@@ -17,6 +17,8 @@ import { useBottomPadding } from './use-bottom-padding';
 interface ScreenProps {
   title?: string;
   onBack?: () => void;
+  /** For a screen with no `onBack`. */
+  headerLeft?: ReactNode;
   headerRight?: ReactNode;
   /** Stays above the keyboard and the home bar while the content scrolls. */
   footer?: ReactNode;
@@ -29,6 +31,7 @@ interface ScreenProps {
 export function Screen({
   title,
   onBack,
+  headerLeft,
   headerRight,
   footer,
   scrollable = true,
@@ -45,6 +48,7 @@ export function Screen({
       {(title !== undefined || onBack) && (
         <View style={styles.header}>
           {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
+          {headerLeft}
           {title !== undefined && (
             <Text role="heading" variant="title" numberOfLines={2} style={styles.fill}>
               {title}

@@ -95,3 +95,19 @@ export const tones = {
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 
 export type Tone = keyof typeof tones;
+
+/** Swatches of the car colours that the API names. */
+export const carPaints = {
+  white: '#FFFFFF',
+  black: '#16181D',
+  grey: '#7B818C',
+  silver: '#C9CED6',
+  blue: '#2456C7',
+  red: '#D12B35',
+  green: '#25834F',
+  yellow: '#FFCB3D',
+  orange: '#F27F1B',
+  brown: '#77492B',
+  beige: '#E3D2B2',
+  purple: '#7442B3',
+};

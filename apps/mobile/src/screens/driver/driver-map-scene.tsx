@@ -1,0 +1,37 @@
+import { MapScene, type MapSceneProps } from '../../components';
+import { useDevicePosition, type Coordinate, type MapViewProps } from '../../platform';
+import { useCity } from '../../queries/account';
+
+const CITY_ZOOM = 13;
+const DRIVER_ZOOM = 15;
+
+type Props = Omit<MapSceneProps, 'map'> &
+  Pick<MapViewProps, 'route' | 'markers' | 'cameraKey'> & {
+    hasLocationPermission: boolean;
+    /** Kept in view together with the car. */
+    focus?: Coordinate[];
+  };
+
+/** A map scene with the driver's own car. A new position re-renders none of `children`. */
+export function DriverMapScene({
+  hasLocationPermission,
+  focus = [],
+  route,
+  markers,
+  cameraKey,
+  ...sceneProps
+}: Props) {
+  const city = useCity();
+  const position = useDevicePosition(hasLocationPermission);
+  const cars = position ? [{ id: 'own-car', ...position }] : [];
+
+  function getCamera() {
+    if (focus.length > 0) return { fit: [...cars, ...focus] };
+    if (position) return { center: position, zoom: DRIVER_ZOOM };
+    return { center: { lat: city.centerLat, lon: city.centerLon }, zoom: CITY_ZOOM };
+  }
+
+  return (
+    <MapScene map={{ camera: getCamera(), cameraKey, cars, route, markers }} {...sceneProps} />
+  );
+}

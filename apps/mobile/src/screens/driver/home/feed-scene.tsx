@@ -1,0 +1,116 @@
+import type { FeedItem } from '@porukam/api';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  EmptyState,
+  ErrorState,
+  MapLabel,
+  SheetList,
+  SkeletonRows,
+  useBottomPadding,
+} from '../../../components';
+import { getErrorMessage } from '../../../lib/error-messages';
+import { formatPrice } from '../../../lib/format';
+import type { MapMarker } from '../../../platform';
+import { useDriverStatistics, useFeed } from '../../../queries/driver';
+import { DriverMapScene } from '../driver-map-scene';
+import { SheetHeading } from '../sheet-heading';
+import { FeedCard } from './feed-card';
+import { TodaySummary } from './today-summary';
+import { useFeedEntries } from './use-feed-entries';
+
+const LIST_HEIGHT_RATIO = 0.62;
+
+function createPriceMarker({ id, pickup, offeredPrice }: FeedItem): MapMarker {
+  return {
+    id: `${id}/${offeredPrice}`,
+    coordinate: pickup,
+    anchor: 'bottom',
+    content: (
+      <View aria-hidden>
+        <MapLabel tone="highlight" label={formatPrice(offeredPrice)} />
+      </View>
+    ),
+  };
+}
+
+function FeedHeading({ orderCount }: { orderCount: number }) {
+  const { t } = useTranslation();
+  const today = useDriverStatistics().data?.week.days.at(-1);
+  return (
+    <SheetHeading
+      title={[t('driver.feed.title'), orderCount].filter(Boolean).join(' · ')}
+      detail={today && t('driver.shift.todayEarnings', { amount: formatPrice(today.earnings) })}
+    />
+  );
+}
+
+function EmptyFeed({ query }: { query: ReturnType<typeof useFeed> }) {
+  const { t } = useTranslation();
+  if (query.data) {
+    return (
+      <>
+        <EmptyState
+          isCompact
+          icon="radio-outline"
+          tone="success"
+          title={t('driver.feed.emptyTitle')}
+          message={t('driver.feed.emptyMessage')}
+        />
+        <TodaySummary />
+      </>
+    );
+  }
+  return query.error ? (
+    <ErrorState
+      isCompact
+      message={getErrorMessage(query.error)}
+      isRetrying={query.isFetching}
+      onRetry={query.refetch}
+    />
+  ) : (
+    <SkeletonRows rowCount={3} />
+  );
+}
+
+type Props = {
+  topBar: ReactNode;
+  hasLocationPermission: boolean;
+  onCounter: (item: FeedItem) => void;
+};
+
+export function FeedScene({ onCounter, ...sceneProps }: Props) {
+  const query = useFeed();
+  const feed = query.data ?? [];
+  const entries = useFeedEntries(query.data);
+  const paddingBottom = useBottomPadding();
+
+  if (entries.length === 0) {
+    return (
+      <DriverMapScene {...sceneProps}>
+        <EmptyFeed query={query} />
+      </DriverMapScene>
+    );
+  }
+  return (
+    <DriverMapScene
+      {...sceneProps}
+      focus={feed.map(({ pickup }) => pickup)}
+      markers={feed.map(createPriceMarker)}
+      heightRatio={LIST_HEIGHT_RATIO}
+    >
+      <FeedHeading orderCount={feed.length} />
+      <SheetList
+        data={entries}
+        keyExtractor={({ item }) => item.id}
+        contentContainerStyle={{ paddingBottom }}
+        // The key stops FlashList from reusing one order's pending request for another.
+        renderItem={({ item: entry }) => (
+          <FeedCard key={entry.item.id} {...entry} onCounter={onCounter} />
+        )}
+      />
+    </DriverMapScene>
+  );
+}
