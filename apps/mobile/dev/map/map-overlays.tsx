@@ -1,0 +1,109 @@
+import type { CSSProperties } from 'react';
+
+import { CarDrawing } from '../../src/components';
+import {
+  CAR_GLIDE_MS,
+  ROUTE_WIDTH,
+  type Coordinate,
+  type MapCar,
+  type MapViewProps,
+} from '../../src/platform/map';
+import {
+  getOffset,
+  getPointsPerMeter,
+  type Point,
+  type Viewport,
+} from '../../src/platform/map-viewport';
+import { PulseRings } from '../../src/platform/pulse-rings';
+import { useCarHeading } from '../../src/platform/use-car-heading';
+import { useTheme } from '../../src/theme';
+import { interpolateNumber, useTween } from './use-tween';
+
+type Pose = Coordinate & { heading: number };
+type ToPoint = (coordinate: Coordinate) => Point;
+
+/** A car completes its turn in this fraction of a glide. */
+const TURN_FRACTION = 0.2;
+
+function interpolatePose(from: Pose, to: Pose, progress: number): Pose {
+  const shortestTurn = ((((to.heading - from.heading) % 360) + 540) % 360) - 180;
+  return {
+    lat: interpolateNumber(from.lat, to.lat, progress),
+    lon: interpolateNumber(from.lon, to.lon, progress),
+    heading: from.heading + shortestTurn * Math.min(1, progress / TURN_FRACTION),
+  };
+}
+
+function getPlacementStyle({ x, y }: Point, transform: string): CSSProperties {
+  return {
+    position: 'absolute',
+    display: 'flex',
+    width: 'max-content',
+    transform: `translate(${x}px, ${y}px) ${transform}`,
+  };
+}
+
+function GlidingCar({ car, toPoint }: { car: MapCar; toPoint: ToPoint }) {
+  const target = { lat: car.lat, lon: car.lon, heading: useCarHeading(car) };
+  const [pose = target] = useTween(target, {
+    durationMs: CAR_GLIDE_MS,
+    interpolate: interpolatePose,
+  });
+  const transform = `translate(-50%, -50%) rotate(${pose.heading}deg)`;
+
+  return (
+    <div data-testid="map-car" style={getPlacementStyle(toPoint(pose), transform)}>
+      <CarDrawing />
+    </div>
+  );
+}
+
+type Props = MapViewProps & { viewport: Viewport; areaCenter: Point };
+
+export function MapOverlays({ viewport, areaCenter, pulse, route, cars, markers }: Props) {
+  const { colors } = useTheme();
+  const toPoint: ToPoint = (coordinate) => {
+    const { x, y } = getOffset(viewport, coordinate);
+    return { x: areaCenter.x + x, y: areaCenter.y + y };
+  };
+
+  return (
+    <div style={{ position: 'absolute', inset: 0, pointerEvents: 'none' }}>
+      {pulse && (
+        <PulseRings
+          center={toPoint(pulse.center)}
+          radius={pulse.radiusM * getPointsPerMeter(viewport)}
+        />
+      )}
+      {route && (
+        <svg aria-hidden width="100%" height="100%" style={{ position: 'absolute' }}>
+          <polyline
+            points={route
+              .map(toPoint)
+              .map(({ x, y }) => `${x},${y}`)
+              .join(' ')}
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={ROUTE_WIDTH}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </svg>
+      )}
+      {cars?.map((car) => (
+        <GlidingCar key={car.id} car={car} toPoint={toPoint} />
+      ))}
+      {markers?.map(({ id, coordinate, anchor, content }) => (
+        <div
+          key={id}
+          style={getPlacementStyle(
+            toPoint(coordinate),
+            `translate(-50%, ${anchor === 'bottom' ? '-100%' : '-50%'})`,
+          )}
+        >
+          {content}
+        </div>
+      ))}
+    </div>
+  );
+}
