@@ -1,5 +1,5 @@
 import polyline from '@mapbox/polyline';
-import type { Order } from '@porukam/api';
+import type { Route } from '@porukam/api';
 import { useMemo } from 'react';
 
 import { useFormatters } from '../lib/format';
@@ -23,8 +23,7 @@ export function createDropoffMarker(coordinate: Coordinate, label?: string): Map
   };
 }
 
-type RouteOverview = Pick<Order, 'pickup' | 'dropoff'> &
-  Partial<Pick<Order, 'polyline' | 'durationS'>>;
+type RouteOverview = { pickup: Coordinate; dropoff: Coordinate } & Partial<Route>;
 
 /** The map props that show a whole route: its line, both markers and the travel time. */
 export function useRouteMap({

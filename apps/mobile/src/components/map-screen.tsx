@@ -72,7 +72,8 @@ export function MapScene({
   );
   const [recenterCount, setRecenterCount] = useState(0);
   const [movedCameraKey, setMovedCameraKey] = useState<string>();
-  const cameraKey = `${sceneId}/${map.cameraKey}/${recenterCount}`;
+  // An overlay marks the camera's centre, so the map must follow when the sheet moves that centre.
+  const cameraKey = [sceneId, map.cameraKey, recenterCount, overlay ? sheetHeight : 0].join('/');
   const insets = { top: topInset ?? defaultTopInset, bottom: sheetHeight };
 
   useLayoutEffect(() => {
@@ -92,7 +93,7 @@ export function MapScene({
     <>
       <View pointerEvents="box-none" style={[styles.visibleArea, insets]}>
         {overlay}
-        {(onRecenter || movedCameraKey === cameraKey) && (
+        {(onRecenter || (!overlay && movedCameraKey === cameraKey)) && (
           <IconButton
             variant="map"
             icon="locate"

@@ -1,0 +1,35 @@
+import type { Order } from '@porukam/api';
+import { useTranslation } from 'react-i18next';
+
+import { MapScene, MapTopBar, Notice, useDialPhone, useRouteMap } from '../../../components';
+import { MenuButton } from '../menu-button';
+import { DuePaymentActions } from './due-payment-actions';
+import { PaymentResult } from './payment-result';
+
+/** Replaces the map home while the payment of `order` is pending or due. */
+export function UnpaidOrderScene({ order }: { order: Order }) {
+  const { t } = useTranslation();
+  const map = useRouteMap({ ...order, durationS: undefined });
+  const dialPhone = useDialPhone();
+  const isDue = order.paymentStatus === 'due';
+  const phone = order.driver?.phone;
+
+  return (
+    <MapScene
+      map={map}
+      topBar={<MapTopBar left={<MenuButton />} />}
+      footer={isDue && <DuePaymentActions order={order} />}
+    >
+      <PaymentResult order={order} iconSize={56} />
+      <Notice
+        icon="lock-closed-outline"
+        message={t(isDue ? 'passenger.payment.blockedByDue' : 'passenger.payment.blockedByPending')}
+        action={
+          phone
+            ? { label: t('passenger.payment.callDriver'), onPress: () => dialPhone(phone) }
+            : undefined
+        }
+      />
+    </MapScene>
+  );
+}
