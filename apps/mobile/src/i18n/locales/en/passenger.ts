@@ -136,6 +136,7 @@ export const passenger = {
     onTrip: { status: 'On trip', title: '{{duration}} to go' },
     waiting: 'Waiting',
     cancel: 'Cancel ride',
+    cancelQueued: 'We will cancel as soon as the connection returns.',
   },
   cancelled: {
     byPassenger: 'Order cancelled',

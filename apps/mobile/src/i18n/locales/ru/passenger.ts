@@ -145,6 +145,7 @@ export const passenger: Translation<typeof english> = {
     onTrip: { status: 'В пути', title: 'Ещё {{duration}}' },
     waiting: 'Ожидание',
     cancel: 'Отменить поездку',
+    cancelQueued: 'Отменим, как только появится связь.',
   },
   cancelled: {
     byPassenger: 'Заказ отменён',

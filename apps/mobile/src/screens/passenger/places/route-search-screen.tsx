@@ -80,7 +80,11 @@ export function RouteSearchScreen({
           ))}
         </AddressInputGroup>
         <ChipRow>
-          <Chip icon="map-outline" label={t('passenger.places.chooseOnMap')} onPress={chooseOnMap} />
+          <Chip
+            icon="map-outline"
+            label={t('passenger.places.chooseOnMap')}
+            onPress={chooseOnMap}
+          />
           <Chip
             icon="swap-vertical"
             label={t('passenger.places.swap')}

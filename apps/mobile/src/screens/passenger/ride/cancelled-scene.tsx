@@ -10,8 +10,7 @@ import { RepeatOrderScene } from '../repeat-order-scene';
 export function CancelledScene({ order }: { order: Order }) {
   const { t } = useTranslation();
   const isCancelledByDriver = order.cancelledBy === 'driver';
-  // A cancellation that is still in the offline queue has no `cancelledBy`.
-  const isOwnCancellation = (order.cancelledBy ?? 'passenger') === 'passenger';
+  const isOwnCancellation = order.cancelledBy === 'passenger';
 
   useEffect(() => {
     if (isOwnCancellation) {
@@ -40,7 +39,10 @@ export function CancelledScene({ order }: { order: Order }) {
         })}
       />
       {order.cancelReason && order.cancelReason !== 'other' && (
-        <Notice icon="chatbubble-outline" message={t(`common.cancelReasons.${order.cancelReason}`)} />
+        <Notice
+          icon="chatbubble-outline"
+          message={t(`common.cancelReasons.${order.cancelReason}`)}
+        />
       )}
     </RepeatOrderScene>
   );

@@ -6,12 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   CancelOrderDialog,
+  FieldMessage,
   IconButton,
   SafetyDialog,
   useDialPhone,
   useShareTrip,
 } from '../../../components';
-import { submitTripAction } from '../../../queries/trip-actions';
+import { submitTripAction, useQueuedTripActions } from '../../../queries/trip-actions';
+import { useIsOnline } from '../../../stores/connection-store';
 
 const CANCEL_REASONS: CancelReason[] = [
   'plans_changed',
@@ -29,6 +31,13 @@ export function RideActions({ order }: { order: Order }) {
   const closeDialog = () => setOpenDialog(undefined);
   const phone = order.driver?.phone;
   const canCancel = order.status !== 'on_trip';
+  const isCancelQueued = useQueuedTripActions(order.id).length > 0;
+  const isOnline = useIsOnline();
+
+  function cancelRide(reason: CancelReason | undefined) {
+    closeDialog();
+    submitTripAction({ orderId: order.id, type: 'cancel', reason });
+  }
 
   return (
     <>
@@ -57,14 +66,18 @@ export function RideActions({ order }: { order: Order }) {
         <Button
           variant="dangerText"
           label={t('passenger.ride.cancel')}
+          loading={isCancelQueued}
           onPress={() => setOpenDialog('cancel')}
         />
+      )}
+      {isCancelQueued && !isOnline && (
+        <FieldMessage align="center" hint={t('passenger.ride.cancelQueued')} />
       )}
       <SafetyDialog order={order} visible={openDialog === 'safety'} onDismiss={closeDialog} />
       <CancelOrderDialog
         visible={canCancel && openDialog === 'cancel'}
         reasons={CANCEL_REASONS}
-        onConfirm={(reason) => submitTripAction({ orderId: order.id, type: 'cancel', reason })}
+        onConfirm={cancelRide}
         onDismiss={closeDialog}
       />
     </>
