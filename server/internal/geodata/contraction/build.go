@@ -2,8 +2,11 @@ package contraction
 
 import "slices"
 
-// maxWitnessVertexCount bounds one witness search. Stopping early only adds a shortcut that was not needed.
-const maxWitnessVertexCount = 100
+// These bound the vertices that one witness search visits. Stopping early only yields a shortcut that was not needed.
+const (
+	priorityVisitLimit    = 12
+	contractionVisitLimit = 100
+)
 
 // builder holds the remaining graph. A contracted vertex keeps its own links but leaves its neighbours' lists.
 type builder struct {
@@ -55,25 +58,25 @@ func Build(vertexCount int, arcs []Arc) *Hierarchy {
 func (b *builder) contractAll() []int32 {
 	var candidates queue
 	for vertex := range int32(len(b.levels)) {
-		candidates.push(queueItem{priority: b.calculatePriority(vertex, b.findShortcuts(vertex)), vertex: vertex})
+		candidates.push(queueItem{priority: b.calculatePriority(vertex), vertex: vertex})
 	}
 	order := make([]int32, 0, len(b.levels))
 	for len(candidates) > 0 {
 		vertex := candidates.pop().vertex
-		shortcuts := b.findShortcuts(vertex)
-		if priority := b.calculatePriority(vertex, shortcuts); priority > candidates.getMinimumPriority() {
+		if priority := b.calculatePriority(vertex); priority > candidates.getMinimumPriority() {
 			candidates.push(queueItem{priority: priority, vertex: vertex})
 			continue
 		}
-		b.contractVertex(vertex, shortcuts)
+		b.contractVertex(vertex)
 		order = append(order, vertex)
 	}
 	return order
 }
 
 // calculatePriority is low for a vertex whose contraction keeps the graph sparse and the hierarchy shallow.
-func (b *builder) calculatePriority(vertex int32, shortcuts []shortcut) int32 {
+func (b *builder) calculatePriority(vertex int32) int32 {
 	const scale = 1000
+	shortcuts := b.findShortcuts(vertex, priorityVisitLimit)
 	removedLinkCount, removedArcCount, addedArcCount := 1, 1, 0
 	for _, links := range [][]builderLink{b.incoming[vertex], b.outgoing[vertex]} {
 		for _, link := range links {
@@ -88,10 +91,10 @@ func (b *builder) calculatePriority(vertex int32, shortcuts []shortcut) int32 {
 }
 
 // findShortcuts returns the shortcuts that the removal of vertex requires. The next call reuses the slice.
-func (b *builder) findShortcuts(vertex int32) []shortcut {
+func (b *builder) findShortcuts(vertex int32, visitLimit int) []shortcut {
 	b.shortcuts = b.shortcuts[:0]
 	for _, in := range b.incoming[vertex] {
-		b.searchWitnesses(in, vertex)
+		b.searchWitnesses(in, vertex, visitLimit)
 		for _, out := range b.outgoing[vertex] {
 			if weight := in.Weight + out.Weight; weight < b.witnesses.weights[out.Neighbor] {
 				arc := Arc{From: in.Neighbor, To: out.Neighbor, Weight: weight}
@@ -103,12 +106,17 @@ func (b *builder) findShortcuts(vertex int32) []shortcut {
 }
 
 // searchWitnesses looks for paths from the tail of in to the successors of bypassed that avoid bypassed.
-func (b *builder) searchWitnesses(in builderLink, bypassed int32) {
+func (b *builder) searchWitnesses(in builderLink, bypassed int32, visitLimit int) {
 	tree := b.witnesses
 	tree.reset()
 	tree.relax(in.Neighbor, noVertex, 0)
-	for range maxWitnessVertexCount {
-		if tree.queue.getMinimumPriority() > b.getUnwitnessedWeight(in, bypassed) {
+	var maxWeight int32
+	for visitCount := range visitLimit {
+		// The bound falls as witnesses appear, but recomputing it costs as much as a visit.
+		if visitCount%8 == 0 {
+			maxWeight = b.getUnwitnessedWeight(in, bypassed)
+		}
+		if tree.queue.getMinimumPriority() > maxWeight {
 			return
 		}
 		vertex, isCurrent := tree.popVertex()
@@ -116,8 +124,8 @@ func (b *builder) searchWitnesses(in builderLink, bypassed int32) {
 			continue
 		}
 		for _, link := range b.outgoing[vertex] {
-			if link.Neighbor != bypassed {
-				tree.relax(link.Neighbor, vertex, tree.weights[vertex]+link.Weight)
+			if weight := tree.weights[vertex] + link.Weight; weight <= maxWeight && link.Neighbor != bypassed {
+				tree.relax(link.Neighbor, vertex, weight)
 			}
 		}
 	}
@@ -135,7 +143,8 @@ func (b *builder) getUnwitnessedWeight(in builderLink, bypassed int32) int32 {
 	return highestWeight
 }
 
-func (b *builder) contractVertex(vertex int32, shortcuts []shortcut) {
+func (b *builder) contractVertex(vertex int32) {
+	shortcuts := b.findShortcuts(vertex, contractionVisitLimit)
 	detachNeighbors := func(links []builderLink, neighborLinks [][]builderLink) {
 		for _, link := range links {
 			neighborLinks[link.Neighbor] = slices.DeleteFunc(neighborLinks[link.Neighbor], func(other builderLink) bool {
