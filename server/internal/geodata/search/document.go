@@ -23,10 +23,17 @@ const (
 	roleContext
 )
 
+// wordForms is shared by all occurrences of a word.
+type wordForms struct {
+	// texts holds the street type or number that the word stands for, if any, then the word and its romanization.
+	texts []string
+	// termIDs has one element per text. newVocabulary fills it in.
+	termIDs []int
+}
+
 type documentWord struct {
-	// forms holds the street type or number that the word stands for, if any, then the word and its romanization.
-	forms []string
-	role  wordRole
+	termIDs []int
+	role    wordRole
 }
 
 // document is one name of a place, prepared for matching.
@@ -34,57 +41,63 @@ type document struct {
 	id    int
 	place *place
 	words []documentWord
-	// penalty is zero for the name that is shown.
+	// penalty ranks the kind of the place and, unless this name is the one shown, the name.
 	penalty int
 }
 
-// documentBuilder shares the forms of repeated words between documents.
 type documentBuilder struct {
-	formsByWord map[string][]string
+	formsByWord map[string]wordForms
 	documents   []*document
 }
 
 func (b *documentBuilder) addDocument(place *place, name string, penalty int, contexts ...string) {
-	words := b.splitName(name, place.kind == KindStreet)
-	if place.identity == "" {
-		place.identity = computeIdentity(words)
+	var words []documentWord
+	var identityParts []string
+	addWord := func(text string, role wordRole) {
+		forms := b.getForms(text)
+		words = append(words, documentWord{forms.termIDs, role})
+		if role == roleName || role == roleNumber || role == roleStreetType {
+			identityParts = append(identityParts, forms.texts[0])
+		}
 	}
+
 	// Keywords come first, so that "аптека" finds the nearest pharmacy and not the one with the shortest name.
 	for keyword := range strings.FieldsSeq(categoryKeywords[place.category]) {
-		words = slices.Insert(words, 0, b.newWord(keyword, roleKeyword))
+		addWord(keyword, roleKeyword)
+	}
+	tokens := removeOrdinalEndings(splitTokens(name))
+	typeIndex := -1
+	if place.kind == KindStreet {
+		if typeIndex = findStreetTypeIndex(tokens); typeIndex < 0 {
+			addWord(defaultStreetType, roleStreetType)
+		}
+	}
+	for index, token := range tokens {
+		addWord(token.text, findNameRole(tokens, index, typeIndex))
 	}
 	for _, context := range contexts {
 		for _, token := range removeOrdinalEndings(splitTokens(context)) {
-			words = append(words, b.newWord(token.text, roleContext))
+			addWord(token.text, roleContext)
 		}
 	}
-	words = slices.Clone(words[:min(len(words), maxDocumentWordCount)])
-	b.documents = append(b.documents, &document{len(b.documents), place, words, penalty})
+
+	if place.identity == "" {
+		slices.Sort(identityParts)
+		place.identity = strings.Join(identityParts, " ")
+	}
+	b.documents = append(b.documents, &document{len(b.documents), place, slices.Clone(takeFirst(words, maxDocumentWordCount)), penalty})
 }
 
-func (b *documentBuilder) splitName(name string, isStreet bool) []documentWord {
-	tokens := removeOrdinalEndings(splitTokens(name))
-	typeIndex := -1
-	if isStreet {
-		typeIndex = findStreetTypeIndex(tokens)
+func findNameRole(tokens []token, index, typeIndex int) wordRole {
+	switch token := tokens[index]; {
+	case index == typeIndex:
+		return roleStreetType
+	case token.isNumber() || ordinalNumbers.contains(token.text):
+		return roleNumber
+	case token.isLetter() || fillerWords.contains(token.text) || isPartOfRegion(tokens, index):
+		return roleFiller
 	}
-	var words []documentWord
-	for index, token := range tokens {
-		role := roleName
-		switch {
-		case index == typeIndex:
-			role = roleStreetType
-		case token.isNumber() || ordinalNumbers.contains(token.text):
-			role = roleNumber
-		case token.isLetter() || fillerWords.contains(token.text) || isPartOfRegion(tokens, index):
-			role = roleFiller
-		}
-		words = append(words, b.newWord(token.text, role))
-	}
-	if isStreet && typeIndex < 0 {
-		words = append(words, b.newWord(defaultStreetType, roleStreetType))
-	}
-	return words
+	return roleName
 }
 
 // findStreetTypeIndex returns -1 for a name with no type. In "Набережная улица" the type is "улица".
@@ -98,23 +111,12 @@ func findStreetTypeIndex(tokens []token) int {
 	return slices.IndexFunc(tokens, func(token token) bool { return streetTypes.contains(token.text) })
 }
 
-func (b *documentBuilder) newWord(text string, role wordRole) documentWord {
-	forms, isKnown := b.formsByWord[text]
+func (b *documentBuilder) getForms(word string) wordForms {
+	forms, isKnown := b.formsByWord[word]
 	if !isKnown {
-		forms = slices.Compact(append(strings.Fields(findMeanings(text)), text, romanize(text)))
-		b.formsByWord[text] = forms
+		forms.texts = slices.Compact(append(strings.Fields(findMeanings(word)), word, romanize(word)))
+		forms.termIDs = make([]int, len(forms.texts))
+		b.formsByWord[word] = forms
 	}
-	return documentWord{forms, role}
-}
-
-// computeIdentity returns the same text for the spellings of one name, such as "улица им. Репина" and "ул. Репина".
-func computeIdentity(words []documentWord) string {
-	var parts []string
-	for _, word := range words {
-		if word.role == roleName || word.role == roleNumber || word.role == roleStreetType {
-			parts = append(parts, word.forms[0])
-		}
-	}
-	slices.Sort(parts)
-	return strings.Join(parts, " ")
+	return forms
 }

@@ -79,6 +79,7 @@ func createCityIndex() *search.Index {
 		createStreet(2900, "Рязанская улица", "2"),
 		createStreet(3100, "улица Горького", "2Б"),
 		createStreet(3300, "Железнодорожная улица", "2"),
+		createStreet(3400, "Рабоче-Крестьянская улица", "6"),
 		createObject(100, "highway=bus_stop|name=Улица Есенина"),
 		createObject(1000, "highway=bus_stop|name=Вокзал"),
 		createObject(210, "amenity=pharmacy|name=Будь здоров|addr:street=улица Ленина|addr:housenumber=5"),

@@ -65,21 +65,27 @@ func readHouseSuffix(tokens []token, index int) (suffix string, tokenCount int) 
 
 	letters := houseLetters.Replace(current.text)
 	part := cmp.Or(buildingParts[letters], buildingParts[romanize(current.text)])
-	followsNumber := tokens[index-1].isNumber()
+	canBeLetter := tokens[index-1].isNumber() || letterWords.contains(tokens[index-1].text)
 	switch {
-	case part != "" && (next.isNumber() || isLast):
-		return part + next.text, min(2, len(tokens)-index)
+	case part != "" && next.isNumber():
+		return part + next.text, 2
 	case part != "" && next.isLetter() && !current.isLetter():
 		return part + houseLetters.Replace(next.text), 2
-	case letterWords.contains(current.text) && (next.isLetter() || isLast):
-		return houseLetters.Replace(next.text), min(2, len(tokens)-index)
-	case followsNumber && current.isLetter() && !strings.Contains(current.separator, ","):
+	case letterWords.contains(current.text) || part != "" && isLast && !current.isLetter():
+		// "лит." adds nothing to the key, and neither does a "корпус" whose number is not typed yet.
+		return "", 1
+	case canBeLetter && current.isLetter() && !strings.Contains(current.separator, ","):
 		return letters, 1
-	case followsNumber && current.separator == "" && next.isNumber() && next.separator == "":
-		// A letter and a building part with no spaces: "15Ас1".
+	case canBeLetter && next.isNumber() && isLetterWithPart(letters):
 		return letters + next.text, 2
 	}
 	return "", 0
+}
+
+// isLetterWithPart recognises the "ас" of "15Ас1".
+func isLetterWithPart(word string) bool {
+	letters := []rune(word)
+	return len(letters) == 2 && buildingParts.contains(string(letters[1]))
 }
 
 // isSlashVariantOf reports whether the two differ only as "10/2" and "10 к2" do, which people use interchangeably.

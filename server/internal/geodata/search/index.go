@@ -1,6 +1,7 @@
 package search
 
 import (
+	"regexp"
 	"slices"
 
 	"github.com/tidwall/rtree"
@@ -13,6 +14,9 @@ const (
 	// A POI labels a point only when it is this much nearer than any house.
 	addressPreferenceM = 20
 )
+
+// hyphenatedWord matches the joint of "Рабоче-Крестьянская", which people also write as one word.
+var hyphenatedWord = regexp.MustCompile(`(\pL)-(\pL)`)
 
 // Result is a found place.
 type Result struct {
@@ -36,15 +40,18 @@ type Index struct {
 // NewIndex indexes the entries of the city named cityName.
 func NewIndex(cityName string, entries []Entry) *Index {
 	settlements := newSettlementLocator(cityName, entries)
-	builder := documentBuilder{formsByWord: map[string][]string{}}
+	builder := documentBuilder{formsByWord: map[string]wordForms{}}
 	index := &Index{cityWord: romanize(getToken(splitTokens(cityName), 0).text)}
 	index.addStreets(entries, settlements, &builder)
 	namedPlaces := index.addNamedPlaces(entries, settlements, &builder)
-	index.vocabulary, index.documentCount = newVocabulary(builder.documents), len(builder.documents)
+	index.vocabulary, index.documentCount = newVocabulary(builder.formsByWord, builder.documents), len(builder.documents)
 
 	index.hubs = selectHubs(namedPlaces, cityName, findCityCenter(cityName, entries))
 	for _, hub := range index.hubs {
 		hub.isHub = true
+	}
+	for _, document := range builder.documents {
+		document.penalty += getKindPenalty(document.place)
 	}
 	return index
 }
@@ -54,6 +61,9 @@ func (index *Index) addStreets(entries []Entry, settlements *settlementLocator, 
 	for _, group := range groupStreets(entries, settlements) {
 		street, otherNames := newStreet(group, parsedNumbers)
 		builder.addDocument(street, street.label, 0, group.settlement)
+		if joinedName := hyphenatedWord.ReplaceAllString(street.label, "$1$2"); joinedName != street.label {
+			builder.addDocument(street, joinedName, penaltyOtherName, group.settlement)
+		}
 		for _, name := range otherNames {
 			builder.addDocument(street, name, penaltyOtherStreetName, group.settlement)
 		}
@@ -67,7 +77,7 @@ func (index *Index) addNamedPlaces(entries []Entry, settlements *settlementLocat
 	var places []*place
 	for entryIndex := range entries {
 		entry := &entries[entryIndex]
-		if entry.Kind == KindAddress || entry.Kind == KindStreet {
+		if entry.Kind == KindAddress || entry.Kind == KindStreet || settlements.isRepeated(entry) {
 			continue
 		}
 		settlement := settlements.findName(entry)
@@ -110,7 +120,9 @@ func findCityCenter(cityName string, entries []Entry) geo.Point {
 // Search returns at most limit matches of query: best first, and nearest to near among equals.
 // When a street lacks the requested house, the street itself precedes the houses with the nearest numbers.
 func (index *Index) Search(query string, near geo.Point, limit int) []Result {
-	return rankMatches(index.findMatches(parseQuery(query, index.cityWord)), near, limit)
+	ranking := ranking{near: near, limit: limit}
+	index.rankDocuments(parseQuery(query, index.cityWord), &ranking)
+	return ranking.listResults()
 }
 
 // FindNearest returns the address or POI nearest to point, or false when there is none within 100 m.

@@ -1,48 +1,37 @@
 package search
 
 import (
+	"math"
 	"slices"
+	"unicode/utf8"
 )
 
-// match is a place whose name fits a reading. Its house number is resolved during ranking.
-type match struct {
-	place   *place
-	reading *reading
-	penalty int
-}
-
-// findMatches scores, for each reading, every document that shares a significant word with it.
-func (index *Index) findMatches(readings []reading) []match {
-	var matches []match
-	patternsByWord := map[queryWord][]pattern{}
+// rankDocuments scores, for each reading, the documents that have one of its leading words.
+func (index *Index) rankDocuments(readings []reading, ranking *ranking) {
+	matchesByWord := map[queryWord]*wordMatches{}
 	isScored := make([]bool, index.documentCount)
 	for readingIndex := range readings {
 		reading := &readings[readingIndex]
-		patterns := make([][]pattern, len(reading.words))
-		for wordIndex, word := range reading.words {
+		var readingMatches []*wordMatches
+		for _, word := range reading.words {
 			word.isLast = false
-			if patternsByWord[word] == nil {
-				patternsByWord[word] = index.vocabulary.listPatterns(word)
+			if matchesByWord[word] == nil {
+				matchesByWord[word] = index.vocabulary.matchWord(word)
 			}
-			patterns[wordIndex] = patternsByWord[word]
+			readingMatches = append(readingMatches, matchesByWord[word])
 		}
 
 		clear(isScored)
-		for _, pattern := range slices.Concat(patterns[:countLeadingWords(reading.words)]...) {
-			for _, term := range index.vocabulary.findTerms(pattern) {
-				for _, document := range term.documents {
-					if isScored[document.id] {
-						continue
-					}
-					isScored[document.id] = true
-					if penalty, isMatch := scoreDocument(document, reading, patterns); isMatch {
-						matches = append(matches, match{document.place, reading, penalty})
-					}
-				}
+		for document, wordPenalty := range index.vocabulary.iterateDocuments(readingMatches[:countLeadingWords(reading.words)]) {
+			if isScored[document.id] || !ranking.canAccept(reading.penalty+document.penalty+wordPenalty) {
+				continue
+			}
+			isScored[document.id] = true
+			if penalty, isMatch := scoreDocument(document, reading, readingMatches); isMatch {
+				ranking.addPlace(document.place, reading, penalty)
 			}
 		}
 	}
-	return matches
 }
 
 // countLeadingWords returns the number of words of the most telling class, which come first and select the candidates.
@@ -54,7 +43,7 @@ func countLeadingWords(words []queryWord) int {
 }
 
 // scoreDocument pairs each query word with one word of the document. Every number and half of the plain words must pair.
-func scoreDocument(document *document, reading *reading, patterns [][]pattern) (penalty int, isMatch bool) {
+func scoreDocument(document *document, reading *reading, readingMatches []*wordMatches) (penalty int, isMatch bool) {
 	place := document.place
 	if reading.house.key != "" && place.kind != KindStreet && place.address.key != reading.house.key {
 		return 0, false
@@ -63,7 +52,7 @@ func scoreDocument(document *document, reading *reading, patterns [][]pattern) (
 	var pairedWords uint64
 	plainWordBalance, hasKeyword := 0, false
 	for wordIndex, word := range reading.words {
-		pairIndex, pairPenalty := findPair(document, word, patterns[wordIndex], pairedWords)
+		pairIndex, pairPenalty := findPair(document, word, readingMatches[wordIndex], pairedWords)
 		switch {
 		case pairIndex >= 0:
 			pairedWords |= 1 << pairIndex
@@ -84,21 +73,30 @@ func scoreDocument(document *document, reading *reading, patterns [][]pattern) (
 	if !hasKeyword {
 		penalty += scoreUntypedWords(document, pairedWords)
 	}
-	return penalty + document.penalty + reading.penalty + getKindPenalty(place), pairedWords != 0 && plainWordBalance >= 0
+	return penalty + document.penalty + reading.penalty, pairedWords != 0 && plainWordBalance >= 0
 }
 
 // findPair returns the index of the best unpaired document word, or -1.
-func findPair(document *document, word queryWord, patterns []pattern, pairedWords uint64) (pairIndex, penalty int) {
-	for _, pattern := range patterns {
-		for index, candidate := range document.words {
-			// "железнодорожн 2" is an address, not the beginning of a category.
-			isUnfinishedKeyword := candidate.role == roleKeyword && pattern.isPrefix && !word.isLast
-			if pairedWords&(1<<index) == 0 && !isUnfinishedKeyword && slices.ContainsFunc(candidate.forms, pattern.matches) {
-				return index, pattern.penalty
+func findPair(document *document, word queryWord, matches *wordMatches, pairedWords uint64) (pairIndex, penalty int) {
+	pairIndex, penalty = -1, math.MaxInt
+	for index, candidate := range document.words {
+		for _, termID := range candidate.termIDs {
+			quality := matches.qualities[termID]
+			if !quality.isMatch || int(quality.penalty) >= penalty || pairedWords&(1<<index) != 0 {
+				continue
+			}
+			if candidate.role != roleKeyword || !quality.isPartial || canBeginKeyword(word) {
+				pairIndex, penalty = index, int(quality.penalty)
 			}
 		}
 	}
-	return -1, 0
+	return pairIndex, penalty
+}
+
+// canBeginKeyword accepts "вок", but neither "с" nor the first word of the address "железнодорожн 2".
+func canBeginKeyword(word queryWord) bool {
+	const minLength = 3
+	return word.isLast && utf8.RuneCountInString(word.text) >= minLength
 }
 
 func scoreUntypedWords(document *document, pairedWords uint64) (penalty int) {

@@ -23,7 +23,9 @@ const (
 )
 
 // unmatchedQueryWordPenalties is the cost of a typed word that the place does not have. A number must match.
-var unmatchedQueryWordPenalties = [...]int{classPlain: 36, classNumber: 36, classStreetType: 16, classCity: 12, classFiller: 2}
+var unmatchedQueryWordPenalties = [...]int{
+	classPlain: 36, classNumber: 36, classFirstLetters: 16, classStreetType: 16, classCity: 12, classFiller: 2,
+}
 
 // untypedWordPenalties is the cost of a word of the name that the query does not have.
 var untypedWordPenalties = [...]int{roleName: 6, roleNumber: 14, roleStreetType: 0, roleFiller: 1, roleKeyword: 0, roleContext: 0}

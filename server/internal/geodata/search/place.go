@@ -16,7 +16,7 @@ type place struct {
 	category    string
 	label       string
 	description string
-	// identity is equal for places whose names differ only in spelling.
+	// identity is equal for places whose names differ only in spelling, such as "улица им. Репина" and "ул. Репина".
 	identity string
 	point    geo.Point
 	// address is the house number of a POI.

@@ -19,6 +19,8 @@ type wordClass int
 const (
 	classPlain wordClass = iota
 	classNumber
+	// classFirstLetters is the last word while it has only one or two letters.
+	classFirstLetters
 	classStreetType
 	classCity
 	classFiller
@@ -141,6 +143,7 @@ func classifyWords(tokens []token, cityWord string, endsQuery bool) []queryWord 
 	words := make([]queryWord, len(tokens))
 	for index, current := range tokens {
 		word := queryWord{text: current.text, isLast: endsQuery && index == len(tokens)-1}
+		isShort := utf8.RuneCountInString(word.text) <= maxInitialsLength
 		switch {
 		case current.isNumber() || ordinalNumbers.contains(word.text):
 			word.class = classNumber
@@ -150,7 +153,9 @@ func classifyWords(tokens []token, cityWord string, endsQuery bool) []queryWord 
 			word.class = classFiller
 		case romanize(word.text) == cityWord:
 			word.class = classCity
-		case utf8.RuneCountInString(word.text) <= maxInitialsLength && !word.isLast:
+		case isShort && word.isLast:
+			word.class = classFirstLetters
+		case isShort:
 			word.class = classFiller
 		}
 		words[index] = word

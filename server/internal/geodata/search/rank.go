@@ -22,51 +22,66 @@ type candidate struct {
 	distanceM int
 }
 
-func rankMatches(matches []match, near geo.Point, limit int) []Result {
-	results := []Result{}
-	if len(matches) == 0 {
-		return results
-	}
-	// No match beyond this bound can come within maxPenaltySpread of the best candidate.
-	bestMatch := slices.MinFunc(matches, func(a, b match) int { return a.penalty - b.penalty })
-	maxMatchPenalty := bestMatch.penalty + penaltyMissingHouse + maxPenaltySpread
-	var candidates []candidate
-	for _, match := range matches {
-		if match.penalty <= maxMatchPenalty {
-			candidates = appendCandidates(candidates, match)
-		}
-	}
-	for index := range candidates {
-		candidate := &candidates[index]
-		candidate.distanceM = geo.MeasureDistanceM(near, candidate.getPoint())
-		candidate.penalty += getDistancePenalty(candidate.place, candidate.distanceM)
-	}
-	slices.SortFunc(candidates, func(a, b candidate) int {
-		return cmp.Or(a.penalty-b.penalty, a.numberGap-b.numberGap, a.distanceM-b.distanceM)
-	})
+func compareCandidates(a, b candidate) int {
+	return cmp.Or(a.penalty-b.penalty, a.numberGap-b.numberGap, a.distanceM-b.distanceM)
+}
 
-	var chosen []target
-	for _, candidate := range candidates {
-		if len(chosen) >= limit || candidate.penalty > candidates[0].penalty+maxPenaltySpread {
-			break
-		}
-		if !slices.ContainsFunc(chosen, candidate.isDuplicateOf) {
-			chosen = append(chosen, candidate.target)
-			results = append(results, candidate.toResult(near))
+// ranking keeps the best candidates so far, in order and without duplicates.
+type ranking struct {
+	near  geo.Point
+	limit int
+	best  []candidate
+}
+
+func (r *ranking) listResults() []Result {
+	results := []Result{}
+	for _, candidate := range r.best {
+		if candidate.penalty <= r.best[0].penalty+maxPenaltySpread {
+			results = append(results, candidate.toResult(r.near))
 		}
 	}
 	return results
 }
 
-// appendCandidates appends the matched place or, for a street and a house number, the houses to offer.
-func appendCandidates(candidates []candidate, match match) []candidate {
-	street, requested := match.place, match.reading.house
-	if requested.key == "" || street.kind != KindStreet {
-		return append(candidates, candidate{target: target{place: match.place}, penalty: match.penalty})
+// canAccept reports whether a candidate with penalty can still be among the results.
+func (r *ranking) canAccept(penalty int) bool {
+	if len(r.best) == 0 {
+		return r.limit > 0
 	}
+	return penalty <= r.best[0].penalty+maxPenaltySpread && (len(r.best) < r.limit || penalty <= r.best[r.limit-1].penalty)
+}
+
+func (r *ranking) addPlace(place *place, reading *reading, penalty int) {
+	if place.kind != KindStreet || reading.house.key == "" {
+		r.add(candidate{target: target{place: place}, penalty: penalty})
+	} else if r.canAccept(penalty) {
+		r.addHouses(place, reading, penalty)
+	}
+}
+
+func (r *ranking) add(added candidate) {
+	if !r.canAccept(added.penalty) {
+		return
+	}
+	added.distanceM = geo.MeasureDistanceM(r.near, added.getPoint())
+	added.penalty += getDistancePenalty(added.place, added.distanceM)
+	if len(r.best) == r.limit && compareCandidates(added, r.best[r.limit-1]) >= 0 {
+		return
+	}
+	isDuplicate := func(other candidate) bool { return added.isDuplicateOf(other.target) }
+	position, _ := slices.BinarySearchFunc(r.best, added, compareCandidates)
+	if slices.ContainsFunc(r.best[:position], isDuplicate) {
+		return
+	}
+	r.best = takeFirst(slices.Insert(slices.DeleteFunc(r.best, isDuplicate), position, added), r.limit)
+}
+
+// addHouses adds the requested house and the numbers that extend it or, when it is missing, the street and its nearest numbers.
+func (r *ranking) addHouses(street *place, reading *reading, streetPenalty int) {
+	requested := reading.house
 	addHouse := func(house *house, penalty int) {
 		numberGap := max(house.base-requested.base, requested.base-house.base)
-		candidates = append(candidates, candidate{target{street, house}, match.penalty + penalty, numberGap, 0})
+		r.add(candidate{target: target{street, house}, penalty: streetPenalty + penalty, numberGap: numberGap})
 	}
 
 	isFound := false
@@ -80,12 +95,12 @@ func appendCandidates(candidates []candidate, match match) []candidate {
 			addHouse(house, penaltySlashVariant)
 		case house.base == requested.base:
 			addHouse(house, penaltyOtherSuffix)
-		case match.reading.isHouseLast && strings.HasPrefix(house.key, requested.key):
+		case reading.isHouseLast && strings.HasPrefix(house.key, requested.key):
 			addHouse(house, penaltyLongerNumber)
 		}
 	}
 	if isFound {
-		return candidates
+		return
 	}
 
 	position, _ := slices.BinarySearchFunc(street.houses, requested, func(house house, number houseNumber) int { return house.compare(number) })
@@ -93,7 +108,7 @@ func appendCandidates(candidates []candidate, match match) []candidate {
 	for index := start; index < min(start+neighbourHouseCount, len(street.houses)); index++ {
 		addHouse(&street.houses[index], penaltyNeighbourHouse)
 	}
-	return append(candidates, candidate{target: target{place: street}, penalty: match.penalty + penaltyMissingHouse})
+	r.add(candidate{target: target{place: street}, penalty: streetPenalty + penaltyMissingHouse})
 }
 
 // isDuplicateOf reports whether the user would see the two as one place.

@@ -33,12 +33,25 @@ func newSettlementLocator(cityName string, entries []Entry) *settlementLocator {
 		if entry.Settlement != "" {
 			locator.namesByCell[findCell(entry.Point)] = entry.Settlement
 		}
-		if radiusM := settlementRadiiM[entry.Category]; entry.Kind == KindSettlement && radiusM > 0 {
+		if radiusM := settlementRadiiM[entry.Category]; entry.Kind == KindSettlement && radiusM > 0 && !locator.isRepeated(entry) {
 			box := geo.NewBoxAround(entry.Point, radiusM)
 			locator.extents.Insert(box.Min.ToOrb(), box.Max.ToOrb(), entry)
 		}
 	}
 	return locator
+}
+
+// isRepeated reports whether entry lies in an earlier settlement of the same name. OSM often maps a settlement twice:
+// as a node at its centre, which a dataset lists first, and as an area.
+func (l *settlementLocator) isRepeated(entry *Entry) bool {
+	isRepeated := false
+	if entry.Kind == KindSettlement {
+		l.extents.Search(entry.Point.ToOrb(), entry.Point.ToOrb(), func(_, _ [2]float64, other *Entry) bool {
+			isRepeated = other != entry && other.Name == entry.Name && other.Category == entry.Category
+			return !isRepeated
+		})
+	}
+	return isRepeated
 }
 
 // findName prefers the entry's own tag, then a neighbour's tag, then the settlement whose extent the entry is deepest in.

@@ -2,22 +2,15 @@ package search
 
 import (
 	"cmp"
-	"maps"
-	"math/bits"
+	"iter"
 	"slices"
+	"sort"
 	"strings"
 	"unicode/utf8"
-
-	"github.com/agnivade/levenshtein"
 )
 
-// Word lengths from which a looser comparison is allowed.
-const (
-	minLengthForSameSound  = 4
-	minLengthForOneTypo    = 4
-	minLengthForPrefixTypo = 6
-	minLengthForTwoTypos   = 8
-)
+// minLengthForSameSound is the length from which a Russian word also matches by its romanization.
+const minLengthForSameSound = 4
 
 // term is one form of a word, with the documents that it finds.
 type term struct {
@@ -27,86 +20,136 @@ type term struct {
 	documents  []*document
 }
 
-// vocabulary is an inverted index, sorted by text.
+// vocabulary is an inverted index, sorted by text. A term's ID is its index.
 type vocabulary []term
 
-func newVocabulary(documents []*document) vocabulary {
-	documentsByText := map[string][]*document{}
+// newVocabulary indexes documents, and fills in the term IDs of their words.
+func newVocabulary(formsByWord map[string]wordForms, documents []*document) vocabulary {
+	var texts []string
+	for _, forms := range formsByWord {
+		texts = append(texts, forms.texts...)
+	}
+	slices.Sort(texts)
+	texts = slices.Compact(texts)
+
+	terms := make(vocabulary, len(texts))
+	for termID, text := range texts {
+		terms[termID] = term{text: text, length: utf8.RuneCountInString(text), letterMask: computeLetterMask(text)}
+	}
+	for _, forms := range formsByWord {
+		for index, text := range forms.texts {
+			forms.termIDs[index], _ = slices.BinarySearch(texts, text)
+		}
+	}
 	for _, document := range documents {
 		for _, word := range document.words {
 			if word.role == roleContext {
 				continue
 			}
-			for _, form := range word.forms {
-				documentsByText[form] = append(documentsByText[form], document)
+			for _, termID := range word.termIDs {
+				terms[termID].documents = append(terms[termID].documents, document)
 			}
 		}
-	}
-	terms := make(vocabulary, 0, len(documentsByText))
-	for _, text := range slices.Sorted(maps.Keys(documentsByText)) {
-		terms = append(terms, term{text, utf8.RuneCountInString(text), computeLetterMask(text), documentsByText[text]})
 	}
 	return terms
 }
 
-// computeLetterMask sets one bit for each distinct letter: Russian letters in the low half, others in the high half.
-func computeLetterMask(text string) (mask uint64) {
-	for _, letter := range text {
-		if letter >= 'а' && letter <= 'я' {
-			mask |= 1 << (letter - 'а')
-		} else {
-			mask |= 1 << (32 + letter%32)
+// termRange holds the terms from start to before end, which all match a query word equally well.
+type termRange struct {
+	start, end int
+	penalty    int
+	// isPartial is true when the query word is only the beginning of the terms.
+	isPartial bool
+}
+
+// wordMatches holds the terms that one query word matches, both to enumerate and to look up.
+type wordMatches struct {
+	ranges []termRange
+	// qualities is indexed by term ID.
+	qualities []matchQuality
+}
+
+type matchQuality struct {
+	isMatch, isPartial bool
+	penalty            uint8
+}
+
+func (v vocabulary) matchWord(word queryWord) *wordMatches {
+	matches := &wordMatches{v.findMatchingTerms(word), make([]matchQuality, len(v))}
+	for _, termRange := range slices.Backward(matches.ranges) {
+		for termID := termRange.start; termID < termRange.end; termID++ {
+			matches.qualities[termID] = matchQuality{true, termRange.isPartial, uint8(termRange.penalty)}
 		}
 	}
-	return mask
+	return matches
 }
 
-// pattern is one way in which a query word can match a term.
-type pattern struct {
-	text     string
-	isPrefix bool
-	penalty  int
-}
-
-func (p pattern) matches(form string) bool {
-	return form == p.text || p.isPrefix && strings.HasPrefix(form, p.text)
-}
-
-// findTerms returns the terms that match the pattern, which are adjacent.
-func (v vocabulary) findTerms(pattern pattern) []term {
-	start, _ := slices.BinarySearchFunc(v, pattern.text, func(term term, text string) int { return strings.Compare(term.text, text) })
-	end := start
-	for end < len(v) && pattern.matches(v[end].text) {
-		end++
+// iterateDocuments yields the documents of the matched terms, with repeats, and the penalty of each match.
+func (v vocabulary) iterateDocuments(words []*wordMatches) iter.Seq2[*document, int] {
+	return func(yield func(*document, int) bool) {
+		for _, word := range words {
+			for _, termRange := range word.ranges {
+				for _, term := range v[termRange.start:termRange.end] {
+					for _, document := range term.documents {
+						if !yield(document, termRange.penalty) {
+							return
+						}
+					}
+				}
+			}
+		}
 	}
-	return v[start:end]
 }
 
-// listPatterns returns the patterns of word, lowest penalty first.
-func (v vocabulary) listPatterns(word queryWord) []pattern {
-	patterns := []pattern{{text: word.text}}
+// findMatchingTerms returns the terms that word can mean, lowest penalty first.
+func (v vocabulary) findMatchingTerms(word queryWord) []termRange {
+	ranges := v.appendExact(nil, word.text, 0)
 	if isDigit(rune(word.text[0])) {
-		return patterns
+		return ranges
 	}
 	for meaning := range strings.FieldsSeq(findMeanings(word.text)) {
-		patterns = append(patterns, pattern{text: meaning})
+		ranges = v.appendExact(ranges, meaning, 0)
 	}
 
 	// A match must cost less than ignoring the word.
 	prefixPenalty := min(penaltyPrefix, unmatchedQueryWordPenalties[word.class]-1)
-	patterns = append(patterns, pattern{word.text, true, prefixPenalty})
-	for _, romanized := range listRomanizations(word.text) {
-		if isLatin(word.text) {
-			patterns = append(patterns, pattern{romanized, false, 0}, pattern{romanized, true, prefixPenalty})
-		} else if utf8.RuneCountInString(word.text) >= minLengthForSameSound && romanized != "" {
-			patterns = append(patterns, pattern{romanized, false, penaltySameSound}, pattern{romanized, true, prefixPenalty + penaltySameSound})
+	ranges = v.appendPrefix(ranges, word.text, prefixPenalty)
+	soundPenalty := penaltySameSound
+	if isLatin(word.text) {
+		soundPenalty = 0
+	}
+	if isLatin(word.text) || utf8.RuneCountInString(word.text) >= minLengthForSameSound {
+		for _, romanized := range listRomanizations(word.text) {
+			ranges = v.appendExact(ranges, romanized, soundPenalty)
+			ranges = v.appendPrefix(ranges, romanized, soundPenalty+prefixPenalty)
 		}
 	}
 	if word.class == classPlain {
-		patterns = append(patterns, v.findMisspelledTerms(word.text)...)
+		ranges = append(ranges, v.findMisspelledTerms(word.text, len(ranges) > 0)...)
 	}
-	slices.SortStableFunc(patterns, func(a, b pattern) int { return cmp.Compare(a.penalty, b.penalty) })
-	return patterns
+	slices.SortStableFunc(ranges, func(a, b termRange) int { return cmp.Compare(a.penalty, b.penalty) })
+	return slices.Compact(ranges)
+}
+
+func (v vocabulary) findPosition(text string) (termID int, isFound bool) {
+	return slices.BinarySearchFunc(v, text, func(term term, text string) int { return strings.Compare(term.text, text) })
+}
+
+func (v vocabulary) appendExact(ranges []termRange, text string, penalty int) []termRange {
+	if termID, isFound := v.findPosition(text); isFound {
+		return append(ranges, termRange{termID, termID + 1, penalty, false})
+	}
+	return ranges
+}
+
+func (v vocabulary) appendPrefix(ranges []termRange, prefix string, penalty int) []termRange {
+	start, _ := v.findPosition(prefix)
+	count := sort.Search(len(v)-start, func(offset int) bool { return !strings.HasPrefix(v[start+offset].text, prefix) })
+	// A word of soft signs romanizes to an empty prefix.
+	if count == 0 || prefix == "" {
+		return ranges
+	}
+	return append(ranges, termRange{start, start + count, penalty, true})
 }
 
 // findMeanings returns the space-separated street types or the number that word stands for.
@@ -116,74 +159,4 @@ func findMeanings(word string) string {
 	}
 	number, _ := ordinalNumbers.lookUp(word)
 	return number
-}
-
-// findMisspelledTerms returns a pattern for each term of which word is a misspelling or a misspelled beginning.
-func (v vocabulary) findMisspelledTerms(word string) []pattern {
-	if isLatin(word) {
-		word = romanize(word)
-	}
-	length, letterMask := utf8.RuneCountInString(word), computeLetterMask(word)
-	if length < minLengthForOneTypo {
-		return nil
-	}
-	maxTypoCount := 1
-	if length >= minLengthForTwoTypos {
-		maxTypoCount = 2
-	}
-
-	var patterns []pattern
-	for index := range v {
-		term := &v[index]
-		// Each letter that one word has and the other lacks takes an edit, which rules out most terms cheaply.
-		foreignLetterCount := bits.OnesCount64(letterMask &^ term.letterMask)
-		if foreignLetterCount > maxTypoCount || term.length < length-maxTypoCount || strings.HasPrefix(term.text, word) {
-			continue
-		}
-		typoCount := maxTypoCount + 1
-		if term.length <= length+maxTypoCount && bits.OnesCount64(term.letterMask&^letterMask) <= maxTypoCount {
-			typoCount = countTypos(word, term.text)
-		}
-		if typoCount == 1 {
-			patterns = append(patterns, pattern{text: term.text, penalty: penaltyTypo})
-		} else if typoCount <= maxTypoCount || foreignLetterCount <= 1 && isMisspelledPrefix(word, term.text) {
-			patterns = append(patterns, pattern{text: term.text, penalty: penaltyTwoTypos})
-		}
-	}
-	return patterns
-}
-
-// countTypos returns the edit distance, except that a single swap of adjacent letters is one typo.
-func countTypos(word, other string) int {
-	distance := levenshtein.ComputeDistance(word, other)
-	if distance != 2 || len(word) != len(other) {
-		return distance
-	}
-	letters, otherLetters := []rune(word), []rune(other)
-	for index := range min(len(letters), len(otherLetters)) - 1 {
-		if letters[index] != otherLetters[index] {
-			letters[index], letters[index+1] = letters[index+1], letters[index]
-			break
-		}
-	}
-	if slices.Equal(letters, otherLetters) {
-		return 1
-	}
-	return distance
-}
-
-// isMisspelledPrefix reports whether word is the beginning of text with one typo after the first letter.
-func isMisspelledPrefix(word, text string) bool {
-	firstLetter, _ := utf8.DecodeRuneInString(word)
-	length := utf8.RuneCountInString(word)
-	if length < minLengthForPrefixTypo || !strings.HasPrefix(text, string(firstLetter)) {
-		return false
-	}
-	letters := []rune(text)
-	for prefixLength := length - 1; prefixLength <= min(length+1, len(letters)); prefixLength++ {
-		if countTypos(word, string(letters[:prefixLength])) == 1 {
-			return true
-		}
-	}
-	return false
 }
