@@ -1,4 +1,4 @@
-// Package earnings reports what drivers earned and what the service owes them.
+// Package earnings reports what drivers earned and keeps what the service owes them.
 package earnings
 
 import (
@@ -8,7 +8,7 @@ import (
 	"porukam/server/internal/database"
 )
 
-// Service is the entry point of the package.
+// Service reads driver statistics and balances, and records payouts.
 type Service struct {
 	DB     *database.DB
 	Clock  clockwork.Clock

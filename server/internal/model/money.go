@@ -19,17 +19,21 @@ type PaymentCard struct {
 	CreatedAt time.Time
 }
 
-// Payment is one attempt to charge a card for an order.
+// Payment is one charge of one card for an order. AttemptCount counts the job runs that worked on it.
 type Payment struct {
-	ID          uuid.UUID
-	OrderID     uuid.UUID
-	Amount      int
-	Status      api.PaymentStatus
-	ProviderRef *string
-	CardBrand   api.CardBrand
-	CardLast4   string
-	Failure     *api.PaymentFailure
-	CreatedAt   time.Time
+	ID            uuid.UUID
+	OrderID       uuid.UUID
+	Amount        int
+	Status        api.PaymentStatus
+	ProviderRef   *string
+	CardToken     *string
+	CardBrand     api.CardBrand
+	CardLast4     string
+	Failure       *api.PaymentFailure
+	IsManual      bool
+	AttemptCount  int
+	NextAttemptAt *time.Time
+	CreatedAt     time.Time
 }
 
 // Rating is a passenger's rating of the driver of one order.
