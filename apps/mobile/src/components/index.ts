@@ -21,6 +21,7 @@ export * from './option-button';
 export * from './plate';
 export * from './price-breakdown';
 export * from './price-stepper';
+export * from './query-placeholder';
 export * from './rating-fields';
 export * from './rating';
 export * from './route-card';

@@ -2,8 +2,7 @@ import type { SignInCode } from '@porukam/api';
 
 export type AuthRoutes = {
   Phone: undefined;
-  /** `sentAtMs` is server time. */
-  Code: SignInCode & { sentAtMs: number };
+  Code: Pick<SignInCode, 'phone' | 'resendAfterS'>;
 };
 
 export type RootRoutes = {

@@ -4,6 +4,7 @@ import { createContext, use } from 'react';
 
 import { api } from '../lib/api';
 import { hasErrorCode } from '../lib/api-error';
+import { usePreferencesStore } from '../stores/preferences-store';
 import { queryClient, refetchQueries } from './client';
 import { queryKeys } from './keys';
 
@@ -55,7 +56,10 @@ export function useServiceConfig() {
 export function useSignUp() {
   return useMutation({
     mutationFn: api.account.create,
-    onSuccess: (user) => void queryClient.setQueryData(queryKeys.user, user),
+    onSuccess: (user) => {
+      usePreferencesStore.setState({ inviteCode: null });
+      queryClient.setQueryData(queryKeys.user, user);
+    },
     // After a timeout or `already_signed_up`, the user may exist.
     onError: () => void refetchQueries(queryKeys.user),
   });

@@ -139,6 +139,6 @@ export function useRateOrder() {
     mutationFn: ({ orderId, ...request }: RatingRequest & { orderId: string }) =>
       api.orders.rate(orderId, request),
     onSettled: (_rating, _error, { orderId }) =>
-      refetchQueries(queryKeys.order(orderId), queryKeys.history),
+      refetchQueries(queryKeys.order(orderId), queryKeys.currentOrder, queryKeys.history),
   });
 }

@@ -9,7 +9,7 @@ import type {
 import type { QueryKey } from '@tanstack/react-query';
 
 import { subscribeToServerEvent } from '../lib/socket';
-import { queryClient, refetchAllQueries, refetchQueries } from './client';
+import { queryClient, refetchQueries } from './client';
 import { queryKeys } from './keys';
 import { getCurrentOrder, storeOrder } from './order-cache';
 
@@ -89,7 +89,6 @@ export function subscribeCacheToServerEvents() {
     subscribeToServerEvent('account:changed', ({ resource }) =>
       refetchQueries(...RESOURCE_KEYS[resource]),
     ),
-    subscribeToServerEvent('sync:required', refetchAllQueries),
   ];
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

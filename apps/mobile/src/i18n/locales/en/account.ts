@@ -1,5 +1,4 @@
 export const account = {
-  notificationChannel: 'Rides',
   drawer: {
     closeMenu: 'Close the menu',
     savedPlaces: 'Saved places',
@@ -118,7 +117,6 @@ export const account = {
     expiredMessage: 'No driver agreed on {{price}}.',
     passenger: 'Passenger',
     paidInCash: 'Paid in cash',
-    paidByCard: 'Paid by card',
     paidWith: 'Paid with {{card}}',
     nothingToPay: 'Nothing to pay',
     pendingMessage: 'The bank is processing the payment.',
@@ -128,12 +126,6 @@ export const account = {
     cardFare: 'Card payment',
     subsidy: 'Added by the service',
     earned: 'You earned',
-    switchedToCash: 'The passenger chose to pay in cash instead.',
-    reportNonPayment: 'Not paid',
-    reportTitle: 'Report this ride as unpaid?',
-    reportMessage: 'Support will look into it.',
-    reportConfirm: 'Report',
-    nonPaymentReported: 'You reported this ride as unpaid. Support will look into it.',
     yourRating: 'Your rating',
     rate: 'Rate the ride',
     rateTitle: 'How was the ride?',

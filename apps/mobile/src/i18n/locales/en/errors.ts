@@ -5,7 +5,6 @@ export const errors = {
     message: 'Your order and your account are safe.',
     action: 'Back to the start',
   },
-  tripActionRefused: 'Your last action was not applied. The ride has changed.',
   tripCancelled: 'The ride was cancelled before your last action arrived.',
   rateLimitedSeconds: 'Too many attempts. Try again in {{seconds}}\u00A0s.',
   rateLimitedMinutes: 'Too many attempts. Try again in {{minutes}}\u00A0min.',

@@ -2,7 +2,6 @@ import type { Translation } from '../../translation';
 import type { account as english } from '../en/account';
 
 export const account: Translation<typeof english> = {
-  notificationChannel: 'Поездки',
   drawer: {
     closeMenu: 'Закрыть меню',
     savedPlaces: 'Мои адреса',
@@ -121,7 +120,6 @@ export const account: Translation<typeof english> = {
     expiredMessage: 'Никто не согласился на {{price}}.',
     passenger: 'Пассажир',
     paidInCash: 'Оплачено наличными',
-    paidByCard: 'Оплачено картой',
     paidWith: 'Оплачено картой {{card}}',
     nothingToPay: 'Платить не нужно',
     pendingMessage: 'Банк обрабатывает платёж.',
@@ -131,12 +129,6 @@ export const account: Translation<typeof english> = {
     cardFare: 'Оплата картой',
     subsidy: 'Доплата сервиса',
     earned: 'Вы заработали',
-    switchedToCash: 'Пассажир решил заплатить наличными.',
-    reportNonPayment: 'Не заплатил',
-    reportTitle: 'Сообщить о неоплате?',
-    reportMessage: 'Поддержка разберётся.',
-    reportConfirm: 'Сообщить',
-    nonPaymentReported: 'Вы сообщили о неоплате. Поддержка разберётся.',
     yourRating: 'Ваша оценка',
     rate: 'Оценить поездку',
     rateTitle: 'Как прошла поездка?',

@@ -8,7 +8,6 @@ export const errors: Translation<typeof english> = {
     message: 'С заказом и аккаунтом всё в порядке.',
     action: 'На главный экран',
   },
-  tripActionRefused: 'Последнее действие не выполнено: поездка изменилась.',
   tripCancelled: 'Поездку отменили раньше, чем дошло ваше последнее действие.',
   rateLimitedSeconds: 'Слишком много попыток. Повторите через {{seconds}}\u00A0с.',
   rateLimitedMinutes: 'Слишком много попыток. Повторите через {{minutes}}\u00A0мин.',
