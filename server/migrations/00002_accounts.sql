@@ -21,6 +21,7 @@ CREATE TABLE sessions (
     expires_at timestamptz NOT NULL
 );
 CREATE INDEX sessions_auth_id ON sessions (auth_id);
+CREATE INDEX sessions_expires_at ON sessions (expires_at);
 
 CREATE TABLE driver_profiles (
     user_id       uuid PRIMARY KEY REFERENCES users,
@@ -37,4 +38,37 @@ CREATE TABLE driver_profiles (
     rating        double precision NOT NULL DEFAULT 0,
     rating_count  integer NOT NULL DEFAULT 0,
     is_flagged    boolean NOT NULL DEFAULT false
+);
+
+CREATE TABLE sign_in_codes (
+    auth_id       text PRIMARY KEY,
+    code_hash     text NOT NULL,
+    attempt_count integer NOT NULL,
+    expires_at    timestamptz NOT NULL
+);
+
+CREATE TABLE attempt_counters (
+    limit_name    text NOT NULL,
+    subject       text NOT NULL,
+    attempt_count integer NOT NULL,
+    expires_at    timestamptz NOT NULL,
+    PRIMARY KEY (limit_name, subject)
+);
+
+CREATE TABLE saved_places (
+    user_id uuid NOT NULL REFERENCES users,
+    city_id text NOT NULL REFERENCES cities,
+    kind    text NOT NULL CHECK (kind IN ('home', 'work')),
+    label   text NOT NULL,
+    lat     double precision NOT NULL,
+    lon     double precision NOT NULL,
+    PRIMARY KEY (user_id, city_id, kind)
+);
+
+CREATE TABLE queued_mails (
+    id              uuid PRIMARY KEY,
+    subject         text NOT NULL,
+    body            text NOT NULL,
+    attempt_count   integer NOT NULL,
+    next_attempt_at timestamptz NOT NULL
 );

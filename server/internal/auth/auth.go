@@ -6,6 +6,8 @@ import (
 	"crypto/hmac"
 	"crypto/sha256"
 	"encoding/hex"
+	"errors"
+	"time"
 
 	"github.com/jonboulle/clockwork"
 
@@ -37,9 +39,16 @@ type Service struct {
 	Config Config
 }
 
-// ListJobs returns the cleanup jobs.
+// ListJobs returns the cleanup job.
 func (s *Service) ListJobs() []job.Job {
-	return nil
+	return []job.Job{{Name: "delete_expired_credentials", Interval: time.Minute, Run: s.deleteExpiredRows}}
+}
+
+func (s *Service) deleteExpiredRows(ctx context.Context) error {
+	deleteExpired := func(table any) error {
+		return s.DB.WithContext(ctx).Delete(table, "expires_at <= ?", s.Clock.Now()).Error
+	}
+	return errors.Join(deleteExpired(&signInCode{}), deleteExpired(&attemptCounter{}), deleteExpired(&session{}))
 }
 
 func (s *Service) hashPhone(phone string) string {

@@ -6,9 +6,12 @@ import (
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"porukam/server/api"
 	"porukam/server/internal/apperror"
+	"porukam/server/internal/event"
 	"porukam/server/internal/model"
 )
 
@@ -73,4 +76,29 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Principal, er
 		principal.User = &row.User
 	}
 	return principal, nil
+}
+
+// SignOut revokes a session and disconnects its sockets.
+func (s *Service) SignOut(ctx context.Context, sessionID uuid.UUID) error {
+	return s.DB.Transact(ctx, func(tx *gorm.DB) error { return revokeSessions(tx, "id = ?", sessionID) })
+}
+
+// DeleteCredentials revokes every session and the unused sign-in code of an account.
+func DeleteCredentials(tx *gorm.DB, authID string) error {
+	if err := tx.Delete(&signInCode{AuthID: authID}).Error; err != nil {
+		return err
+	}
+	return revokeSessions(tx, "auth_id = ?", authID)
+}
+
+func revokeSessions(tx *gorm.DB, conditions ...any) error {
+	var sessions []session
+	if err := tx.Clauses(clause.Returning{}).Delete(&sessions, conditions...).Error; err != nil {
+		return err
+	}
+	var events []event.Event
+	for _, revoked := range sessions {
+		events = append(events, event.NewSessionRevoked(revoked.ID))
+	}
+	return event.Publish(tx, events...)
 }

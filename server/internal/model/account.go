@@ -21,6 +21,14 @@ type User struct {
 	Deleted   bool
 }
 
+// ToAPI returns the user's view of their own account.
+func (u User) ToAPI() api.User {
+	return api.User{
+		ID: u.ID, AuthID: u.AuthID, Phone: u.Phone, Name: u.Name, Role: u.Role,
+		CityID: u.CityID, Language: u.Language, CreatedAt: u.CreatedAt, Deleted: u.Deleted,
+	}
+}
+
 // DriverProfile is a driver's car, approval status and rating.
 type DriverProfile struct {
 	UserID       uuid.UUID `gorm:"primaryKey"`
@@ -46,4 +54,9 @@ func (p DriverProfile) GetVisibleRating() *float64 {
 		return nil
 	}
 	return &p.Rating
+}
+
+// IsAwaitingReview reports whether the application is complete and an operator has yet to decide on it.
+func (p DriverProfile) IsAwaitingReview() bool {
+	return p.Status == api.DriverStatusPending && p.StatusReason == nil && p.LicencePhoto != nil
 }
