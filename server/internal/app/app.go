@@ -72,7 +72,7 @@ func New(options Options) (*App, error) {
 		Services: services,
 		Metrics:  newMetrics(options.DB, hub),
 		Jobs: slices.Concat(services.Orders.ListJobs(), services.Payments.ListJobs(), outbox.ListJobs(),
-			services.Auth.ListJobs(), services.Operators.ListJobs(), services.Idempotency.ListJobs()),
+			services.Auth.ListJobs(), services.Drivers.ListJobs(), services.Operators.ListJobs(), services.Idempotency.ListJobs()),
 		db:       options.DB,
 		hub:      hub,
 		listener: &event.Listener{DB: options.DB, Subscriber: hub},

@@ -1,8 +1,10 @@
 package httpapi
 
 import (
+	"bytes"
 	"context"
 	"crypto/rand"
+	"io"
 	"log/slog"
 	"net/http"
 	"strconv"
@@ -19,6 +21,7 @@ const (
 	serverTimeLayout = "2006-01-02T15:04:05.000Z07:00"
 
 	requestTimeout = 30 * time.Second
+	uploadTimeout  = 2 * time.Minute
 	maxJSONSize    = 16 << 10
 	// Above the photo limit of 5 MB, so that a slightly larger photo gets its field error.
 	maxUploadSize = 6 << 20
@@ -30,9 +33,9 @@ func (h *Handlers) prepareRequest(c *gin.Context) {
 	c.Header("Cache-Control", "no-store")
 	c.Header("X-Content-Type-Options", "nosniff")
 
-	maxBodySize := int64(maxJSONSize)
+	maxBodySize, timeout := int64(maxJSONSize), requestTimeout
 	if isUpload(c) {
-		maxBodySize = maxUploadSize
+		maxBodySize, timeout = maxUploadSize, uploadTimeout
 	}
 	if c.Request.ContentLength > maxBodySize {
 		AbortWithError(c, newBodyTooLargeError(maxBodySize))
@@ -40,10 +43,23 @@ func (h *Handlers) prepareRequest(c *gin.Context) {
 	}
 	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maxBodySize)
 
-	ctx, cancel := context.WithTimeout(c.Request.Context(), requestTimeout)
+	ctx, cancel := context.WithTimeout(c.Request.Context(), timeout)
 	defer cancel()
 	c.Request = c.Request.WithContext(ctx)
 	c.Next()
+}
+
+// bufferUpload reads an upload before a transaction begins, so that a slow phone holds no database connection.
+func bufferUpload(c *gin.Context) {
+	if !isUpload(c) {
+		return
+	}
+	body, err := io.ReadAll(c.Request.Body)
+	if err != nil {
+		AbortWithError(c, describeValidationError(err, ""))
+		return
+	}
+	c.Request.Body = io.NopCloser(bytes.NewReader(body))
 }
 
 func isUpload(c *gin.Context) bool {

@@ -74,10 +74,11 @@ func NewRouter(handlers *Handlers, sockets http.Handler, metrics prometheus.Regi
 	operations := router.Group("",
 		newOperationResolver(),
 		newRequestObserver(metrics),
-		recoverFromPanic,
 		handlers.prepareRequest,
+		recoverFromPanic,
 		handlers.authorize,
 		newRateLimiter(handlers.Clock),
+		bufferUpload,
 		validateRequest,
 		handlers.executeOnce,
 	)

@@ -35,7 +35,7 @@ func validateRequest(c *gin.Context) {
 		Options: &openapi3filter.Options{
 			MultiError:         true,
 			KeepValidatedValue: true,
-			// The handler streams and checks an upload.
+			// The handler checks an upload.
 			ExcludeRequestBody: isUpload(c),
 			AuthenticationFunc: openapi3filter.NoopAuthenticationFunc,
 		},
