@@ -35,7 +35,7 @@ func (s *Service) SignUp(ctx context.Context, principal auth.Principal, request 
 		if err := tx.Create(&user).Error; err != nil {
 			return err
 		}
-		return nil
+		return s.Referrals.Register(tx, user, request.ReferralCode)
 	})
 	if database.IsUniqueViolation(err, "users_one_per_phone") {
 		return model.User{}, apperror.New(api.ErrorCodeAlreadySignedUp, "the phone number already has an account")
