@@ -7,8 +7,11 @@ CREATE TABLE driver_presences (
     lat          double precision NOT NULL,
     lon          double precision NOT NULL,
     heading      double precision,
-    last_seen_at timestamptz NOT NULL
+    last_seen_at timestamptz NOT NULL,
+    -- A band is about 5.5 km high. It narrows a bounding-box query and rarely changes.
+    lat_band     integer GENERATED ALWAYS AS (floor(lat * 20)) STORED
 ) WITH (fillfactor = 50);
+CREATE INDEX driver_presences_online ON driver_presences (lat_band) WHERE online;
 
 CREATE TABLE orders (
     id                      uuid PRIMARY KEY,
@@ -45,7 +48,8 @@ CREATE TABLE orders (
     status                  text NOT NULL CHECK (status IN (
         'searching', 'accepted', 'driver_arriving', 'driver_arrived', 'on_trip', 'completed', 'cancelled', 'expired')),
     radius_m                integer NOT NULL,
-    recipient_count         integer NOT NULL,
+    recipient_ids           uuid[] NOT NULL DEFAULT '{}',
+    former_recipient_ids    uuid[] NOT NULL DEFAULT '{}',
     driver_id               uuid REFERENCES driver_profiles,
     eta_min                 integer,
     cancelled_by            text,
@@ -75,9 +79,12 @@ CREATE TABLE offers (
     eta_min    integer NOT NULL,
     kind       text NOT NULL CHECK (kind IN ('accept', 'counter')),
     status     text NOT NULL CHECK (status IN ('open', 'accepted', 'declined', 'withdrawn')),
-    created_at timestamptz NOT NULL
+    created_at timestamptz NOT NULL,
+    -- The order's offered_price when the passenger declined.
+    declined_at_price integer
 );
 CREATE UNIQUE INDEX offers_one_open_per_driver_and_order ON offers (driver_id, order_id) WHERE status = 'open';
+CREATE UNIQUE INDEX offers_one_accepted_per_order ON offers (order_id) WHERE status = 'accepted';
 CREATE INDEX offers_order_id ON offers (order_id);
 
 CREATE TABLE timeline_entries (

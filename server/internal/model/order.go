@@ -50,7 +50,8 @@ type Order struct {
 	NonPaymentReportedAt *time.Time
 	Status               api.OrderStatus
 	RadiusM              int
-	RecipientCount       int
+	RecipientIDs         IDList // The drivers who have the order in their feed.
+	FormerRecipientIDs   IDList // The drivers who had it and stopped being eligible.
 	DriverID             *uuid.UUID
 	EtaMin               *int
 	CancelledBy          *api.Actor
@@ -64,7 +65,7 @@ type Order struct {
 	FinishedAt           *time.Time
 }
 
-// Offer is a driver's response to an order. Only its Status changes.
+// Offer is a driver's response to an order. Its Price and EtaMin never change.
 type Offer struct {
 	ID        uuid.UUID
 	OrderID   uuid.UUID
@@ -74,6 +75,8 @@ type Offer struct {
 	Kind      api.OfferKind
 	Status    api.OfferStatus
 	CreatedAt time.Time
+	// DeclinedAtPrice is the order's OfferedPrice when the passenger declined.
+	DeclinedAtPrice *int
 }
 
 // TimelineEntry is one step in the history of an order, shown to operators.

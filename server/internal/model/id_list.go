@@ -1,0 +1,34 @@
+package model
+
+import (
+	"database/sql/driver"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+)
+
+// IDList is a uuid[] column.
+type IDList []uuid.UUID
+
+// Value implements driver.Valuer.
+func (l IDList) Value() (driver.Value, error) {
+	return "{" + strings.Join(uuid.UUIDs(l).Strings(), ",") + "}", nil
+}
+
+// Scan implements sql.Scanner.
+func (l *IDList) Scan(value any) error {
+	text, isText := value.(string)
+	if !isText {
+		return fmt.Errorf("cannot scan %T into IDList", value)
+	}
+	*l = nil
+	for element := range strings.FieldsFuncSeq(text, func(r rune) bool { return strings.ContainsRune("{,}", r) }) {
+		id, err := uuid.Parse(element)
+		if err != nil {
+			return err
+		}
+		*l = append(*l, id)
+	}
+	return nil
+}

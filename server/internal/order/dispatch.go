@@ -1,0 +1,146 @@
+package order
+
+import (
+	"context"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"porukam/server/api"
+	"porukam/server/internal/database"
+	"porukam/server/internal/model"
+)
+
+// dispatchBatchSize bounds how many orders one transaction of the job keeps locked.
+const dispatchBatchSize = 20
+
+// driverSnapshot is every eligible driver at one time.
+type driverSnapshot struct {
+	drivers    []eligibleDriver
+	isEligible map[uuid.UUID]bool
+}
+
+// dispatchUpdate is the difference between an order's recipients and a driverSnapshot.
+type dispatchUpdate struct {
+	radiusM    int
+	added      []eligibleDriver
+	removedIDs model.IDList
+}
+
+func (s *Service) expireOrders(ctx context.Context) error {
+	var orderIDs []uuid.UUID
+	err := s.DB.WithContext(ctx).Model(&model.Order{}).
+		Where("status = 'searching' AND expires_at <= ?", s.getTime()).Pluck("id", &orderIDs).Error
+	if err != nil {
+		return err
+	}
+	// One order per transaction, because offers must be locked in the order of their ids.
+	return s.claimSearchingOrders(ctx, orderIDs, 1, func(c *change, order *model.Order) error {
+		c.notify(order.PassengerID, api.PushKindOrderExpired, order.ID)
+		_, err := c.changeStatus(order, api.OrderStatusExpired, api.ActorSystem)
+		return err
+	})
+}
+
+// updateDispatches widens radii, sends orders to late recipients and takes them from drivers who are no longer eligible.
+// It compares without locks and then locks only the orders that differ.
+func (s *Service) updateDispatches(ctx context.Context) error {
+	var orders []model.Order
+	err := s.DB.WithContext(ctx).
+		Select("id, passenger_id, pickup_lat, pickup_lon, radius_m, recipient_ids, excluded_driver_id, first_offer_at, created_at").
+		Find(&orders, "status = 'searching'").Error
+	if err != nil || len(orders) == 0 {
+		return err
+	}
+	snapshot, err := s.takeDriverSnapshot(ctx)
+	if err != nil {
+		return err
+	}
+
+	var orderIDs []uuid.UUID
+	for _, order := range orders {
+		if s.planDispatchUpdate(order, snapshot).changesOrder(order) {
+			orderIDs = append(orderIDs, order.ID)
+		}
+	}
+	return s.claimSearchingOrders(ctx, orderIDs, dispatchBatchSize, func(c *change, order *model.Order) error {
+		return c.applyDispatchUpdate(order, c.planDispatchUpdate(*order, snapshot))
+	})
+}
+
+// claimSearchingOrders calls apply with each of orderIDs that is still searching. An order that a request
+// or another process has locked is left for the next cycle.
+func (s *Service) claimSearchingOrders(ctx context.Context, orderIDs []uuid.UUID, batchSize int, apply func(*change, *model.Order) error) error {
+	for batch := range slices.Chunk(orderIDs, batchSize) {
+		err := s.transact(ctx, func(c *change) error {
+			var orders []*model.Order
+			err := c.tx.Clauses(skippingLock).Find(&orders, "id = ANY(?) AND status = 'searching'", database.NewArray(batch)).Error
+			if err != nil {
+				return err
+			}
+			for _, order := range orders {
+				if err := apply(c, order); err != nil {
+					return err
+				}
+			}
+			return nil
+		})
+		if err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (s *Service) takeDriverSnapshot(ctx context.Context) (driverSnapshot, error) {
+	var snapshot driverSnapshot
+	err := s.queryEligibleDrivers(s.DB.WithContext(ctx)).Find(&snapshot.drivers).Error
+	snapshot.isEligible = make(map[uuid.UUID]bool, len(snapshot.drivers))
+	for _, driver := range snapshot.drivers {
+		snapshot.isEligible[driver.DriverID] = true
+	}
+	return snapshot, err
+}
+
+func (s *Service) planDispatchUpdate(order model.Order, snapshot driverSnapshot) dispatchUpdate {
+	if order.FirstOfferAt == nil && s.getTime().Sub(order.CreatedAt) >= wideningDelay {
+		order.RadiusM = widenedRadiusM
+	}
+	return dispatchUpdate{
+		radiusM:    order.RadiusM,
+		added:      selectNewRecipients(order, snapshot.drivers),
+		removedIDs: slices.DeleteFunc(slices.Clone(order.RecipientIDs), func(id uuid.UUID) bool { return snapshot.isEligible[id] }),
+	}
+}
+
+func (u dispatchUpdate) changesOrder(order model.Order) bool {
+	return u.radiusM != order.RadiusM || len(u.added) > 0 || len(u.removedIDs) > 0
+}
+
+func (c *change) applyDispatchUpdate(order *model.Order, update dispatchUpdate) error {
+	if !update.changesOrder(*order) {
+		return nil
+	}
+	if update.radiusM != order.RadiusM {
+		c.addTimelineEntry(order.ID, model.TimelineEntry{Kind: api.TimelineKindRadiusWidened, Actor: api.ActorSystem, Amount: &update.radiusM})
+	}
+	addedIDs := listDriverIDs(update.added)
+	order.RadiusM = update.radiusM
+	order.RecipientIDs = append(removeIDs(order.RecipientIDs, update.removedIDs), addedIDs...)
+	order.FormerRecipientIDs = append(removeIDs(order.FormerRecipientIDs, addedIDs), update.removedIDs...)
+	if _, err := c.saveOrder(order); err != nil {
+		return err
+	}
+	for _, driverID := range update.removedIDs {
+		c.addStatusEvent(driverID, *order, nil)
+	}
+	return c.sendFeedItems(*order, update.added)
+}
+
+func removeIDs(ids, removedIDs model.IDList) model.IDList {
+	return slices.DeleteFunc(ids, func(id uuid.UUID) bool { return slices.Contains(removedIDs, id) })
+}
+
+func wasSentTo(order model.Order, driverID uuid.UUID) bool {
+	return slices.Contains(order.RecipientIDs, driverID) || slices.Contains(order.FormerRecipientIDs, driverID)
+}
