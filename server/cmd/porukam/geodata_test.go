@@ -11,7 +11,7 @@ import (
 	"porukam/server/internal/geodata"
 )
 
-const obninskExtractPath = "../../internal/geodata/importer/testdata/town.osm.pbf"
+const obninskExtractPath = "../../internal/geodata/importer/testdata/town.pbf"
 
 func runGeodataImport(t *testing.T, arguments ...string) (output string, err error) {
 	var buffer bytes.Buffer

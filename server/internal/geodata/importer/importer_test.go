@@ -40,7 +40,7 @@ func (s *sketch) encodeXML() []byte {
 
 // readTownPBF returns the data of newTownSketch, converted with `osmium cat`.
 func readTownPBF(t *testing.T) []byte {
-	content, err := os.ReadFile("testdata/town.osm.pbf")
+	content, err := os.ReadFile("testdata/town.pbf")
 	require.NoError(t, err)
 	return content
 }

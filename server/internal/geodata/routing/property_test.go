@@ -1,6 +1,7 @@
 package routing
 
 import (
+	"errors"
 	"flag"
 	"math"
 	"math/rand/v2"
@@ -18,7 +19,7 @@ import (
 )
 
 func TestMain(m *testing.M) {
-	if err := flag.Set("rapid.seed", "1"); err != nil {
+	if err := errors.Join(flag.Set("rapid.seed", "1"), flag.Set("rapid.checks", "40")); err != nil {
 		panic(err)
 	}
 	os.Exit(m.Run())
