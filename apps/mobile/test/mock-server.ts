@@ -18,14 +18,25 @@ const EMPTY_COLLECTIONS = [
   '/driver/orders',
 ];
 
-beforeEach(() => {
-  server.reset();
+export function restoreDefaultRoutes() {
+  server.resetHandlers();
   server.onGet('/config').reply(200, { supportEmail: SUPPORT_EMAIL, cardsEnabled: true });
   server.onGet('/cities').reply(200, { items: [TEST_CITY] });
   server.onGet('/referrals').reply(200, buildReferrals());
   server.onGet('/orders/current').reply(204);
   server.onGet('/orders/unpaid').reply(204);
   EMPTY_COLLECTIONS.forEach((url) => server.onGet(url).reply(200, { items: [] }));
+}
+
+/** Makes every request fail as it does with no network, until `restoreDefaultRoutes`. */
+export function failAllRequests() {
+  server.resetHandlers();
+  server.onAny().networkError();
+}
+
+beforeEach(() => {
+  server.resetHistory();
+  restoreDefaultRoutes();
 });
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';

@@ -25,7 +25,7 @@ import { server } from './mock-server';
 jest.mock('socket.io-client', () => jest.requireActual('./fake-socket'));
 
 export { emitServerEvent, getSocket } from './fake-socket';
-export { getRequestBodies, getRequests, server } from './mock-server';
+export * from './mock-server';
 
 export const TEST_TOKEN = 'token-1';
 
@@ -44,12 +44,12 @@ afterEach(async () => {
   useConnectionStore.setState(useConnectionStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
   synchronizeClock(new Date().toISOString());
-  await AsyncStorage.clear();
   await i18n.changeLanguage('en');
 });
 
 /** Starts a session without rendering, for tests of the data layer. */
 export async function signIn(platform: FakePlatform = createFakePlatform()) {
+  await AsyncStorage.clear();
   await platform.secureStorage.setItem(TOKEN_KEY, TEST_TOKEN);
   await restoreSession(platform);
   return platform;
