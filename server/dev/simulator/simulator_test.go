@@ -2,7 +2,6 @@ package simulator_test
 
 import (
 	"net/http"
-	"slices"
 	"testing"
 	"time"
 
@@ -75,13 +74,11 @@ func TestPassengerGetsACounterofferAndARideWithinAMinute(t *testing.T) {
 	s.waitForStatus(passenger, order, api.OrderStatusCompleted)
 }
 
-func TestPassengerAtTheAirportGetsAnOffer(t *testing.T) {
+func TestPassengerOutOfTownGetsAnOffer(t *testing.T) {
 	s := startSimulation(t, 1)
 	passenger := s.CreatePassenger()
-	hubs := testserver.Decode[api.PlaceResultList](passenger.Get("/places/hubs?cityId=" + testserver.CityID)).Items
-	airport := hubs[slices.IndexFunc(hubs, func(hub api.PlaceResult) bool { return hub.Kind == api.PlaceKindAirport })]
 	request := testserver.NewOrderRequest(500)
-	request.Pickup = api.Place{Label: airport.Label, Lat: airport.Lat, Lon: airport.Lon}
+	request.Pickup = api.Place{Label: "Поляны", Lat: 54.71801, Lon: 39.82932}
 
 	offer := s.waitForOffer(passenger, passenger.CreateOrder(request))
 
