@@ -13,6 +13,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('socket.io-client', () => jest.requireActual('./fake-socket'));
+
 // FlashList renders no row until it has measured itself. Its own jestSetup is broken in 2.0.2.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const listLayout = { x: 0, y: 0, width: 400, height: 900 };

@@ -6,7 +6,7 @@ import type { MapViewProps } from './map';
 
 export type Unsubscribe = () => void;
 
-/** `denied` means that only the system settings can grant the permission. */
+/** After `denied` the system may show no further prompt; its settings can still grant it. */
 export type PermissionStatus = 'granted' | 'denied' | 'undetermined';
 
 export type NotificationContent = { title: string; body: string };

@@ -1,7 +1,7 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
-import { AppState } from 'react-native';
 
+import { setAppState } from '../../test/app-state';
 import { createFakePlatform, type FakePlatform } from '../../test/fake-platform';
 import { PlatformProvider } from './platform-context';
 import { useDevicePosition, useLocationPermission } from './use-location';
@@ -19,7 +19,7 @@ test('a permission granted in the system settings is read on return to the app',
   await waitFor(() => expect(result.current.permission).toBe('denied'));
 
   platform.device.setPermission('granted');
-  jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('active');
+  setAppState('active');
 
   await waitFor(() => expect(result.current.permission).toBe('granted'));
 });

@@ -3,7 +3,7 @@ import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 
 import { lightColors } from '../../theme';
-import type { LocationService, PermissionStatus } from '../platform';
+import type { LocationService } from '../platform';
 import { crashReporter } from './crash-reporter';
 
 const TASK_NAME = 'driver-position';
@@ -17,10 +17,6 @@ function convertToPosition({ coords }: Location.LocationObject): Position {
   // A stationary device reports a heading of 0 on Android and -1 on iOS.
   const hasHeading = heading !== null && heading >= 0 && (speed ?? 0) >= MIN_HEADING_SPEED_M_PER_S;
   return hasHeading ? { lat, lon, heading } : { lat, lon };
-}
-
-function convertToStatus(response: Location.PermissionResponse): PermissionStatus {
-  return response.granted ? 'granted' : response.status === 'denied' ? 'denied' : 'undetermined';
 }
 
 /** Must be called at module scope of the entry point: the system runs the task with no UI. */
@@ -38,10 +34,10 @@ export function defineBackgroundLocationTask(onPosition: (position: Position) =>
 }
 
 export const location: LocationService = {
-  getPermission: async () => convertToStatus(await Location.getForegroundPermissionsAsync()),
+  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
 
   requestPermission: async () =>
-    convertToStatus(await Location.requestForegroundPermissionsAsync()),
+    (await Location.requestForegroundPermissionsAsync()).status,
 
   async getCurrentPosition() {
     const cached = await Location.getLastKnownPositionAsync({ maxAge: MAX_CACHED_POSITION_AGE_MS });

@@ -10,7 +10,7 @@ import { useDriverProfile, useSetPresence } from '../../queries/driver';
 import { useCurrentOrder } from '../../queries/orders';
 import { describeNewOrder } from './shift/order-notifications';
 
-const PING_INTERVAL_MS = 4000;
+export const PING_INTERVAL_MS = 4000;
 
 function usePositionPings(isEnabled: boolean) {
   const { location } = usePlatform();
