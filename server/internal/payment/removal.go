@@ -1,6 +1,8 @@
 package payment
 
 import (
+	"context"
+	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -39,4 +41,21 @@ func (s *Service) RemoveUserCards(tx *gorm.DB, userID uuid.UUID) error {
 
 func (s *Service) enqueueRemoval(tx *gorm.DB, userID uuid.UUID, cardToken *string) error {
 	return tx.Create(&providerRemoval{ID: model.NewID(), UserID: userID, CardToken: cardToken, NextAttemptAt: s.Clock.Now()}).Error
+}
+
+func (s *Service) removeAtProvider(ctx context.Context) error {
+	return attemptDueRows(ctx, s, "provider_removals", s.attemptRemoval)
+}
+
+func (s *Service) attemptRemoval(ctx context.Context, removal providerRemoval) error {
+	var err error
+	if removal.CardToken == nil {
+		err = s.Gateway.RemoveCustomer(ctx, removal.UserID)
+	} else {
+		err = s.Gateway.RemoveCard(ctx, *removal.CardToken)
+	}
+	if err != nil {
+		return fmt.Errorf("removal %s, attempt %d: %w", removal.ID, removal.AttemptCount, err)
+	}
+	return s.DB.WithContext(ctx).Delete(&removal).Error
 }

@@ -2,11 +2,17 @@
 package rating
 
 import (
+	"context"
+	"strings"
+
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 	"gorm.io/gorm"
 
+	"porukam/server/api"
+	"porukam/server/internal/apperror"
 	"porukam/server/internal/database"
+	"porukam/server/internal/model"
 	"porukam/server/internal/order"
 )
 
@@ -15,6 +21,54 @@ type Service struct {
 	DB     *database.DB
 	Clock  clockwork.Clock
 	Orders *order.Service
+}
+
+// RateOrder stores a passenger's one rating of a completed order and updates the driver's mean.
+func (s *Service) RateOrder(ctx context.Context, passengerID, orderID uuid.UUID, request api.RatingRequest) (api.Rating, error) {
+	rating := model.Rating{ID: model.NewID(), OrderID: orderID, Stars: request.Stars, CreatedAt: s.Clock.Now()}
+	if request.Comment != nil && strings.TrimSpace(*request.Comment) != "" {
+		rating.Comment = new(strings.TrimSpace(*request.Comment))
+	}
+
+	err := s.DB.Transact(ctx, func(tx *gorm.DB) error {
+		rated, err := s.lockRateableOrder(tx, passengerID, orderID)
+		if err != nil {
+			return err
+		}
+		rating.DriverID = *rated.DriverID
+		if err := tx.Create(&rating).Error; err != nil {
+			return err
+		}
+		if err := s.updateDriverRating(tx, rating.DriverID); err != nil {
+			return err
+		}
+		return s.Orders.SaveOrder(tx, rated, model.TimelineEntry{Kind: api.TimelineKindRated, Actor: api.ActorPassenger, Amount: &rating.Stars})
+	})
+	return api.Rating{
+		ID: rating.ID, OrderID: orderID, DriverID: rating.DriverID, Stars: rating.Stars, Comment: rating.Comment, CreatedAt: rating.CreatedAt,
+	}, err
+}
+
+func (s *Service) lockRateableOrder(tx *gorm.DB, passengerID, orderID uuid.UUID) (*model.Order, error) {
+	locked, err := order.LockOrder(tx, orderID)
+	if err != nil {
+		return nil, err
+	}
+	var ratingCount int64
+	err = tx.Model(&model.Rating{}).Where("order_id = ?", orderID).Count(&ratingCount).Error
+	switch {
+	case err != nil:
+		return nil, err
+	case locked.PassengerID != passengerID:
+		return nil, apperror.NewNotFound("order")
+	case ratingCount > 0:
+		return nil, apperror.New(api.ErrorCodeAlreadyRated, "order %d already has a rating", locked.Number)
+	case locked.Status != api.OrderStatusCompleted:
+		return nil, apperror.New(api.ErrorCodeRatingUnavailable, "order %d is %s, not completed", locked.Number, locked.Status)
+	case s.Clock.Since(*locked.FinishedAt) > order.RatingWindow:
+		return nil, apperror.New(api.ErrorCodeRatingUnavailable, "order %d was completed more than %.0f hours ago", locked.Number, order.RatingWindow.Hours())
+	}
+	return locked, nil
 }
 
 // WipeComments removes the comments that a deleted user wrote or received. The stars stay.
