@@ -3,6 +3,7 @@ package testserver
 import (
 	"net/http"
 	"net/url"
+	"strings"
 
 	"github.com/stretchr/testify/require"
 
@@ -55,13 +56,13 @@ func (c *Client) ListCards() []api.PaymentCard {
 // PayOrder asks to pay a due order.
 func (c *Client) PayOrder(order api.Order, request api.PaymentRequest) Response {
 	c.t.Helper()
-	return c.Post("/orders/"+order.ID.String()+"/payment", request)
+	return c.Post(GetOrderPath(order, "/payment"), request)
 }
 
 // RateOrder asks to rate an order.
 func (c *Client) RateOrder(order api.Order, request api.RatingRequest) Response {
 	c.t.Helper()
-	return c.Post("/orders/"+order.ID.String()+"/rating", request)
+	return c.Post(GetOrderPath(order, "/rating"), request)
 }
 
 // GetReferrals returns the user's code, credit and invitees.
@@ -85,4 +86,28 @@ func NewInviteeRequest(referralCode string) api.SignUpRequest {
 func (s *Server) CreateInvitee(inviter *Client) *Client {
 	s.T.Helper()
 	return s.SignUp(NewInviteeRequest(inviter.GetReferrals().Code))
+}
+
+// ListPushKinds returns the kinds of the notifications that a user was sent, oldest first.
+func (s *Server) ListPushKinds(user *Client) []api.PushKind {
+	var kinds []api.PushKind
+	for _, push := range s.Push.ListMessages() {
+		if push.UserID == user.User.ID {
+			kinds = append(kinds, push.Data.Kind)
+		}
+	}
+	return kinds
+}
+
+// CountMails delivers the queued mail and counts the messages whose subject starts with subjectPrefix.
+func (s *Server) CountMails(subjectPrefix string) int {
+	s.T.Helper()
+	s.RunJobs()
+	mailCount := 0
+	for _, mail := range s.Mail.ListMessages() {
+		if strings.HasPrefix(mail.Subject, subjectPrefix) {
+			mailCount++
+		}
+	}
+	return mailCount
 }

@@ -5,10 +5,10 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"porukam/server/api"
 	"porukam/server/internal/apperror"
+	"porukam/server/internal/auth"
 	"porukam/server/internal/database"
 	"porukam/server/internal/event"
 	"porukam/server/internal/model"
@@ -51,10 +51,10 @@ func (s *Service) RemoveCard(ctx context.Context, userID, cardID uuid.UUID) erro
 	})
 }
 
-// changeCard runs change on one of the user's cards, with the user locked, and tells the app.
+// changeCard runs change on one of the user's cards. The lock on the user serializes it with order creation.
 func (s *Service) changeCard(ctx context.Context, userID, cardID uuid.UUID, change func(*gorm.DB, model.PaymentCard) error) error {
 	return s.DB.Transact(ctx, func(tx *gorm.DB) error {
-		if _, err := lockUser(tx, userID); err != nil {
+		if _, err := auth.LockUser(tx, userID); err != nil {
 			return err
 		}
 		card, err := findCard(tx, userID, &cardID)
@@ -94,11 +94,4 @@ func findCard(tx *gorm.DB, userID uuid.UUID, cardID *uuid.UUID) (model.PaymentCa
 	var card model.PaymentCard
 	err := tx.Take(&card, "user_id = ?", userID).Error
 	return card, err
-}
-
-// lockUser serializes changes to a user's cards with each other, with order creation and with deletion.
-func lockUser(tx *gorm.DB, userID uuid.UUID) (model.User, error) {
-	var user model.User
-	err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&user, userID).Error
-	return user, err
 }

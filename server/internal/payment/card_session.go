@@ -11,6 +11,7 @@ import (
 
 	"porukam/server/api"
 	"porukam/server/internal/apperror"
+	"porukam/server/internal/auth"
 	"porukam/server/internal/database"
 	"porukam/server/internal/event"
 	"porukam/server/internal/model"
@@ -101,7 +102,11 @@ func (s *Service) ApplyLinkResult(ctx context.Context, sessionRef string, result
 		if found := tx.Find(&session, "provider_ref = ?", sessionRef); found.Error != nil || found.RowsAffected == 0 {
 			return found.Error
 		}
-		user, err := lockUser(tx, session.UserID)
+		_, err := auth.LockUser(tx, session.UserID)
+		if isUserDeleted := apperror.HasCode(err, api.ErrorCodeUnauthorized); isUserDeleted {
+			// The form outlived the account, and the provider may have recreated the customer for this card.
+			return s.enqueueRemoval(tx, session.UserID, nil)
+		}
 		if err != nil {
 			return err
 		}
@@ -111,30 +116,27 @@ func (s *Service) ApplyLinkResult(ctx context.Context, sessionRef string, result
 			return changed.Error
 		}
 		if result.Status == api.CardSessionStatusLinked {
-			if err := s.addCard(tx, user, result.Card); err != nil {
+			if err := s.addCard(tx, session.UserID, result.Card); err != nil {
 				return err
 			}
 		}
-		return event.Publish(tx, event.NewAccountChanged(user.ID, api.AccountResourceCards))
+		return event.Publish(tx, event.NewAccountChanged(session.UserID, api.AccountResourceCards))
 	})
 }
 
 // addCard stores a card that the provider has linked. A user's first card becomes the default.
-func (s *Service) addCard(tx *gorm.DB, user model.User, card Card) error {
-	if user.Deleted {
-		return s.enqueueRemoval(tx, user.ID, &card.Token)
-	}
+func (s *Service) addCard(tx *gorm.DB, userID uuid.UUID, card Card) error {
 	var tokens []string
-	err := tx.Model(&model.PaymentCard{}).Where("user_id = ?", user.ID).Pluck("token", &tokens).Error
+	err := tx.Model(&model.PaymentCard{}).Where("user_id = ?", userID).Pluck("token", &tokens).Error
 	if err != nil || slices.Contains(tokens, card.Token) {
 		return err
 	}
 	// A card that is linked again must not be hit by its earlier, still queued removal.
-	if err := tx.Delete(&providerRemoval{}, "user_id = ? AND card_token = ?", user.ID, card.Token).Error; err != nil {
+	if err := tx.Delete(&providerRemoval{}, "user_id = ? AND card_token = ?", userID, card.Token).Error; err != nil {
 		return err
 	}
 	return tx.Create(&model.PaymentCard{
-		ID: model.NewID(), UserID: user.ID, Token: card.Token, Last4: card.Last4, Brand: card.Brand,
+		ID: model.NewID(), UserID: userID, Token: card.Token, Last4: card.Last4, Brand: card.Brand,
 		IsDefault: len(tokens) == 0, CreatedAt: s.Clock.Now(),
 	}).Error
 }

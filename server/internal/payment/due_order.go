@@ -9,6 +9,7 @@ import (
 
 	"porukam/server/api"
 	"porukam/server/internal/apperror"
+	"porukam/server/internal/auth"
 	"porukam/server/internal/event"
 	"porukam/server/internal/model"
 	"porukam/server/internal/order"
@@ -51,7 +52,7 @@ func (s *Service) PayOrder(ctx context.Context, passengerID, orderID uuid.UUID, 
 
 // lockDueOrder locks the passenger first, so that no card is removed while a payment starts.
 func lockDueOrder(tx *gorm.DB, passengerID, orderID uuid.UUID) (*model.Order, error) {
-	if _, err := lockUser(tx, passengerID); err != nil {
+	if _, err := auth.LockUser(tx, passengerID); err != nil {
 		return nil, err
 	}
 	locked, err := order.LockOrder(tx, orderID)
