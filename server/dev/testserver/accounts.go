@@ -1,12 +1,18 @@
 package testserver
 
 import (
+	"bytes"
+	"crypto/rand"
 	"fmt"
+	"mime/multipart"
+	"net/http"
+	"os"
 	"sync/atomic"
 
 	"github.com/stretchr/testify/require"
 
 	"porukam/server/api"
+	"porukam/server/dev/apiclient"
 )
 
 var accountSequence atomic.Int64
@@ -62,4 +68,47 @@ func (s *Server) CreateApprovedDriver() *Client {
 	driver := s.CreatePendingDriver()
 	driver.Post("/dev/drivers/"+driver.User.ID.String()+"/approve", nil).RequireSuccess()
 	return driver
+}
+
+// UploadLicencePhoto sends content as a driver's licence photo.
+func (c *Client) UploadLicencePhoto(content []byte) Response {
+	c.t.Helper()
+	return c.Send(NewPhotoRequest("photo", content))
+}
+
+// NewPhotoRequest returns a licence photo upload with content in the given form field, and a new Idempotency-Key.
+func NewPhotoRequest(field string, content []byte) apiclient.Request {
+	var body bytes.Buffer
+	form := multipart.NewWriter(&body)
+	file, _ := form.CreateFormFile(field, "licence.jpg") // Writing to a buffer never fails.
+	_, _ = file.Write(content)
+	_ = form.Close()
+	header := apiclient.NewIdempotencyHeader(rand.Text())
+	header.Set("Content-Type", form.FormDataContentType())
+	return apiclient.Request{Method: http.MethodPut, Path: "/driver/profile/licence-photo", Body: body.Bytes(), Header: header}
+}
+
+// GetDriverProfile returns a driver's own profile.
+func (c *Client) GetDriverProfile() api.DriverProfile {
+	c.t.Helper()
+	return Decode[api.DriverProfile](c.Get("/driver/profile"))
+}
+
+// ListUploads returns the names of the files in the upload directory.
+func (s *Server) ListUploads() (fileNames []string) {
+	s.T.Helper()
+	entries, err := os.ReadDir(s.UploadDirectory)
+	require.NoError(s.T, err)
+	for _, entry := range entries {
+		fileNames = append(fileNames, entry.Name())
+	}
+	return fileNames
+}
+
+// CountRows returns the number of rows in a table.
+func (s *Server) CountRows(table string) int {
+	s.T.Helper()
+	var rowCount int64
+	require.NoError(s.T, s.DB.WithContext(s.T.Context()).Table(table).Count(&rowCount).Error)
+	return int(rowCount)
 }

@@ -78,9 +78,9 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Principal, er
 	return principal, nil
 }
 
-// SignOut revokes a session and disconnects its sockets.
-func (s *Service) SignOut(ctx context.Context, sessionID uuid.UUID) error {
-	return s.DB.Transact(ctx, func(tx *gorm.DB) error { return revokeSessions(tx, "id = ?", sessionID) })
+// RevokeSession deletes a session and disconnects its sockets.
+func RevokeSession(tx *gorm.DB, sessionID uuid.UUID) error {
+	return revokeSessions(tx, "id = ?", sessionID)
 }
 
 // DeleteCredentials revokes every session and the unused sign-in code of an account.

@@ -1,9 +1,10 @@
 package driver
 
 import (
-	"cmp"
 	"context"
+	"errors"
 	"fmt"
+	"maps"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -61,13 +62,37 @@ func normalizeProfileRequest(request api.DriverProfileRequest) (api.DriverProfil
 	request.CarColor, colorErr = usertext.CleanLine("carColor", request.CarColor)
 	request.Plate, plateErr = NormalizePlate(request.Plate)
 	request.LicenceNo, licenceErr = NormalizeLicenceNo(request.LicenceNo)
-	return request, cmp.Or(makeErr, modelErr, colorErr, plateErr, licenceErr)
+	return request, mergeFieldErrors(makeErr, modelErr, colorErr, plateErr, licenceErr)
+}
+
+// mergeFieldErrors returns one error that names every invalid field, or nil when all of fieldErrors are nil.
+func mergeFieldErrors(fieldErrors ...error) error {
+	merged := apperror.New(api.ErrorCodeValidationFailed, "the request has invalid fields")
+	merged.Fields = map[string]api.FieldError{}
+	for _, err := range fieldErrors {
+		if fieldError, isFieldError := errors.AsType[*apperror.Error](err); isFieldError {
+			maps.Copy(merged.Fields, fieldError.Fields)
+		}
+	}
+	if len(merged.Fields) == 0 {
+		return nil
+	}
+	return merged
 }
 
 // submitApplication stores changed as pending, and mails the operators when that adds it to their queue.
 func (s *Service) submitApplication(tx *gorm.DB, user model.User, previous, changed model.DriverProfile) error {
 	if previous.Status == api.DriverStatusSuspended {
 		return apperror.New(api.ErrorCodeDriverStatusConflict, "a suspended driver cannot change the plate or the licence")
+	}
+	if previous.Status == api.DriverStatusApproved {
+		// The passenger of an active trip is looking for the approved plate.
+		if err := s.Orders.CheckNoOpenOrders(tx, user.ID); err != nil {
+			return err
+		}
+		if err := s.Orders.TakeDriverOffline(tx, user.ID); err != nil {
+			return err
+		}
 	}
 	changed.Status, changed.StatusReason, changed.SubmittedAt = api.DriverStatusPending, nil, s.Clock.Now()
 	if err := storeProfile(tx, changed); err != nil {

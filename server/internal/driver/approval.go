@@ -72,6 +72,11 @@ func (s *Service) applyDecision(tx *gorm.DB, driverID uuid.UUID, decision decisi
 	if profile.Status != decision.from {
 		return apperror.New(api.ErrorCodeDriverStatusConflict, "the driver's status is %s; expected %s", profile.Status, decision.from)
 	}
+	if decision.from == api.DriverStatusApproved {
+		if err := s.Orders.TakeDriverOffline(tx, driverID); err != nil {
+			return err
+		}
+	}
 	profile.Status, profile.StatusReason = decision.to, reason
 	s.Push.Notify(tx, driverID, api.PushData{Kind: decision.pushKind})
 	return storeProfile(tx, profile)

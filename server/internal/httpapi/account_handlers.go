@@ -13,7 +13,7 @@ func (h *Handlers) VerifySignInCode(ctx context.Context, request VerifySignInCod
 }
 
 func (h *Handlers) SignOut(ctx context.Context, _ SignOutRequestObject) (SignOutResponseObject, error) {
-	return SignOut204Response{}, h.Auth.SignOut(ctx, getPrincipal(ctx).SessionID)
+	return SignOut204Response{}, h.Users.SignOut(ctx, getPrincipal(ctx))
 }
 
 func (h *Handlers) SignUp(ctx context.Context, request SignUpRequestObject) (SignUpResponseObject, error) {
@@ -27,4 +27,18 @@ func (h *Handlers) GetUser(ctx context.Context, _ GetUserRequestObject) (GetUser
 		return nil, errSignUpRequired
 	}
 	return GetUser200JSONResponse(user.ToAPI()), nil
+}
+
+func (h *Handlers) UpdateUser(ctx context.Context, request UpdateUserRequestObject) (UpdateUserResponseObject, error) {
+	user, err := h.Users.UpdateUser(ctx, getUser(ctx).ID, *request.Body)
+	return UpdateUser200JSONResponse(user.ToAPI()), err
+}
+
+func (h *Handlers) PreviewDeletion(ctx context.Context, _ PreviewDeletionRequestObject) (PreviewDeletionResponseObject, error) {
+	preview, err := h.Users.PreviewDeletion(ctx, getUser(ctx).ID)
+	return PreviewDeletion200JSONResponse(preview), err
+}
+
+func (h *Handlers) DeleteUser(ctx context.Context, _ DeleteUserRequestObject) (DeleteUserResponseObject, error) {
+	return DeleteUser204Response{}, h.Users.DeleteUser(ctx, getUser(ctx).ID)
 }
