@@ -9,6 +9,8 @@ const (
 	// No park lies this close to the central square, so that the avenues start with houses.
 	builtUpRadiusM     = 800
 	avenueStyleRadiusM = 2000
+	courtyardRadiusM   = 1000
+	rowSpacingM        = 36
 )
 
 // fillBlock turns block into a park, or lines its streets with buildings.
@@ -26,24 +28,25 @@ func (t *town) fillBlock(block polygon, style districtStyle) {
 	}
 
 	var occupied []rectangle
-	if style.hasCourtyards && !isByRiver {
-		occupied = t.addCourtyard(block, style)
+	if center.length() < courtyardRadiusM && !isByRiver {
+		occupied = t.addCourtyard(block)
+	}
+	addRow := func(sideIndex, row int, style districtStyle) {
+		side, end := block[sideIndex], block.getEnd(sideIndex)
+		direction := side.start.directionTo(end)
+		setbackM := buildingSetbackM + float64(row)*(rowSpacingM+style.buildingDepthM) + t.pickBetween(0, 6)
+		houses := t.addBuildingRow(block, style, &occupied, side.start.move(direction.turnLeft(), setbackM), direction, side.start.measureTo(end))
+		side.road.houses = append(side.road.houses, houses...)
 	}
 	// Avenues go first, so that the corner houses are theirs.
-	for _, isAvenue := range []bool{true, false} {
-		rowStyle := style
-		if isAvenue && center.length() < avenueStyleRadiusM {
-			rowStyle = avenueStyle
+	for sideIndex, side := range block {
+		if side.road.class == classPrimary && center.length() < avenueStyleRadiusM {
+			addRow(sideIndex, 0, avenueStyle)
 		}
-		for index, side := range block {
-			if (side.road.class == classPrimary) != isAvenue {
-				continue
-			}
-			end := block.getEnd(index)
-			direction := side.start.directionTo(end)
-			start := side.start.move(direction.turnLeft(), buildingSetbackM+t.pickBetween(0, 6))
-			houses := t.addBuildingRow(block, rowStyle, &occupied, start, direction, side.start.measureTo(end))
-			side.road.houses = append(side.road.houses, houses...)
+	}
+	for row := range style.rowCount {
+		for sideIndex := range block {
+			addRow(sideIndex, row, style)
 		}
 	}
 }
@@ -59,9 +62,8 @@ func (t *town) addPark(block polygon) {
 	}
 }
 
-// addCourtyard adds a service road from the block's first street to its centre, and an unnumbered building at its end.
-// It returns the ground that the two occupy.
-func (t *town) addCourtyard(block polygon, style districtStyle) []rectangle {
+// addCourtyard adds a service road from one of the block's streets to its middle, and returns the ground that it occupies.
+func (t *town) addCourtyard(block polygon) []rectangle {
 	const minDepthM, roadWidthM = 55, 4
 	sideIndex := t.random.IntN(len(block))
 	entrance := block[sideIndex].start.interpolate(block.getEnd(sideIndex), t.pickBetween(0.35, 0.65))
@@ -72,17 +74,12 @@ func (t *town) addCourtyard(block polygon, style districtStyle) []rectangle {
 		return nil
 	}
 	t.addRoad(classService, "", entrance, end)
-	occupied := []rectangle{newRectangle(entrance.move(inward.turnLeft(), -roadWidthM/2), inward, depthM, roadWidthM)}
-
-	across := inward.turnLeft().scale(-1)
-	rowLengthM := style.blockWidthM - 2*minDepthM + style.buildingLengthM
-	t.addBuildingRow(block, style, &occupied, end.move(inward, 12).move(across, -rowLengthM/2), across, rowLengthM)
-	return occupied
+	return []rectangle{newRectangle(entrance.move(inward.turnLeft(), -roadWidthM/2), inward, depthM, roadWidthM)}
 }
 
 // addBuildingRow places buildings to the left of the line from start, wherever they fit, and returns them.
 func (t *town) addBuildingRow(block polygon, style districtStyle, occupied *[]rectangle, start, direction vector, rowLengthM float64) []rectangle {
-	const retryStepM = 9
+	const retryStepM = 14
 	var buildings []rectangle
 	for offsetM := t.pickBetween(0, style.buildingGapM); offsetM < rowLengthM; {
 		lengthM, depthM := style.buildingLengthM*t.pickBetween(0.55, 1.3), style.buildingDepthM*t.pickBetween(0.85, 1.3)

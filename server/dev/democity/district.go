@@ -3,22 +3,36 @@ package democity
 import "math"
 
 // districtStyle sets the size of a district's blocks and of the buildings in them.
+// Blocks are large because the import time of a city grows faster than its number of junctions.
 type districtStyle struct {
 	blockLengthM, blockWidthM       float64
 	buildingLengthM, buildingDepthM float64
 	buildingGapM                    float64
 	parkShare                       float64
-	hasCourtyards                   bool
+	// rowCount is the number of rows of buildings along each street.
+	rowCount int
 }
 
 var (
-	centerStyle    = districtStyle{250, 165, 64, 16, 10, 0.06, true}
-	avenueStyle    = districtStyle{buildingLengthM: 42, buildingDepthM: 17, buildingGapM: 10}
-	apartmentStyle = districtStyle{330, 220, 92, 14, 26, 0.07, true}
-	suburbStyle    = districtStyle{400, 125, 26, 16, 75, 0.04, false}
-	industryStyle  = districtStyle{470, 340, 115, 48, 90, 0.1, false}
-	forestStyle    = districtStyle{620, 460, 50, 20, 150, 0.75, false}
-	villageStyle   = districtStyle{330, 190, 20, 14, 120, 0, false}
+	centerStyle = districtStyle{
+		blockLengthM: 320, blockWidthM: 200, buildingLengthM: 64, buildingDepthM: 16, buildingGapM: 10, rowCount: 2, parkShare: 0.07,
+	}
+	apartmentStyle = districtStyle{
+		blockLengthM: 500, blockWidthM: 330, buildingLengthM: 92, buildingDepthM: 14, buildingGapM: 30, rowCount: 2, parkShare: 0.07,
+	}
+	suburbStyle = districtStyle{
+		blockLengthM: 900, blockWidthM: 190, buildingLengthM: 26, buildingDepthM: 16, buildingGapM: 50, rowCount: 1, parkShare: 0.04,
+	}
+	industryStyle = districtStyle{
+		blockLengthM: 700, blockWidthM: 440, buildingLengthM: 115, buildingDepthM: 48, buildingGapM: 70, rowCount: 2, parkShare: 0.1,
+	}
+	forestStyle = districtStyle{
+		blockLengthM: 850, blockWidthM: 500, buildingLengthM: 50, buildingDepthM: 20, buildingGapM: 120, rowCount: 1, parkShare: 0.7,
+	}
+	villageStyle = districtStyle{
+		blockLengthM: 700, blockWidthM: 260, buildingLengthM: 20, buildingDepthM: 14, buildingGapM: 100, rowCount: 1,
+	}
+	avenueStyle = districtStyle{buildingLengthM: 42, buildingDepthM: 17, buildingGapM: 10}
 )
 
 func (t *town) pickDistrictStyle(district polygon) districtStyle {

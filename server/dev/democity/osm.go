@@ -57,7 +57,7 @@ func (w *osmWriter) writeNode(point geo.Point, tags ...osm.Tag) *osm.Node {
 
 // writeRoad writes line as ways. Only main roads bridge the river; other streets end at the embankments.
 func (w *osmWriter) writeRoad(road *road, line []vector) {
-	hasBridge := slices.Contains([]string{classTrunk, classPrimary, classSecondary, classFerry}, road.class)
+	hasBridge := w.hasBridge(road)
 	start := 0
 	for end := 1; end < len(line); end++ {
 		const toleranceM = 3
@@ -68,6 +68,15 @@ func (w *osmWriter) writeRoad(road *road, line []vector) {
 		}
 	}
 	w.writeWay(road, line[start:])
+}
+
+// hasBridge excludes arterial roads that run along the river or end in it.
+func (w *osmWriter) hasBridge(road *road) bool {
+	if road.class != classSecondary {
+		return slices.Contains([]string{classTrunk, classPrimary, classFerry}, road.class)
+	}
+	const minCrossingSine = 0.75
+	return math.Abs(road.line[0].directionTo(road.line[1]).y) > minCrossingSine && !slices.ContainsFunc(road.line, w.town.isOnRiverbank)
 }
 
 func (w *osmWriter) writeWay(road *road, line []vector) {

@@ -9,6 +9,8 @@ import (
 	"slices"
 	"testing"
 
+	"github.com/paulmach/osm"
+	"github.com/paulmach/osm/osmpbf"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -44,10 +46,11 @@ func loadExtract(tb testing.TB, cityID string) extract {
 	areas := geodata.ListAreas()
 	loaded := extract{Area: areas[slices.IndexFunc(areas, func(area geodata.Area) bool { return area.CityID == cityID })]}
 
+	data := readWithoutUnnamedRoads(tb, filepath.Join(directory, cityID+".osm.pbf"))
 	outputDirectory := tb.TempDir()
 	_, err := importer.Import(tb.Context(), importer.Options{
 		Areas:           []geodata.Area{loaded.Area},
-		Sources:         []importer.Source{importer.NewFileSource(filepath.Join(directory, cityID+".osm.pbf"))},
+		Sources:         []importer.Source{importer.NewMemorySource(cityID, data)},
 		OutputDirectory: outputDirectory,
 	})
 	require.NoError(tb, err)
@@ -59,6 +62,24 @@ func loadExtract(tb testing.TB, cityID string) extract {
 	require.NoError(tb, err)
 	require.NoError(tb, json.Unmarshal(content, &loaded.cases))
 	return loaded
+}
+
+// readWithoutUnnamedRoads omits the roads that give no search entry but take most of an import's time.
+func readWithoutUnnamedRoads(tb testing.TB, path string) *osm.OSM {
+	tb.Helper()
+	file, err := os.Open(path)
+	require.NoError(tb, err)
+	defer file.Close()
+	scanner := osmpbf.New(tb.Context(), file, 1)
+	defer scanner.Close()
+	scanner.FilterWay = func(way *osm.Way) bool { return way.Tags.Find("highway") == "" || search.IsSearchable(way.Tags) }
+
+	var data osm.OSM
+	for scanner.Scan() {
+		data.Append(scanner.Object())
+	}
+	require.NoError(tb, scanner.Err())
+	return &data
 }
 
 type accuracy struct{ caseCount, firstCount, topFiveCount int }
