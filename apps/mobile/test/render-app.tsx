@@ -24,6 +24,13 @@ export async function pressButton(name: string | RegExp) {
   await advanceTime();
 }
 
+/** The drawer reveals itself through animated props, which Jest does not apply. */
+export async function openMenuItem(name: string | RegExp) {
+  await pressButton('Menu');
+  fireEvent.press(screen.getByRole('button', { name, includeHiddenElements: true }));
+  await advanceTime();
+}
+
 export async function typeText(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTime();

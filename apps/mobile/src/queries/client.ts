@@ -36,14 +36,15 @@ const persister = createAsyncStoragePersister({
   throttleTime: PERSIST_THROTTLE_MS,
 });
 
-/** Loads the stored queries. A cache that another version of the app wrote is discarded. */
-export function restoreCache() {
-  return persistQueryClientRestore({
+/** Loads the stored queries as stale. A cache that another version of the app wrote is discarded. */
+export async function restoreCache() {
+  await persistQueryClientRestore({
     queryClient,
     persister,
     buster: APP_VERSION,
     maxAge: Infinity,
   });
+  await queryClient.invalidateQueries({ refetchType: 'none' });
 }
 
 /** Stores the queries of `PERSISTED_KEYS` on every change, until the returned function is called. */

@@ -1,4 +1,4 @@
-import { create, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { create, isAxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import axiosRetry from 'axios-retry';
 
 import { convertToApiError } from '../api-error';
@@ -50,6 +50,9 @@ export async function sendRequest<Body>(config: AxiosRequestConfig): Promise<Bod
     readServerTime(response);
     return response.data;
   } catch (cause) {
+    if (isAxiosError(cause) && cause.response) {
+      readServerTime(cause.response);
+    }
     const error = convertToApiError(cause);
     if (error.code === 'unauthorized') {
       requestSession?.onUnauthorized();

@@ -39,8 +39,7 @@ export function CodeInput({ label, value, onChange, isInvalid }: Props) {
         caretHidden
         aria-label={label}
         inputMode="numeric"
-        autoComplete="sms-otp"
-        textContentType="oneTimeCode"
+        autoComplete="one-time-code"
         keyboardAppearance={keyboardAppearance}
         value={value}
         onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}

@@ -116,6 +116,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   grow: { flexGrow: 1 },
   content: { gap: 12, paddingHorizontal: GUTTER, paddingTop: 22 },
   narrowHeadline: { fontSize: 28, lineHeight: 34 },
-  phone: { fontFamily: fontFamilies.semiBold, fontSize: 20, fontVariant: ['tabular-nums'] },
+  phone: { fontFamily: fontFamilies.semiBold, fontSize: 20 },
   footer: { paddingHorizontal: GUTTER, paddingTop: 16 },
 }));

@@ -63,7 +63,7 @@ const STREETS = [
 const MAIN_ROADS = 'M70 -420V420M-400 50H400M-400 -10L-100 -200L-20 -420';
 const PARKS = drawRectangle(-94, -64, 68, 108) + drawRectangle(146, 56, 148, 118);
 const RIVER = 'M-420 290C-260 180-160 250-30 235S200 330 420 250';
-const ROUTE = 'M70 -70V50H-20V120H-100';
+const ROUTE = 'M70 -70V120H-100';
 
 /** A drawn town in which a passenger's price meets a driver's agreement. Fills its parent. */
 export function WelcomeIllustration() {
@@ -162,7 +162,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.brand,
   },
   dealBubble: {
-    left: CENTER - 130,
+    left: CENTER - 136,
     top: CENTER + 16,
     borderBottomLeftRadius: 5,
     backgroundColor: colors.highlight,

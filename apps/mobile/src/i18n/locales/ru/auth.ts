@@ -33,11 +33,11 @@ export const auth: Translation<typeof english> = {
     cityDetected: 'Определили по геопозиции',
     cityNotOpen: 'Скоро откроемся',
     outOfZone: 'Здесь сервис недоступен',
-    outOfZoneHint: 'Можно выбрать один из наших городов вручную.',
+    outOfZoneHint: 'Выберите город из списка.',
     referralCode: 'Код друга (необязательно)',
     referralHint: 'Код даёт скидку на первую поездку',
     referralChecking: 'Проверяем код…',
-    referralAccepted: 'Код принят: скидка {{discount}} на первую поездку',
+    referralAccepted: 'Скидка {{discount}} на первую поездку',
     submit: 'Продолжить',
   },
   roles: {
