@@ -19,7 +19,8 @@ type houseNumber struct {
 
 // A Latin letter after a number is either a transliteration or a look-alike of a Russian one.
 var houseLetters = strings.NewReplacer(
-	"a", "а", "b", "б", "v", "в", "g", "г", "d", "д", "e", "е", "i", "и", "k", "к", "l", "л", "m", "м", "n", "н", "c", "с",
+	"a", "а", "b", "б", "v", "в", "g", "г", "d", "д", "e", "е", "i", "и", "k", "к", "l", "л", "m", "м", "n", "н",
+	"p", "п", "r", "р", "c", "с", "t", "т",
 )
 
 // parseHouseNumber parses the value of an addr:housenumber tag.

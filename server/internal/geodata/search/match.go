@@ -71,7 +71,7 @@ func scoreDocument(document *document, reading *reading, readingMatches []*wordM
 	}
 	// A search by category does not mention the name.
 	if !hasKeyword {
-		penalty += scoreUntypedWords(document, pairedWords)
+		penalty += scoreUntypedWords(document, pairedWords, reading.house.key != "")
 	}
 	return penalty + document.penalty + reading.penalty, pairedWords != 0 && plainWordBalance >= 0
 }
@@ -99,9 +99,13 @@ func canBeginKeyword(word queryWord) bool {
 	return word.isLast && utf8.RuneCountInString(word.text) >= minLength
 }
 
-func scoreUntypedWords(document *document, pairedWords uint64) (penalty int) {
+func scoreUntypedWords(document *document, pairedWords uint64, hasHouse bool) (penalty int) {
 	for index, word := range document.words {
-		if pairedWords&(1<<index) == 0 {
+		switch {
+		case pairedWords&(1<<index) != 0:
+		case hasHouse && word.role == roleName:
+			penalty += penaltyUntypedWordInAddress
+		default:
 			penalty += untypedWordPenalties[word.role]
 		}
 	}

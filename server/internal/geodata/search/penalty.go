@@ -1,22 +1,29 @@
 package search
 
 // Results are ordered by the sum of these penalties. A missing house costs less than any doubt about the street
-// (a prefix, a typo, a former name, another type or number), so a house on a similar street never outranks the requested street.
+// (a prefix, a typo, a former name, another type, an extra word), so a house on a similar street never outranks the requested street.
 const (
-	penaltyKeyboardLayout  = 1
-	penaltyOtherName       = 2
+	penaltyKeyboardLayout = 1
+	penaltyOtherName      = 2
+	// "Лесная 2" is a house before it is "2-я Лесная".
+	penaltyNumberAsName    = 2
 	penaltySameSound       = 5
 	penaltyPrefix          = 14
 	penaltyOtherStreetName = 15
 	penaltyTypo            = 22
 	penaltyTwoTypos        = 28
 
+	// "Садовая 30" is not "Большая Садовая, 30" while there is a Садовая.
+	penaltyUntypedWordInAddress = 14
+
 	penaltySlashVariant = 4
-	penaltyMissingHouse = 10
+	penaltyMissingHouse = 9
+	// A street that only addresses mention is often a careless spelling of a mapped one.
+	penaltyNoRoad = 1
 	// Other houses follow their street: the same number with a suffix, longer numbers, then the nearest numbers.
-	penaltyOtherSuffix    = penaltyMissingHouse + 1
-	penaltyLongerNumber   = penaltyMissingHouse + 2
-	penaltyNeighbourHouse = penaltyMissingHouse + 3
+	penaltyOtherSuffix    = penaltyMissingHouse + 2
+	penaltyLongerNumber   = penaltyMissingHouse + 3
+	penaltyNeighbourHouse = penaltyMissingHouse + 4
 
 	// Matches that are this much worse than the best one are noise.
 	maxPenaltySpread = 20

@@ -22,8 +22,9 @@ type place struct {
 	// address is the house number of a POI.
 	address houseNumber
 	// houses are sorted by number.
-	houses []house
-	isHub  bool
+	houses  []house
+	hasRoad bool
+	isHub   bool
 }
 
 type house struct {
@@ -106,7 +107,8 @@ func newStreet(group *streetGroup, parsedNumbers map[string]houseNumber) (street
 		housePoints = append(housePoints, entry.Point)
 		street.houses = append(street.houses, house{number, entry.HouseNumber, entry.Point, entry.Category == categoryBuilding})
 	}
-	if len(roadPoints) == 0 {
+	street.hasRoad = len(roadPoints) > 0
+	if !street.hasRoad {
 		roadPoints = housePoints
 	}
 	street.point = findMiddlePoint(roadPoints)

@@ -77,7 +77,7 @@ func listReadings(query, cityWord string, penalty int) []reading {
 		house, end := readHouseNumber(tokens, start)
 		addReading(house, start, end)
 		// A token after a space may instead be an initial ("5 В. Обнинского") or the house itself ("линия 4 12").
-		if next := getToken(tokens, start+1); end > start+1 && strings.HasPrefix(next.separator, " ") {
+		if next := getToken(tokens, start+1); end > start+1 && strings.Contains(next.separator, " ") {
 			if next.isLetter() && end < len(tokens) && end == start+2 {
 				bareNumber, _ := readHouseNumber(tokens[:start+1], start)
 				addReading(bareNumber, start, start+1)
@@ -87,6 +87,9 @@ func listReadings(query, cityWord string, penalty int) []reading {
 			}
 		}
 		start = end - 1
+	}
+	if len(readings) > 1 {
+		readings[0].penalty += penaltyNumberAsName
 	}
 	return readings
 }

@@ -64,7 +64,14 @@ func (r *ranking) add(added candidate) {
 		return
 	}
 	added.distanceM = geo.MeasureDistanceM(r.near, added.getPoint())
-	added.penalty += getDistancePenalty(added.place, added.distanceM)
+	// Houses take the distance penalty of their street, which keeps the order among them.
+	placeDistanceM := added.distanceM
+	if added.house != nil {
+		placeDistanceM = geo.MeasureDistanceM(r.near, added.place.point)
+	} else if added.place.kind == KindStreet && !added.place.hasRoad {
+		added.penalty += penaltyNoRoad
+	}
+	added.penalty += getDistancePenalty(added.place, placeDistanceM)
 	if len(r.best) == r.limit && compareCandidates(added, r.best[r.limit-1]) >= 0 {
 		return
 	}

@@ -96,11 +96,31 @@ func TestSearchOffersStreetAndNearestNumbersForMissingHouse(t *testing.T) {
 }
 
 func TestSearchRanksRequestedStreetAboveHouseOnSimilarStreet(t *testing.T) {
-	for _, similarStreet := range []string{"Лесной переулок", "2-я Лесная улица", "Лесная аллея", "Весная улица"} {
+	for _, similarStreet := range []string{"Лесной переулок", "2-я Лесная улица", "Большая Лесная улица", "Весная улица"} {
 		index := createIndex(createStreet(900, "Лесная улица", "1"), createStreet(100, similarStreet, "30"))
 
 		assert.Equal(t, "Лесная улица", searchLabels(index, "ул. лесная 30")[0], similarStreet)
 	}
+}
+
+func TestSearchRanksHouseAboveStreetWithThatOrdinal(t *testing.T) {
+	index := createIndex(createStreet(100, "2-я Лесная улица"), createStreet(900, "Лесная улица", "2"))
+
+	assert.Equal(t, []string{"Лесная улица, 2", "2-я Лесная улица"}, searchLabels(index, "лесная 2")[:2])
+}
+
+func TestSearchFindsHouseAfterNameThatEndsWithNumber(t *testing.T) {
+	index := createIndex(createStreet(100, "СНТ «Химик-2»", "2", "14"))
+
+	for _, query := range []string{"СНТ «Химик-2», 14", "химик 2 14"} {
+		assert.Equal(t, "СНТ «Химик-2», 14", searchLabels(index, query)[0], query)
+	}
+}
+
+func TestSearchShowsStreetAsItsRoadSpellsIt(t *testing.T) {
+	index := createIndex(createObject(100, "addr:street=Репина|addr:housenumber=3"), createStreet(500, "улица Репина"))
+
+	assert.Equal(t, []string{"улица Репина"}, searchLabels(index, "репина"))
 }
 
 func TestSearchFindsStreetByFormerName(t *testing.T) {
