@@ -80,6 +80,24 @@ func (h *Hub) authenticateSocket(client *socket.Socket, next func(*socket.Extend
 		client.Join(getRoom(principal.User.ID), getRoom(principal.SessionID))
 		h.receivePositions(client, principal.User.ID)
 		next(nil)
+		waitForRegistration(ctx, client)
+	}
+}
+
+// waitForRegistration holds the connection's reader until the library has registered the socket.
+// The library confirms a handshake before it registers, and in between it would treat a packet as a
+// protocol error and miss a close, which leaves the socket in its rooms forever.
+func waitForRegistration(ctx context.Context, client *socket.Socket) {
+	registered := make(chan struct{})
+	client.Enqueue(func() {
+		if client.Conn().ReadyState() != "open" {
+			client.Disconnect(false)
+		}
+		close(registered)
+	})
+	select {
+	case <-registered:
+	case <-ctx.Done():
 	}
 }
 
