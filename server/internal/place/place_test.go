@@ -1,0 +1,100 @@
+package place_test
+
+import (
+	"fmt"
+	"net/http"
+	"net/url"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"porukam/server/api"
+	"porukam/server/dev/testserver"
+)
+
+func listPlaces(client *testserver.Client, path string) []api.PlaceResult {
+	return testserver.Decode[api.PlaceResultList](client.Get(path)).Items
+}
+
+func getSearchPath(query string) string {
+	return "/places/search?cityId=ryazan&query=" + url.QueryEscape(query)
+}
+
+func reverseGeocode(client *testserver.Client, lat, lon float64) api.PlaceResult {
+	return testserver.Decode[api.PlaceResult](client.Get(fmt.Sprintf("/places/reverse?cityId=ryazan&lat=%v&lon=%v", lat, lon)))
+}
+
+func TestHubsIncludeTheStations(t *testing.T) {
+	t.Parallel()
+	passenger := testserver.Start(t).CreatePassenger()
+
+	var actualKinds []api.PlaceKind
+	for _, hub := range listPlaces(passenger, "/places/hubs?cityId=ryazan") {
+		actualKinds = append(actualKinds, hub.Kind)
+	}
+
+	assert.Subset(t, actualKinds, []api.PlaceKind{api.PlaceKindRailwayStation, api.PlaceKindBusStation})
+}
+
+func TestSearchFindsAnAddress(t *testing.T) {
+	t.Parallel()
+	passenger := testserver.Start(t).CreatePassenger()
+
+	actual := listPlaces(passenger, getSearchPath("ленина 5"))
+
+	require.NotEmpty(t, actual)
+	assert.Equal(t, "улица Ленина, 5", actual[0].Label)
+	assert.Equal(t, api.PlaceKindAddress, actual[0].Kind)
+}
+
+func TestSearchMeasuresDistanceFromTheGivenPoint(t *testing.T) {
+	t.Parallel()
+	passenger := testserver.Start(t).CreatePassenger()
+	fromCenter := listPlaces(passenger, getSearchPath("ленина 5"))[0]
+
+	fromHouse := listPlaces(passenger, getSearchPath("ленина 5")+fmt.Sprintf("&lat=%v&lon=%v", fromCenter.Lat, fromCenter.Lon))[0]
+
+	assert.Positive(t, fromCenter.DistanceM)
+	assert.Zero(t, fromHouse.DistanceM)
+}
+
+func TestSearchWithoutAMatchIsAnEmptyList(t *testing.T) {
+	t.Parallel()
+	passenger := testserver.Start(t).CreatePassenger()
+
+	for _, query := range []string{"", " ", "%", "щщщщщщщщ"} {
+		assert.Empty(t, listPlaces(passenger, getSearchPath(query)), query)
+	}
+}
+
+func TestPinNearAHouseGetsItsAddressAndKeepsItsCoordinates(t *testing.T) {
+	t.Parallel()
+	passenger := testserver.Start(t).CreatePassenger()
+	house := listPlaces(passenger, getSearchPath("ленина 5"))[0]
+	pinLat := house.Lat + 0.00002
+
+	actual := reverseGeocode(passenger, pinLat, house.Lon)
+
+	assert.Equal(t, house.Label, actual.Label)
+	assert.Equal(t, pinLat, actual.Lat)
+}
+
+func TestPinWithNoAddressNearbyIsLabelledWithItsCoordinates(t *testing.T) {
+	t.Parallel()
+	passenger := testserver.Start(t).CreatePassenger()
+
+	actual := reverseGeocode(passenger, 55.5, 40.5)
+
+	assert.Equal(t, api.PlaceResult{Label: "55.50000, 40.50000", Lat: 55.5, Lon: 40.5, Kind: api.PlaceKindPin}, actual)
+}
+
+func TestCityWithoutADatasetIsRefusedWithTheCause(t *testing.T) {
+	t.Parallel()
+	passenger := testserver.Start(t).CreatePassenger()
+
+	for _, path := range []string{"/places/search?query=1&cityId=", "/places/reverse?lat=1&lon=1&cityId=", "/places/hubs?cityId="} {
+		passenger.Get(path+"kasimov").RequireError(http.StatusConflict, api.ErrorCodeCityNotOpen)
+		passenger.Get(path+"moscow").RequireFieldError("cityId", api.FieldErrorCodeUnknownCity)
+	}
+}
