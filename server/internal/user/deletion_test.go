@@ -2,6 +2,7 @@ package user_test
 
 import (
 	"net/http"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -10,6 +11,7 @@ import (
 	"porukam/server/api"
 	"porukam/server/dev/fakebank"
 	"porukam/server/dev/testserver"
+	"porukam/server/internal/apperror"
 )
 
 func previewDeletion(client *testserver.Client) api.DeletionPreview {
@@ -48,7 +50,7 @@ func TestAnonymizedOrderStillAddsUp(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	passenger, driver := server.CreateInvitee(server.CreatePassenger()), server.CreateApprovedDriver()
-	passenger.LinkCard(fakebank.TokenApprove)
+	passenger.LinkCard(fakebank.ApproveToken)
 	order := server.CompleteRide(passenger, driver, testserver.NewCardOrderRequest(300))
 	server.RunJobs()
 	expectedStatistics := driver.GetStatistics()
@@ -80,12 +82,12 @@ func TestDeletionRemovesCardsAtTheProvider(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	passenger := server.CreatePassenger()
-	passenger.LinkCard(fakebank.TokenApprove)
+	passenger.LinkCard(fakebank.ApproveToken)
 
 	passenger.Delete("/me").RequireSuccess()
 	server.RunJobs()
 
-	assert.Equal(t, []string{fakebank.TokenApprove}, server.Bank.ListRemovedTokens())
+	assert.Equal(t, []string{fakebank.ApproveToken}, server.Bank.ListRemovedTokens())
 }
 
 func TestDeletionKeepsOtherUsersData(t *testing.T) {
@@ -117,4 +119,40 @@ func TestRepeatSignUpStartsAnEmptyAccountWithoutASecondDiscount(t *testing.T) {
 
 	require.NotEqual(t, deleted.User.ID, actual.ID)
 	assert.Empty(t, listRecentPlaces(returning))
+}
+
+func TestOnlyOneOfAConcurrentDeletionAndOrderSucceeds(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	for range 5 {
+		passenger := server.CreatePassenger()
+		var deletion, creation testserver.Response
+
+		var group sync.WaitGroup
+		group.Go(func() { deletion = passenger.Delete("/me") })
+		group.Go(func() { creation = passenger.Post("/orders", testserver.NewOrderRequest(200)) })
+		group.Wait()
+
+		if deletion.Status == http.StatusNoContent {
+			assert.Contains(t, []int{http.StatusUnauthorized, http.StatusForbidden}, creation.Status)
+		} else {
+			deletion.RequireError(http.StatusConflict, api.ErrorCodeActiveOrderExists)
+			creation.RequireSuccess()
+		}
+	}
+}
+
+func TestRequestAuthenticatedBeforeDeletionStoresNothing(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	passenger := server.CreatePassenger()
+	passenger.Delete("/me").RequireSuccess()
+
+	_, updateErr := server.Users.UpdateUser(t.Context(), passenger.User.ID, api.UserUpdate{Name: new("Анна")})
+	_, placeErr := server.Users.SavePlace(t.Context(), passenger.User.ID, api.SavedPlaceKindHome, testserver.Pickup)
+	_, profileErr := server.Drivers.SaveProfile(t.Context(), passenger.User.ID, testserver.NewDriverProfileRequest())
+
+	for _, err := range []error{updateErr, placeErr, profileErr} {
+		assert.True(t, apperror.HasCode(err, api.ErrorCodeUnauthorized), "%v", err)
+	}
 }

@@ -63,7 +63,7 @@ func startAfterRide(t *testing.T) (server *testserver.Server, passengerData, dri
 	signUp.Name = "Аграфена"
 	passenger := signUpBySMS(server, messages, "+79205553344", signUp)
 	passenger.Put("/places/saved/home", api.Place{Label: "Дачная улица, 7", Lat: 54.61234, Lon: 39.71234}).RequireSuccess()
-	passenger.LinkCard(fakebank.TokenApprove)
+	passenger.LinkCard(fakebank.ApproveToken)
 
 	request := testserver.NewCardOrderRequest(300)
 	request.Comment, request.EntranceNumber = new("Домофон сломан"), new("7-й")

@@ -90,7 +90,7 @@ func TestUnpaidOrderBlocksAccountChanges(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	passenger := server.CreatePassenger()
-	passenger.LinkCard(fakebank.TokenDecline)
+	passenger.LinkCard(fakebank.DeclineToken)
 
 	server.CompleteRide(passenger, server.CreateApprovedDriver(), testserver.NewCardOrderRequest(200))
 
