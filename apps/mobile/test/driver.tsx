@@ -1,4 +1,5 @@
 import type { DriverProfile, DriverStatistics, FeedItem, Order } from '@porukam/api';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderScreen, server } from './render';
 
@@ -36,10 +37,25 @@ export function mockDriverProfile(profile: DriverProfile | null) {
   server.onGet('/driver/profile').reply(profile ? 200 : 404, profile ?? { code: 'not_found' });
 }
 
+/** Lets the query cache notify its observers, and the screens that then mount read the device. */
+function flushUpdates() {
+  return act(() => new Promise<void>((resolve) => setTimeout(resolve)));
+}
+
+export async function findButton(name: string | RegExp) {
+  await flushUpdates();
+  return screen.findByRole('button', { name });
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(await findButton(name));
+  await flushUpdates();
+}
+
 type Options = { profile?: DriverProfile | null; order?: Order; platform?: FakePlatform };
 
 /** Renders the driver's screens in the foreground. By default the driver is online. */
-export function renderDriverFlow(options: Options = {}) {
+export async function renderDriverFlow(options: Options = {}) {
   const { profile = buildDriverProfile({ online: true }), order, platform } = options;
   setAppState('active');
   mockDriverProfile(profile);
@@ -48,11 +64,13 @@ export function renderDriverFlow(options: Options = {}) {
   if (order) {
     server.onGet('/orders/current').reply(200, order);
   }
-  return renderScreen(
+  const result = await renderScreen(
     <>
       <DriverShift />
       <DriverFlow />
     </>,
     { user: DRIVER, platform },
   );
+  await flushUpdates();
+  return result;
 }

@@ -1,11 +1,10 @@
-import { MapHost, Screen } from '../components';
+import { MapHost, QueryPlaceholder, Screen } from '../components';
 import { useDriverProfile } from '../queries/driver';
 import { useCurrentOrder } from '../queries/orders';
 import { ApplicationStatusScreen } from '../screens/driver/application/application-status-screen';
 import { OnboardingScreen } from '../screens/driver/application/onboarding-screen';
 import { DriverHome } from '../screens/driver/home/driver-home';
 import { MenuButton } from '../screens/driver/menu-button';
-import { ProfilePlaceholder } from '../screens/driver/profile-placeholder';
 import { ActiveTripScene } from '../screens/driver/trip/active-trip-scene';
 import { CancelledTripScene } from '../screens/driver/trip/cancelled-trip-scene';
 import { TripSummaryScreen } from '../screens/driver/trip/trip-summary-screen';
@@ -30,7 +29,7 @@ export function DriverFlow() {
   if (profile === undefined) {
     return (
       <Screen title="" headerLeft={<MenuButton />}>
-        <ProfilePlaceholder query={profileQuery} />
+        <QueryPlaceholder query={profileQuery} />
       </Screen>
     );
   }

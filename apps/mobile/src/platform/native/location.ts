@@ -36,8 +36,7 @@ export function defineBackgroundLocationTask(onPosition: (position: Position) =>
 export const location: LocationService = {
   getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
 
-  requestPermission: async () =>
-    (await Location.requestForegroundPermissionsAsync()).status,
+  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
 
   async getCurrentPosition() {
     const cached = await Location.getLastKnownPositionAsync({ maxAge: MAX_CACHED_POSITION_AGE_MS });

@@ -4,11 +4,10 @@ import { useEffect, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog, Notice, Screen, showToast } from '../../components';
+import { ConfirmDialog, Notice, QueryPlaceholder, Screen, showToast } from '../../components';
 import { useDriverProfile } from '../../queries/driver';
 import { ApplicationFields, ApplicationFooter } from './application/application-fields';
 import { useApplicationForm } from './application/use-application-form';
-import { ProfilePlaceholder } from './profile-placeholder';
 
 function VehicleForm({ profile }: { profile: DriverProfile | null }) {
   const { t } = useTranslation();
@@ -72,7 +71,7 @@ export function VehicleScreen() {
   if (query.data === undefined) {
     return (
       <Screen title={t('driver.application.carTitle')} onBack={navigation.goBack}>
-        <ProfilePlaceholder query={query} />
+        <QueryPlaceholder query={query} />
       </Screen>
     );
   }

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { DRIVER, mockDriverProfile, renderDriverFlow } from '../../../../test/driver';
+import { DRIVER, mockDriverProfile, pressButton, renderDriverFlow } from '../../../../test/driver';
 import { createFakePlatform } from '../../../../test/fake-platform';
 import { buildDriverProfile, buildFieldErrorBody } from '../../../../test/fixtures';
 import {
@@ -15,9 +15,6 @@ import { VehicleScreen } from '../vehicle-screen';
 const PROFILE_URL = '/driver/profile';
 const PHOTO_URL = '/driver/profile/licence-photo';
 const PENDING_PROFILE = buildDriverProfile({ status: 'pending' });
-
-const pressButton = async (name: string) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 describe('onboarding', () => {
   async function fillApplication() {

@@ -1,7 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns';
 
-import { mockDriverProfile, mockFeed, renderDriverFlow } from '../../../../test/driver';
+import {
+  mockDriverProfile,
+  mockFeed,
+  findButton,
+  pressButton,
+  renderDriverFlow,
+} from '../../../../test/driver';
 import { createFakePlatform, RYAZAN_CENTER } from '../../../../test/fake-platform';
 import {
   buildDriverProfile,
@@ -13,8 +19,6 @@ import { emitServerEvent, getRequestBodies, getRequests, server } from '../../..
 
 const OFFERS_URL = '/orders/order-1/offers';
 const OFFLINE_PROFILE = buildDriverProfile({ online: false });
-
-const findButton = (name: string | RegExp) => screen.findByRole('button', { name });
 
 function emitOrderTaken() {
   return emitServerEvent('order:status', { orderId: 'order-1', status: 'accepted', version: 2 });
@@ -50,7 +54,7 @@ describe('going online', () => {
     const platform = createFakePlatform({ permission: 'denied' });
     await renderDriverFlow({ profile: OFFLINE_PROFILE, platform });
 
-    fireEvent.press(await findButton('Allow location'));
+    await pressButton('Allow location');
 
     await waitFor(() => expect(platform.links.openSettings).toHaveBeenCalled());
   });
@@ -59,7 +63,7 @@ describe('going online', () => {
     const platform = createFakePlatform({ position: null });
     await renderDriverFlow({ profile: OFFLINE_PROFILE, platform });
 
-    fireEvent.press(await findButton('Go online'));
+    await pressButton('Go online');
 
     expect(await screen.findByText(/Could not find your position/)).toBeOnTheScreen();
   });
@@ -106,7 +110,7 @@ describe('the feed', () => {
     server.onPost(OFFERS_URL).reply(409, buildErrorBody('price_changed', { offeredPrice: 250 }));
     await renderDriverFlow();
 
-    fireEvent.press(await findButton('Accept'));
+    await pressButton('Accept');
 
     expect(await screen.findByText(/250 ₽/)).toBeOnTheScreen();
   });
@@ -161,7 +165,7 @@ describe('the counteroffer', () => {
     server.onGet('/driver/orders/order-1/route').reply(200, { polyline: '' });
     server.onPost(OFFERS_URL).reply(201, buildOffer());
     await renderDriverFlow();
-    fireEvent.press(await findButton('Offer my price'));
+    await pressButton('Offer my price');
     await screen.findByText('My price');
   });
 
@@ -174,7 +178,7 @@ describe('the counteroffer', () => {
   test('sends the chosen price and arrival time', async () => {
     fireEvent.press(screen.getByRole('radio', { name: /260/ }));
     fireEvent.press(screen.getByRole('radio', { name: /^10\smin/ }));
-    fireEvent.press(await findButton(/^Offer 260/));
+    await pressButton(/^Offer 260/);
 
     await screen.findByText('Orders nearby · 1');
     expect(getRequestBodies('post', OFFERS_URL)).toEqual([

@@ -1,7 +1,7 @@
 import type { Order } from '@porukam/api';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { renderDriverFlow } from '../../../../test/driver';
+import { findButton, pressButton, renderDriverFlow } from '../../../../test/driver';
 import {
   buildCompletedOrder,
   buildTrip,
@@ -12,8 +12,6 @@ import { emitServerEvent, getRequestBodies, server } from '../../../../test/rend
 
 const STATUS_URL = '/orders/order-1/status';
 const CANCEL_URL = '/orders/order-1/cancel';
-
-const findButton = (name: string) => screen.findByRole('button', { name });
 
 async function renderTrip(overrides?: Partial<Order>) {
   const result = await renderDriverFlow({ order: buildTrip(overrides) });
@@ -47,7 +45,7 @@ describe('the active trip', () => {
   ] as const)('in %s, "%s" sends %s', async (status, label, expectedStatus) => {
     await renderTrip({ status });
 
-    fireEvent.press(await findButton(label));
+    await pressButton(label);
 
     await waitFor(() =>
       expect(getRequestBodies('post', STATUS_URL)).toEqual([{ status: expectedStatus }]),
@@ -86,7 +84,7 @@ describe('the active trip', () => {
     server.onPost(STATUS_URL).networkError();
     act(() => platform.device.setConnected(false));
 
-    fireEvent.press(await findButton('Arrived'));
+    await pressButton('Arrived');
 
     expect(await screen.findByText(/1 action will be sent/)).toBeOnTheScreen();
   });
@@ -94,7 +92,7 @@ describe('the active trip', () => {
   test('routes the navigator to the dropoff once the trip has started', async () => {
     const { platform } = await renderTrip({ status: 'on_trip' });
 
-    fireEvent.press(await findButton('Open in navigator'));
+    await pressButton('Open in navigator');
     await act(async () => fireEvent.press(screen.getByText('2GIS')));
 
     expect(platform.links.openUrl).toHaveBeenCalledWith(
@@ -106,7 +104,7 @@ describe('the active trip', () => {
     const { platform } = await renderTrip();
     platform.links.openUrl.mockRejectedValue(new Error('No activity found'));
 
-    fireEvent.press(await findButton('Open in navigator'));
+    await pressButton('Open in navigator');
     fireEvent.press(screen.getByText('Yandex Navigator'));
 
     expect(await screen.findByText('Yandex Navigator is not installed')).toBeOnTheScreen();
@@ -121,8 +119,8 @@ describe('the active trip', () => {
   test('"Passenger did not come" cancels with that reason', async () => {
     await renderTrip({ status: 'driver_arrived', noShowAllowedAt: getTimeFromNow(-1) });
 
-    fireEvent.press(await findButton('Passenger did not come'));
-    fireEvent.press(await findButton('Yes, cancel'));
+    await pressButton('Passenger did not come');
+    await pressButton('Yes, cancel');
 
     await screen.findByText('You cancelled the trip');
     expect(getRequestBodies('post', CANCEL_URL)).toEqual([{ reason: 'passenger_no_show' }]);
@@ -170,8 +168,8 @@ describe('the trip summary', () => {
       .reply(200, buildCompletedOrder(reportedOrder));
     await renderSummary({ isSwitchedToCash: true });
 
-    fireEvent.press(await findButton('Report non-payment'));
-    fireEvent.press(await findButton('Report'));
+    await pressButton('Report non-payment');
+    await pressButton('Report');
 
     expect(await screen.findByText(/Non-payment reported/)).toBeOnTheScreen();
   });
@@ -179,7 +177,7 @@ describe('the trip summary', () => {
   test('returns to the feed', async () => {
     await renderSummary();
 
-    fireEvent.press(await findButton('Next order'));
+    await pressButton('Next order');
 
     expect(await screen.findByText('Looking for orders')).toBeOnTheScreen();
   });

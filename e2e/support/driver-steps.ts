@@ -1,0 +1,47 @@
+import type { APIRequestContext, Page } from '@playwright/test';
+
+import * as en from '../../apps/mobile/src/i18n/locales/en';
+import type * as ru from '../../apps/mobile/src/i18n/locales/ru';
+import type { Actor, Backend } from './backend';
+
+type Texts = typeof en | typeof ru;
+
+export function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Fills the onboarding form as people type it, and takes the preview's sample photo. */
+export async function fillApplication(page: Page, plate: string, texts: Texts = en) {
+  const labels = texts.driver.application;
+  await page.getByLabel(labels.carMake).fill('Kia');
+  await page.getByLabel(labels.carModel).fill('Rio');
+  await page.getByLabel(labels.plate).fill(plate);
+  await page.getByRole('radio', { name: texts.common.carColors.white }).click();
+  await page.getByLabel(labels.licenceNo).fill('62 12 345678');
+  await pressButton(page, labels.takePhoto);
+  await page.getByRole('img', { name: labels.photo }).first().waitFor();
+}
+
+/** Rejects or suspends `driver` as the test operator. */
+export async function restrictDriver(
+  request: APIRequestContext,
+  backend: Backend,
+  driver: Actor,
+  { action, reason }: { action: 'reject' | 'suspend'; reason: string },
+) {
+  const operator = (await backend.listLogins()).find(({ role }) => role === 'operator');
+  const post = (url: string, data: object) => request.post(url, { data, failOnStatusCode: true });
+  await post('/operator/session', { login: operator?.login, password: operator?.password });
+  await post(`/operator/drivers/${driver.user.id}/${action}`, { reason });
+}
+
+/** Reloads an offline page. A phone has its bundle installed, so only the app's files may load. */
+export async function restartOffline(page: Page) {
+  await page.route('**', async (route) => {
+    const isApiRequest = ['xhr', 'fetch'].includes(route.request().resourceType());
+    await (isApiRequest ? route.abort() : route.fulfill({ response: await route.fetch() }));
+  });
+  await page.reload();
+  await page.waitForLoadState('networkidle');
+  await page.unrouteAll({ behavior: 'wait' });
+}
