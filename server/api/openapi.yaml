@@ -3,10 +3,11 @@ info:
   title: Porukam API
   version: 1.0.0
   description: |
-    Amounts are whole roubles. The server enforces two extensions of each operation:
+    Amounts are whole roubles. The server enforces three extensions of each operation:
 
     - `x-roles` lists who may call it. A `guest` has a session token and has not signed up yet.
     - `x-requests-per-minute` limits it per user and server process.
+    - `x-ignores-idempotency-key` marks an operation that is harmless to repeat, and runs again when repeated.
 
     Every mutating request of a signed-in user accepts an `Idempotency-Key` header of at most 100 characters.
     Every response carries the server's clock in `X-Server-Time`.
@@ -340,6 +341,7 @@ paths:
       summary: Route, suggested fare and price limits
       x-roles: [passenger]
       x-requests-per-minute: 120
+      x-ignores-idempotency-key: true
       requestBody:
         required: true
         content:
@@ -664,6 +666,7 @@ paths:
       summary: '`driver:ping` over HTTP, for the background task'
       x-roles: [driver]
       x-requests-per-minute: 120
+      x-ignores-idempotency-key: true
       requestBody:
         required: true
         content:
@@ -761,6 +764,7 @@ paths:
       summary: Start linking a card in the provider's form
       x-roles: [passenger, driver]
       x-requests-per-minute: 5
+      x-ignores-idempotency-key: true
       responses:
         '201':
           description: Created.
@@ -855,6 +859,7 @@ paths:
       summary: Check a code before sign-up
       x-roles: [guest, passenger, driver]
       x-requests-per-minute: 20
+      x-ignores-idempotency-key: true
       requestBody:
         required: true
         content:

@@ -5,6 +5,10 @@ import (
 	"log/slog"
 
 	"github.com/caarlos0/env/v11"
+
+	"porukam/server/internal/kannel"
+	"porukam/server/internal/smtp"
+	"porukam/server/internal/tbank"
 )
 
 const minSecretLength = 32
@@ -12,6 +16,9 @@ const minSecretLength = 32
 // serveConfig is documented in docs/deployment.md.
 type serveConfig struct {
 	Database         databaseConfig
+	Kannel           kannel.Config
+	SMTP             smtp.Config
+	TBank            tbank.Config
 	HTTPAddress      string     `env:"HTTP_ADDR" envDefault:"127.0.0.1:8080"`
 	MetricsAddress   string     `env:"METRICS_ADDR"`
 	TrustedProxies   []string   `env:"TRUSTED_PROXIES"`

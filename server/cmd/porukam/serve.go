@@ -6,6 +6,7 @@ import (
 	"net"
 	"os"
 
+	"github.com/gin-gonic/gin"
 	"github.com/jonboulle/clockwork"
 	"github.com/prometheus/client_golang/prometheus/promhttp"
 	"github.com/urfave/cli/v3"
@@ -17,7 +18,10 @@ import (
 	"porukam/server/internal/database"
 	"porukam/server/internal/geodata"
 	"porukam/server/internal/httpapi"
+	"porukam/server/internal/kannel"
 	"porukam/server/internal/push"
+	"porukam/server/internal/smtp"
+	"porukam/server/internal/tbank"
 )
 
 func newServeCommand() *cli.Command {
@@ -71,13 +75,35 @@ func newApp(db *database.DB, config serveConfig) (*app.App, error) {
 	if err != nil {
 		return nil, err
 	}
+	smsGateway, err := kannel.NewGateway(config.Kannel)
+	if err != nil {
+		return nil, err
+	}
+	mailSender, err := smtp.NewSender(config.SMTP)
+	if err != nil {
+		return nil, err
+	}
 	options := app.Options{
 		DB: db, Clock: clockwork.NewRealClock(), Datasets: datasets, UploadDirectory: config.UploadDirectory,
-		Push: push.SocketSender{DB: db},
+		SMS: smsGateway, Mail: mailSender, Push: push.SocketSender{DB: db},
 		Auth: auth.Config{SessionSecret: config.SessionSecret, PhoneHashSecret: config.PhoneHashSecret, BcryptCost: bcrypt.DefaultCost},
 		HTTP: httpapi.Config{SupportEmail: config.SupportEmail, TrustedProxies: config.TrustedProxies, ConsoleDirectory: config.ConsoleDirectory},
 	}
-	return app.New(options)
+	if !config.TBank.IsEnabled() {
+		return app.New(options)
+	}
+
+	bank, err := tbank.New(config.TBank)
+	if err != nil {
+		return nil, err
+	}
+	options.Payments = bank
+	server, err := app.New(options)
+	if err != nil {
+		return nil, err
+	}
+	server.Router.POST("/webhooks/tbank", gin.WrapH(bank.NewWebhookHandler(server.Payments)))
+	return server, nil
 }
 
 // loadDatasets leaves a city closed when its dataset is missing or is demo data.

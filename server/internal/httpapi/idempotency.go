@@ -24,7 +24,7 @@ var idempotencyKeyPattern = regexp.MustCompile(`^[[:print:]]{1,100}$`)
 func (h *Handlers) executeOnce(c *gin.Context) {
 	key := c.GetHeader(idempotencyKeyHeader)
 	principal, isSignedIn := findPrincipal(c.Request.Context())
-	if key == "" || !isSignedIn || c.Request.Method == http.MethodGet {
+	if key == "" || !isSignedIn || c.Request.Method == http.MethodGet || getOperation(c).ignoresIdempotencyKey {
 		return
 	}
 	if !idempotencyKeyPattern.MatchString(key) {

@@ -15,6 +15,8 @@ type operation struct {
 	roles []string
 	// requestsPerMinute is 0 when the operation has no limit of its own.
 	requestsPerMinute int
+	// ignoresIdempotencyKey marks an operation that is harmless to repeat and must not run in a transaction.
+	ignoresIdempotencyKey bool
 }
 
 type operationKey struct{}
@@ -33,6 +35,7 @@ func newOperationResolver() gin.HandlerFunc {
 			if limit, hasLimit := definition.Extensions["x-requests-per-minute"].(float64); hasLimit {
 				parsed.requestsPerMinute = int(limit)
 			}
+			parsed.ignoresIdempotencyKey = definition.Extensions["x-ignores-idempotency-key"] == true
 			operations[method+toGinPath.Replace(path)] = parsed
 		}
 	}
