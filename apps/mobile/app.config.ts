@@ -3,7 +3,6 @@ import {
   withAndroidManifest,
   withEntitlementsPlist,
   withInfoPlist,
-  withPlugins,
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
@@ -103,4 +102,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withPlugins(config, [withRequiredMapsKey, withoutPushAndBackgroundFetch]);
+export default withRequiredMapsKey(withoutPushAndBackgroundFetch(config));

@@ -1,8 +1,10 @@
 import { readBody } from '../support/api-client';
 import { openMenuItem } from '../support/app-steps';
+import { linkCard } from '../support/cards';
 import { fillApplication, pressButton, restrictDriver } from '../support/driver-steps';
 import { moveNorth, RYAZAN_CENTER } from '../support/geography';
 import {
+  advanceTrip,
   cancelOrder,
   completeRide,
   createOrder,
@@ -76,10 +78,11 @@ scene('feed', async ({ backend, openApp, capture, texts }) => {
   await capture(page, 'empty-feed');
 
   const passenger = await backend.createPassenger();
-  const order = await createOrder(passenger, { comment: 'С детским креслом' });
-  const farPassenger = await backend.createPassenger({ position: moveNorth(RYAZAN_CENTER, 1500) });
-  const dropoff = await findPlace(farPassenger, 'вокзал');
-  await createOrder(farPassenger, { dropoff, offeredPrice: 650 });
+  const station = await findPlace(passenger, 'вокзал');
+  const order = await createOrder(passenger, { dropoff: station, comment: 'С детским креслом' });
+  const farPassenger = await backend.createPassenger({ position: moveNorth(RYAZAN_CENTER, 2100) });
+  const dropoff = await findPlace(farPassenger, 'улица Гагарина 13');
+  await createOrder(farPassenger, { dropoff, offeredPrice: 350 });
   await expect(page.getByText(`${feed.title} · 2`)).toBeVisible();
   await capture(page, 'orders');
 
@@ -113,7 +116,8 @@ scene('trip', async ({ backend, openApp, capture, texts }) => {
   const { code: referralCode } = await getReferrals(await backend.createPassenger());
   const passenger = await backend.createPassenger({ referralCode });
   const driver = await backend.createDriver();
-  await createTrip(passenger, driver, { offeredPrice: 300, entranceNumber: '2' });
+  const dropoff = await findPlace(passenger, 'вокзал');
+  await createTrip(passenger, driver, { dropoff, offeredPrice: 300, entranceNumber: '2' });
   const page = await openApp(driver);
   await expect(page.getByText(`${trip.toPickup} · `)).toBeVisible();
   await capture(page, 'trip-to-pickup');
@@ -146,6 +150,33 @@ scene('trip', async ({ backend, openApp, capture, texts }) => {
   await pressButton(page, trip.complete);
   await expect(page.getByText(summary.title)).toBeVisible();
   await capture(page, 'summary-cash');
+});
+
+scene('card payment', async ({ backend, openApp, capture, texts }) => {
+  const { fare, summary } = texts.driver;
+  const passenger = await backend.createPassenger();
+  await linkCard(passenger, 'decline');
+  const driver = await backend.createDriver();
+  const order = await createTrip(passenger, driver, { paymentMethod: 'card' });
+  await advanceTrip(driver, order, 'on_trip');
+  const page = await openApp(driver);
+  await expect(page.getByText(fare.cardPayment)).toBeVisible();
+  await capture(page, 'trip-card');
+
+  await advanceTrip(driver, order, 'completed');
+  await expect(page.getByText(summary.dueTitle)).toBeVisible();
+  await capture(page, 'summary-card-declined');
+
+  const body = { paymentMethod: 'cash' } as const;
+  await readBody(passenger.api.POST('/orders/{id}/payment', { ...selectById(order), body }));
+  await expect(page.getByText(summary.report)).toBeVisible();
+  await capture(page, 'summary-switched-to-cash');
+
+  await pressButton(page, summary.report);
+  await capture(page, 'report-non-payment');
+  await pressButton(page, summary.reportConfirm);
+  await expect(page.getByText(summary.reported)).toBeVisible();
+  await capture(page, 'summary-non-payment-reported');
 });
 
 scene('cancellation', async ({ backend, openApp, capture, texts }) => {

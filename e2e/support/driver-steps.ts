@@ -34,14 +34,3 @@ export async function restrictDriver(
   await post('/operator/session', { login: operator?.login, password: operator?.password });
   await post(`/operator/drivers/${driver.user.id}/${action}`, { reason });
 }
-
-/** Reloads an offline page. A phone has its bundle installed, so only the app's files may load. */
-export async function restartOffline(page: Page) {
-  await page.route('**', async (route) => {
-    const isApiRequest = ['xhr', 'fetch'].includes(route.request().resourceType());
-    await (isApiRequest ? route.abort() : route.fulfill({ response: await route.fetch() }));
-  });
-  await page.reload();
-  await page.waitForLoadState('networkidle');
-  await page.unrouteAll({ behavior: 'wait' });
-}

@@ -4,6 +4,7 @@ import { CarDrawing } from '../../src/components';
 import {
   CAR_GLIDE_MS,
   ROUTE_WIDTH,
+  Z_INDEXES,
   type Coordinate,
   type MapCar,
   type MapViewProps,
@@ -34,8 +35,9 @@ function interpolatePose(from: Pose, to: Pose, progress: number): Pose {
   };
 }
 
-function getPlacementStyle({ x, y }: Point, transform: string): CSSProperties {
+function getPlacementStyle({ x, y }: Point, transform: string, zIndex: number): CSSProperties {
   return {
+    zIndex,
     position: 'absolute',
     display: 'flex',
     width: 'max-content',
@@ -52,7 +54,7 @@ function GlidingCar({ car, toPoint }: { car: MapCar; toPoint: ToPoint }) {
   const transform = `translate(-50%, -50%) rotate(${pose.heading}deg)`;
 
   return (
-    <div data-testid="map-car" style={getPlacementStyle(toPoint(pose), transform)}>
+    <div data-testid="map-car" style={getPlacementStyle(toPoint(pose), transform, Z_INDEXES.car)}>
       <CarDrawing />
     </div>
   );
@@ -68,7 +70,7 @@ export function MapOverlays({ viewport, areaCenter, pulse, route, cars, markers 
   };
 
   return (
-    <div style={{ position: 'absolute', inset: 0, pointerEvents: 'none' }}>
+    <div style={{ position: 'absolute', inset: 0, isolation: 'isolate', pointerEvents: 'none' }}>
       {pulse && (
         <PulseRings
           center={toPoint(pulse.center)}
@@ -93,12 +95,13 @@ export function MapOverlays({ viewport, areaCenter, pulse, route, cars, markers 
       {cars?.map((car) => (
         <GlidingCar key={car.id} car={car} toPoint={toPoint} />
       ))}
-      {markers?.map(({ id, coordinate, anchor, content }) => (
+      {markers?.map(({ id, coordinate, anchor = 'center', content }) => (
         <div
           key={id}
           style={getPlacementStyle(
             toPoint(coordinate),
             `translate(-50%, ${anchor === 'bottom' ? '-100%' : '-50%'})`,
+            Z_INDEXES[anchor],
           )}
         >
           {content}

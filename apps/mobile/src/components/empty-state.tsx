@@ -25,7 +25,7 @@ export function EmptyState({
   isCompact = false,
 }: EmptyStateProps) {
   return (
-    <View style={[styles.state, !isCompact && styles.fullSize]}>
+    <View style={[styles.state, isCompact ? styles.compact : styles.fullSize]}>
       <IconCircle icon={icon} tone={tone} size={isCompact ? 64 : 112} />
       <View style={styles.texts}>
         <Text role="heading" variant="title" align="center">
@@ -63,6 +63,7 @@ export function ErrorState({ title, onRetry, isRetrying, ...stateProps }: ErrorS
 
 const styles = StyleSheet.create({
   state: { alignItems: 'center', justifyContent: 'center', gap: 14 },
+  compact: { paddingVertical: 6 },
   fullSize: { flexGrow: 1, paddingHorizontal: 12, paddingTop: 24, paddingBottom: 56 },
   texts: { alignSelf: 'stretch', gap: 4 },
   message: { fontSize: 15, lineHeight: 21 },

@@ -46,3 +46,5 @@ export const CAMERA_ANIMATION_MS = 450;
 /** Equals the interval between a driver's positions, so a moving car never pauses. */
 export const CAR_GLIDE_MS = 4000;
 export const ROUTE_WIDTH = 5;
+/** A car covers a dot on the ground, and a pin or a label covers a car. */
+export const Z_INDEXES = { center: 1, car: 2, bottom: 3 };

@@ -4,7 +4,7 @@ import { Marker, type LatLng, type MapMarker as NativeMarker } from 'react-nativ
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CarDrawing } from '../../components';
-import { CAR_GLIDE_MS, type Coordinate, type MapCar, type MapMarker } from '../map';
+import { CAR_GLIDE_MS, Z_INDEXES, type Coordinate, type MapCar, type MapMarker } from '../map';
 import { useCarHeading } from '../use-car-heading';
 
 const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
@@ -29,7 +29,7 @@ export function ContentMarker({ coordinate, anchor = 'center', content }: MapMar
       // Apple Maps ignores `anchor`.
       centerOffset={{ x: 0, y: (0.5 - ANCHORS[anchor].y) * height }}
       tracksViewChanges={false}
-      zIndex={2}
+      zIndex={Z_INDEXES[anchor]}
     >
       <View
         collapsable={false}
@@ -64,7 +64,7 @@ export const CarMarker = memo(function CarMarker(car: MapCar) {
       anchor={ANCHORS.center}
       rotation={heading}
       tracksViewChanges={false}
-      zIndex={1}
+      zIndex={Z_INDEXES.car}
     >
       <View collapsable={false} style={styles.car} onLayout={() => markerRef.current?.redraw()}>
         {/* Apple Maps ignores `rotation`, and shows the marker's live view. */}

@@ -1,3 +1,5 @@
+import { getGreatCircleBearing } from 'geolib';
+
 import { MapScene, type MapSceneProps } from '../../components';
 import { useDevicePosition, type Coordinate, type MapViewProps } from '../../platform';
 import { useCity } from '../../queries/account';
@@ -23,7 +25,9 @@ export function DriverMapScene({
 }: Props) {
   const city = useCity();
   const position = useDevicePosition(hasLocationPermission);
-  const cars = position ? [{ id: 'own-car', ...position }] : [];
+  // A stationary device has no heading, so the car then faces along the route.
+  const heading = route?.[0] && route[1] && getGreatCircleBearing(route[0], route[1]);
+  const cars = position ? [{ id: 'own-car', heading, ...position }] : [];
 
   function getCamera() {
     if (focus.length > 0) return { fit: [...cars, ...focus] };

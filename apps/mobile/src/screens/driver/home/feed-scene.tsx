@@ -1,40 +1,25 @@
 import type { FeedItem } from '@porukam/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import {
   EmptyState,
   ErrorState,
-  MapLabel,
   SheetList,
   SkeletonRows,
   useBottomPadding,
 } from '../../../components';
 import { getErrorMessage } from '../../../lib/error-messages';
 import { formatPrice } from '../../../lib/format';
-import type { MapMarker } from '../../../platform';
 import { useDriverStatistics, useFeed } from '../../../queries/driver';
 import { DriverMapScene } from '../driver-map-scene';
 import { SheetHeading } from '../sheet-heading';
 import { FeedCard } from './feed-card';
+import { createPriceMarker } from './price-marker';
 import { TodaySummary } from './today-summary';
 import { useFeedEntries } from './use-feed-entries';
 
 const LIST_HEIGHT_RATIO = 0.62;
-
-function createPriceMarker({ id, pickup, offeredPrice }: FeedItem): MapMarker {
-  return {
-    id: `${id}/${offeredPrice}`,
-    coordinate: pickup,
-    anchor: 'bottom',
-    content: (
-      <View aria-hidden>
-        <MapLabel tone="highlight" label={formatPrice(offeredPrice)} />
-      </View>
-    ),
-  };
-}
 
 function FeedHeading({ orderCount }: { orderCount: number }) {
   const { t } = useTranslation();
