@@ -1,0 +1,100 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildTrip, getTimeFromNow } from '../../../../test/fixtures';
+import {
+  getMapProps,
+  pressControl,
+  renderFinishedOrder,
+  renderOrder,
+} from '../../../../test/passenger';
+import { emitServerEvent, getRequestBodies, server } from '../../../../test/render';
+
+it("moves the car and updates the arrival time with the driver's position", async () => {
+  await renderOrder(buildTrip({ etaMin: 4 }));
+  await screen.findByText('Arrives in 4 min');
+  const position = { lat: 54.63, lon: 39.74 };
+
+  await emitServerEvent('driver:location', {
+    ...position,
+    orderId: 'order-1',
+    recordedAt: getTimeFromNow(0),
+    route: { distanceM: 700, durationS: 120, polyline: '' },
+  });
+
+  expect(await screen.findByText('Arrives in 2 min')).toBeVisible();
+  expect(getMapProps().cars).toMatchObject([position]);
+});
+
+it('shows the waiting timer after the driver has arrived', async () => {
+  await renderOrder(buildTrip({ status: 'driver_arrived', arrivedAt: getTimeFromNow(-120) }));
+
+  expect(await screen.findByRole('timer')).toHaveTextContent(/^2:\d\d$/);
+});
+
+it('calls the driver', async () => {
+  const { platform } = await renderOrder(buildTrip());
+
+  await pressControl('Call');
+
+  expect(platform.links.openUrl).toHaveBeenCalledWith('tel:+79000000002');
+});
+
+it('shares the route, car and plate', async () => {
+  const { platform } = await renderOrder(buildTrip());
+
+  await pressControl('Share ride details');
+
+  expect(platform.shareText).toHaveBeenCalledWith(
+    'My Porukam ride: улица Ленина, 5 → улица Есенина, 12.\n' +
+      'White Kia Rio, plate А123ВС62. Driver: Сергей.',
+  );
+});
+
+it('dials 112 from the safety dialog', async () => {
+  const { platform } = await renderOrder(buildTrip());
+
+  await pressControl('Safety');
+  await pressControl(/Call 112/);
+
+  expect(platform.links.openUrl).toHaveBeenCalledWith('tel:112');
+});
+
+it('cancels with the selected reason', async () => {
+  const cancelledOrder = buildTrip({ status: 'cancelled', cancelledBy: 'passenger', version: 4 });
+  server.onPost('/orders/order-1/cancel').reply(200, cancelledOrder);
+  await renderOrder(buildTrip());
+
+  await pressControl('Cancel ride');
+  await pressControl('Wrong address', 'radio');
+  await pressControl('Yes, cancel');
+
+  expect(getRequestBodies('post', '/orders/order-1/cancel')).toEqual([{ reason: 'wrong_address' }]);
+});
+
+it('says that a cancellation waits for the connection', async () => {
+  server.onPost('/orders/order-1/cancel').reply(() => new Promise(() => {}));
+  const { platform } = await renderOrder(buildTrip());
+  await pressControl('Cancel ride');
+  await act(async () => platform.device.setConnected(false));
+
+  await pressControl('Yes, cancel');
+
+  expect(screen.getByText('We will cancel as soon as the connection returns.')).toBeVisible();
+});
+
+it('has no cancel button once the trip has started', async () => {
+  await renderOrder(buildTrip({ status: 'on_trip' }));
+
+  await screen.findByText('On trip');
+  expect(screen.queryByRole('button', { name: 'Cancel ride' })).toBeNull();
+});
+
+it('repeats the order without the driver who cancelled', async () => {
+  await renderFinishedOrder(buildTrip({ status: 'cancelled', cancelledBy: 'driver' }));
+
+  await pressControl('Find another driver');
+
+  expect(getRequestBodies('post', '/orders')).toMatchObject([
+    { offeredPrice: 200, excludedDriverId: 'driver-1' },
+  ]);
+});
