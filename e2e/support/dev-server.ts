@@ -32,7 +32,7 @@ async function isHealthy(url: string) {
 }
 
 /** Starts a dev server with its own database and clock, and no simulated drivers. */
-export async function startDevServer(workerIndex: number) {
+export async function startDevServer(workerIndex: number, geodataDirectory = '') {
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const logPath = path.join(OUTPUT_DIRECTORY, `server-${workerIndex}.log`);
@@ -47,7 +47,7 @@ export async function startDevServer(workerIndex: number) {
       DISPOSABLE_DATABASE: '1',
       SIMULATED_DRIVERS: '0',
       DATA_DIR: path.join(OUTPUT_DIRECTORY, 'data'),
-      GEODATA_DIR: '',
+      GEODATA_DIR: geodataDirectory,
       PREVIEW_DIR: PREVIEW_DIRECTORY,
       CONSOLE_DIR: CONSOLE_DIRECTORY,
     },
