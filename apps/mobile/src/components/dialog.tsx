@@ -8,6 +8,7 @@ import { Button } from './button';
 import { IconCircle, type IconName } from './icon';
 import { Notice } from './notice';
 import { Text } from './text';
+import { useBottomPadding } from './use-bottom-padding';
 
 export interface DialogProps {
   visible: boolean;
@@ -24,7 +25,7 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
-/** A modal card at the bottom of the screen, within thumb reach and above the keyboard. */
+/** A modal sheet at the bottom of the screen, within thumb reach and above the keyboard. */
 export function Dialog({
   visible,
   title,
@@ -38,6 +39,7 @@ export function Dialog({
 }: DialogProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const paddingBottom = useBottomPadding();
   const align = icon ? 'center' : 'left';
 
   return (
@@ -55,7 +57,12 @@ export function Dialog({
             style={styles.modal}
             contentContainerStyle={styles.card}
           >
-            <View role="dialog" aria-modal aria-label={title} style={styles.body}>
+            <View
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              style={[styles.body, { paddingBottom }]}
+            >
               <ScrollView
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
@@ -132,9 +139,14 @@ export function ConfirmDialog({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  modal: { justifyContent: 'flex-end', padding: 10 },
-  card: { maxHeight: '100%', borderRadius: radii.dialog, backgroundColor: colors.surface },
-  body: { flexShrink: 1, paddingTop: 24, paddingBottom: 16 },
+  modal: { justifyContent: 'flex-end', marginBottom: 0 },
+  card: {
+    maxHeight: '100%',
+    borderTopLeftRadius: radii.dialog,
+    borderTopRightRadius: radii.dialog,
+    backgroundColor: colors.surface,
+  },
+  body: { flexShrink: 1, paddingTop: 24 },
   content: { gap: 14, paddingHorizontal: GUTTER },
   icon: { alignItems: 'center' },
   texts: { gap: 6 },

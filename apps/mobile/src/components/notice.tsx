@@ -41,12 +41,12 @@ export function Notice({ message, title, tone = 'neutral', icon, action }: Notic
           aria-label={action.label}
           disabled={action.loading}
           onPress={action.onPress}
-          style={styles.action}
+          style={[styles.action, { backgroundColor: colors.surface }]}
         >
           {action.loading ? (
             <ActivityIndicator aria-hidden color={colors[textColor]} />
           ) : (
-            <Text variant="label" color={textColor} align="right" maxFontSizeMultiplier={1.5}>
+            <Text variant="label" color={textColor} align="center" maxFontSizeMultiplier={1.5}>
               {action.label}
             </Text>
           )}
@@ -70,8 +70,9 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: '45%',
     justifyContent: 'center',
-    marginRight: -12,
+    marginVertical: 5,
+    marginRight: -7,
     paddingHorizontal: 12,
-    borderRadius: radii.control,
+    borderRadius: radii.control - 4,
   },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatPrice } from '../lib/format';
+import { tabularNumerals } from '../theme';
 import { Card, Divider } from './card';
 import { Text } from './text';
 
@@ -40,7 +41,7 @@ function AmountLine({ label, amount, isTotal = false }: AmountRow & { isTotal?: 
       <Text variant={isTotal ? 'bodyStrong' : 'body'} style={styles.label}>
         {label}
       </Text>
-      <Text variant="bodyStrong" color={amount < 0 ? 'success' : 'text'}>
+      <Text variant="bodyStrong" color={amount < 0 ? 'success' : 'text'} style={tabularNumerals}>
         {formatPrice(amount)}
       </Text>
     </View>

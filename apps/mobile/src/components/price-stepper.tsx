@@ -124,7 +124,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   stepper: { gap: 4 },
   row: { flexDirection: 'row', alignItems: 'center' },
   price: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
-  widthSource: { minWidth: 44, paddingHorizontal: 4, opacity: 0 },
+  widthSource: { minWidth: 44, paddingHorizontal: 7, opacity: 0 },
   compact: { fontSize: 30 },
   input: {
     width: '100%',
@@ -132,7 +132,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: typography.price.fontFamily,
     fontSize: typography.price.fontSize,
     letterSpacing: typography.price.letterSpacing,
-    fontVariant: ['tabular-nums'],
+    fontVariant: typography.price.fontVariant,
     textAlign: 'center',
     outlineWidth: 0,
     outlineStyle: 'solid',

@@ -1,4 +1,4 @@
-import { StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
 import { typography, useTheme, type ColorName, type TextVariant } from '../theme';
@@ -28,14 +28,10 @@ export function Text({
   return (
     <PaperText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
-      style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     >
       {children}
     </PaperText>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'] },
-});

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { formatTimer } from '../lib/format';
 import { getServerTimeMs } from '../lib/server-clock';
+import { tabularNumerals } from '../theme';
 import { Text, type TextProps } from './text';
 
 const TICK_INTERVAL_MS = 1000;
@@ -22,7 +23,7 @@ export function useServerTimeMs(): number {
 export function Countdown({ until, ...textProps }: TextProps & { until: string }) {
   const remainingS = Math.ceil((Date.parse(until) - useServerTimeMs()) / 1000);
   return (
-    <Text role="timer" variant="title" {...textProps}>
+    <Text role="timer" variant="title" style={tabularNumerals} {...textProps}>
       {formatTimer(remainingS)}
     </Text>
   );
@@ -32,7 +33,7 @@ export function Countdown({ until, ...textProps }: TextProps & { until: string }
 export function ElapsedTimer({ since, ...textProps }: TextProps & { since: string }) {
   const elapsedS = (useServerTimeMs() - Date.parse(since)) / 1000;
   return (
-    <Text role="timer" variant="title" {...textProps}>
+    <Text role="timer" variant="title" style={tabularNumerals} {...textProps}>
       {formatTimer(elapsedS)}
     </Text>
   );

@@ -1,10 +1,9 @@
-import { MapHost, QueryPlaceholder, Screen } from '../components';
+import { MapHost, MenuButton, QueryPlaceholder, Screen } from '../components';
 import { useDriverProfile } from '../queries/driver';
 import { useCurrentOrder } from '../queries/orders';
 import { ApplicationStatusScreen } from '../screens/driver/application/application-status-screen';
 import { OnboardingScreen } from '../screens/driver/application/onboarding-screen';
 import { DriverHome } from '../screens/driver/home/driver-home';
-import { MenuButton } from '../screens/driver/menu-button';
 import { ActiveTripScene } from '../screens/driver/trip/active-trip-scene';
 import { CancelledTripScene } from '../screens/driver/trip/cancelled-trip-scene';
 import { TripSummaryScreen } from '../screens/driver/trip/trip-summary-screen';

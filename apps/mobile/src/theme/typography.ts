@@ -15,11 +15,16 @@ export const fontFamilies = {
 
 const { regular, medium, semiBold, bold } = fontFamilies;
 
+// Inter's tabular forms also widen the hyphen, so running text does not use them.
+export const tabularNumerals = { fontVariant: ['tabular-nums'] } satisfies TextStyle;
+
+const figures = { fontFamily: bold, ...tabularNumerals };
+
 export const typography = {
-  price: { fontFamily: bold, fontSize: 40, lineHeight: 48, letterSpacing: -1 },
+  price: { ...figures, fontSize: 40, lineHeight: 48, letterSpacing: -1 },
   headline: { fontFamily: bold, fontSize: 32, lineHeight: 38, letterSpacing: -0.8 },
-  title: { fontFamily: bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
-  subtitle: { fontFamily: bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
+  title: { ...figures, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
+  subtitle: { ...figures, fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
   button: { fontFamily: semiBold, fontSize: 17, lineHeight: 22, letterSpacing: -0.1 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: semiBold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },

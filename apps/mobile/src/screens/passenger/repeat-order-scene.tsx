@@ -2,10 +2,9 @@ import type { Order, OrderRequest } from '@porukam/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, MapScene, MapTopBar, useRouteMap } from '../../components';
+import { Button, MapScene, MapTopBar, MenuButton, useRouteMap } from '../../components';
 import { dismissCurrentOrder, useCreateOrder } from '../../queries/orders';
 import { useIsOnline } from '../../stores/connection-store';
-import { MenuButton } from './menu-button';
 import { showErrorToast } from './show-error-toast';
 import { useBackButton } from './use-back-button';
 
@@ -52,7 +51,7 @@ export function RepeatOrderScene({
   return (
     <MapScene
       map={map}
-      topBar={<MapTopBar left={<MenuButton />} />}
+      topBar={<MapTopBar left={<MenuButton variant="map" />} />}
       footer={
         <>
           <Button

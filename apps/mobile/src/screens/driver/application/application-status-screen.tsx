@@ -7,6 +7,7 @@ import {
   Card,
   EmptyState,
   ListRow,
+  MenuButton,
   Notice,
   Plate,
   Screen,
@@ -14,7 +15,6 @@ import {
 } from '../../../components';
 import { useFormatters } from '../../../lib/format';
 import { useContactSupport } from '../../account/use-contact-support';
-import { MenuButton } from '../menu-button';
 
 const APPEARANCES = {
   pending: { icon: 'hourglass-outline', tone: 'warning' },

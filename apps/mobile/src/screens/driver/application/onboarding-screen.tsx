@@ -1,8 +1,7 @@
 import type { DriverProfile } from '@porukam/api';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, Text } from '../../../components';
-import { MenuButton } from '../menu-button';
+import { MenuButton, Screen, Text } from '../../../components';
 import { ApplicationFields, ApplicationFooter } from './application-fields';
 import { useApplicationForm } from './use-application-form';
 

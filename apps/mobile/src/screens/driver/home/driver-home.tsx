@@ -2,9 +2,8 @@ import type { DriverProfile, FeedItem } from '@porukam/api';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { MapTopBar, showToast } from '../../../components';
+import { MapTopBar, MenuButton, showToast } from '../../../components';
 import { useServerEvent } from '../../../lib/socket';
-import { MenuButton } from '../menu-button';
 import { describeNewOrder } from '../shift/order-notifications';
 import { CounterofferScene } from './counteroffer-scene';
 import { FeedScene } from './feed-scene';

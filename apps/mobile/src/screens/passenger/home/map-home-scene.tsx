@@ -3,7 +3,15 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, MapScene, MapTopBar, showToast, Text, Touchable } from '../../../components';
+import {
+  Icon,
+  MapScene,
+  MapTopBar,
+  MenuButton,
+  showToast,
+  Text,
+  Touchable,
+} from '../../../components';
 import { useFormatters } from '../../../lib/format';
 import { usePassengerNavigation } from '../../../navigation/passenger-routes';
 import { usePlatform, type Coordinate } from '../../../platform';
@@ -14,7 +22,6 @@ import {
   useOrderDraftStore,
 } from '../../../stores/order-draft-store';
 import { BUTTON_HEIGHT, createThemedStyles, radii } from '../../../theme';
-import { MenuButton } from '../menu-button';
 import { useLabelledPlace } from '../places/use-labelled-place';
 import { useNearbyCars } from '../use-nearby-cars';
 import { DestinationChips, RecentDestinations } from './destination-shortcuts';
@@ -91,7 +98,7 @@ export function MapHomeScene() {
         onUserMoveStart: () => setIsMapMoving(true),
         onUserMoveEnd: movePickup,
       }}
-      topBar={<MapTopBar left={<MenuButton />} right={<SavingsPill />} />}
+      topBar={<MapTopBar left={<MenuButton variant="map" />} right={<SavingsPill />} />}
       overlay={
         <PickupPin
           caption={getPinCaption(nearbyDrivers)}

@@ -1,8 +1,14 @@
 import type { Order } from '@porukam/api';
 import { useTranslation } from 'react-i18next';
 
-import { MapScene, MapTopBar, Notice, useDialPhone, useRouteMap } from '../../../components';
-import { MenuButton } from '../menu-button';
+import {
+  MapScene,
+  MapTopBar,
+  MenuButton,
+  Notice,
+  useDialPhone,
+  useRouteMap,
+} from '../../../components';
 import { DuePaymentActions } from './due-payment-actions';
 import { PaymentResult } from './payment-result';
 
@@ -17,7 +23,7 @@ export function UnpaidOrderScene({ order }: { order: Order }) {
   return (
     <MapScene
       map={map}
-      topBar={<MapTopBar left={<MenuButton />} />}
+      topBar={<MapTopBar left={<MenuButton variant="map" />} />}
       footer={isDue && <DuePaymentActions order={order} />}
     >
       <PaymentResult order={order} iconSize={56} />

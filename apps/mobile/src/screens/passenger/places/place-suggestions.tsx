@@ -1,7 +1,7 @@
 import type { Place } from '@porukam/api';
 import { Children, Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
   Divider,
@@ -48,12 +48,14 @@ function SearchResults({ query, near, onSelect }: PlaceSuggestionsProps) {
 
   if (!results && error) {
     return (
-      <ErrorState
-        isCompact
-        message={getErrorMessage(error)}
-        isRetrying={isFetching}
-        onRetry={() => void refetch()}
-      />
+      <View style={styles.state}>
+        <ErrorState
+          isCompact
+          message={getErrorMessage(error)}
+          isRetrying={isFetching}
+          onRetry={() => void refetch()}
+        />
+      </View>
     );
   }
   if (!results) {
@@ -61,12 +63,14 @@ function SearchResults({ query, near, onSelect }: PlaceSuggestionsProps) {
   }
   if (results.length === 0) {
     return (
-      <EmptyState
-        isCompact
-        icon="search-outline"
-        title={t('passenger.places.noResults')}
-        message={t('passenger.places.noResultsHint')}
-      />
+      <View style={styles.state}>
+        <EmptyState
+          isCompact
+          icon="search-outline"
+          title={t('passenger.places.noResults')}
+          message={t('passenger.places.noResultsHint')}
+        />
+      </View>
     );
   }
   return (
@@ -88,12 +92,14 @@ function KnownPlaces({ onSelect }: Pick<PlaceSuggestionsProps, 'onSelect'>) {
     return isPending ? (
       <SkeletonRows />
     ) : (
-      <EmptyState
-        isCompact
-        icon="search-outline"
-        title={t('passenger.places.startTyping')}
-        message={t('passenger.places.startTypingHint')}
-      />
+      <View style={styles.state}>
+        <EmptyState
+          isCompact
+          icon="search-outline"
+          title={t('passenger.places.startTyping')}
+          message={t('passenger.places.startTypingHint')}
+        />
+      </View>
     );
   }
   return (
@@ -135,4 +141,5 @@ function DividedRows({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingTop: 8 },
+  state: { padding: 24 },
 });

@@ -4,15 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Card,
-  ErrorState,
   IconButton,
   ListRow,
+  QueryPlaceholder,
   Screen,
   showToast,
-  SkeletonRows,
   Text,
 } from '../../../components';
-import { getErrorMessage } from '../../../lib/error-messages';
 import { usePassengerNavigation } from '../../../navigation/passenger-routes';
 import { useDeleteSavedPlace, useSavedPlaces } from '../../../queries/places';
 import { showErrorToast } from '../show-error-toast';
@@ -21,39 +19,26 @@ import { SAVED_PLACE_ICONS, SAVED_PLACE_KINDS } from './place-icons';
 export function SavedPlacesScreen() {
   const { t } = useTranslation();
   const navigation = usePassengerNavigation();
-  const { data: savedPlaces, error, isFetching, refetch } = useSavedPlaces();
+  const query = useSavedPlaces();
 
-  function renderContent() {
-    if (savedPlaces) {
-      return (
+  return (
+    <Screen title={t('passenger.savedPlaces.title')} onBack={navigation.goBack}>
+      {query.data ? (
         <>
           {SAVED_PLACE_KINDS.map((kind) => (
             <SavedPlaceCard
               key={kind}
               kind={kind}
-              place={savedPlaces.find((saved) => saved.kind === kind)?.place}
+              place={query.data.find((saved) => saved.kind === kind)?.place}
             />
           ))}
           <Text variant="caption" color="textSecondary">
             {t('passenger.savedPlaces.hint')}
           </Text>
         </>
-      );
-    }
-    return error ? (
-      <ErrorState
-        message={getErrorMessage(error)}
-        isRetrying={isFetching}
-        onRetry={() => void refetch()}
-      />
-    ) : (
-      <SkeletonRows rowCount={SAVED_PLACE_KINDS.length} />
-    );
-  }
-
-  return (
-    <Screen title={t('passenger.savedPlaces.title')} onBack={navigation.goBack}>
-      {renderContent()}
+      ) : (
+        <QueryPlaceholder query={query} />
+      )}
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import {
   Text,
   useRouteMap,
 } from '../../../components';
+import { hasErrorCode } from '../../../lib/api-error';
 import { formatPrice, useFormatters } from '../../../lib/format';
 import { usePassengerNavigation } from '../../../navigation/passenger-routes';
 import { useCity } from '../../../queries/account';
@@ -57,6 +58,7 @@ export function PriceOfferScene({ draftPickup, dropoff }: PriceOfferSceneProps) 
   const pickup = useLabelledPlace(draftPickup);
   const { data: quote, error, isFetching, refetch } = useQuote(pickup, dropoff);
   const map = useRouteMap({ ...quote, pickup: draftPickup, dropoff });
+  const isRouteRefused = !quote && hasErrorCode(error, 'validation_failed');
 
   useBackButton(closePriceOffer);
 
@@ -72,7 +74,9 @@ export function PriceOfferScene({ draftPickup, dropoff }: PriceOfferSceneProps) 
     <MapScene
       map={{ ...map, cameraKey: quote?.polyline }}
       topBar={<MapTopBar left={backButton} />}
-      footer={<FindDriverButton pickup={pickup} dropoff={dropoff} quote={quote} />}
+      footer={
+        !isRouteRefused && <FindDriverButton pickup={pickup} dropoff={dropoff} quote={quote} />
+      }
     >
       <RouteCard
         pickup={pickup ?? { label: t('passenger.places.findingAddress') }}

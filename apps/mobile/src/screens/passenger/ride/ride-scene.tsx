@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import {
   DriverRow,
   MapTopBar,
+  MenuButton,
   RouteBadges,
   RouteCard,
   StatusPill,
@@ -13,7 +14,6 @@ import {
 } from '../../../components';
 import { formatPrice, useFormatters } from '../../../lib/format';
 import { usePlatform } from '../../../platform';
-import { MenuButton } from '../menu-button';
 import { usePaymentChoice } from '../payment/use-payment-choice';
 import { SavingsNotice } from '../savings-notice';
 import { RideActions } from './ride-actions';
@@ -33,7 +33,7 @@ export function RideScene({ order }: { order: Order }) {
   return (
     <TrackingScene
       order={order}
-      topBar={<MapTopBar left={<MenuButton />} center={statusPill} />}
+      topBar={<MapTopBar left={<MenuButton variant="map" />} center={statusPill} />}
       footer={<RideActions order={order} />}
     >
       <RideProgress order={order} />

@@ -46,7 +46,7 @@ export function usePriceRaise(order: Order, onRaised: () => void) {
       onChange: setTypedPrice,
       min: Math.min(maxPrice, offeredPrice + 10),
       max: maxPrice,
-      hint: t('passenger.waiting.currentPrice', { price: formatPrice(offeredPrice) }),
+      hint: t('passenger.waiting.shownPrice', { price: formatPrice(offeredPrice) }),
       error,
     },
     buttonProps: {

@@ -6,6 +6,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import {
   Button,
   MapTopBar,
+  MenuButton,
   Notice,
   PriceStepper,
   RouteCard,
@@ -15,7 +16,6 @@ import { formatPrice, useFormatters } from '../../../lib/format';
 import { useServerEvent } from '../../../lib/socket';
 import { usePlatform } from '../../../platform';
 import { useOffers } from '../../../queries/offers';
-import { MenuButton } from '../menu-button';
 import { useBackButton } from '../use-back-button';
 import { CancelSearchDialog } from './cancel-search-dialog';
 import { OfferList } from './offer-list';
@@ -116,7 +116,9 @@ export function WaitingScene({ order }: { order: Order }) {
     <>
       <SearchScene
         order={order}
-        topBar={<MapTopBar left={<MenuButton />} center={<StatusPill label={radius} />} />}
+        topBar={
+          <MapTopBar left={<MenuButton variant="map" />} center={<StatusPill label={radius} />} />
+        }
         heightRatio={isListShown ? OFFER_SHEET_HEIGHT_RATIO : undefined}
         footer={isListShown ? listFooter : raiseFooter}
       >

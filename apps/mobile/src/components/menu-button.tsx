@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../../components';
-import { useOpenDrawer } from '../../navigation/use-open-drawer';
+import { useOpenDrawer } from '../navigation/use-open-drawer';
+import { IconButton } from './icon-button';
 
 export function MenuButton({ variant }: { variant?: 'map' }) {
   const { t } = useTranslation();
