@@ -104,8 +104,7 @@ func (s *Service) ApplyLinkResult(ctx context.Context, sessionRef string, result
 		}
 		_, err := auth.LockUser(tx, session.UserID)
 		if isUserDeleted := apperror.HasCode(err, api.ErrorCodeUnauthorized); isUserDeleted {
-			// The form outlived the account, and the provider may have recreated the customer for this card.
-			return s.enqueueRemoval(tx, session.UserID, nil)
+			return s.discardLinkedCard(tx, session.UserID, result)
 		}
 		if err != nil {
 			return err
@@ -122,6 +121,14 @@ func (s *Service) ApplyLinkResult(ctx context.Context, sessionRef string, result
 		}
 		return event.Publish(tx, event.NewAccountChanged(session.UserID, api.AccountResourceCards))
 	})
+}
+
+// discardLinkedCard removes a card that was entered in a form which outlived its user's account.
+func (s *Service) discardLinkedCard(tx *gorm.DB, userID uuid.UUID, result LinkResult) error {
+	if result.Status != api.CardSessionStatusLinked {
+		return nil
+	}
+	return s.enqueueRemoval(tx, userID, &result.Card.Token)
 }
 
 // addCard stores a card that the provider has linked. A user's first card becomes the default.
