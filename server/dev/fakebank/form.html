@@ -24,7 +24,10 @@
         padding: 20px;
         background: var(--surface);
         color: var(--text);
-        font: 15px/1.4 Inter, system-ui, sans-serif;
+        font:
+          15px/1.4 Inter,
+          system-ui,
+          sans-serif;
       }
       h1 {
         margin: 12px 0 4px;
@@ -126,7 +129,10 @@
         <button class="card {{.Brand}}" name="token" value="{{.Token}}" data-testid="{{.Token}}">
           <span class="brand">{{index $.Texts (print .Brand)}}</span>
           <span class="chip"></span>
-          <span>{{if eq .Token $.DeclineToken}}{{$.Texts.declines}}{{else}}{{$.Texts.approves}}{{end}}</span>
+          <span
+            >{{if eq .Token
+            $.DeclineToken}}{{$.Texts.declines}}{{else}}{{$.Texts.approves}}{{end}}</span
+          >
           <span>•••• {{.Last4}}</span>
         </button>
         {{end}}
@@ -136,7 +142,11 @@
     {{else}}
     <main class="result {{.Status}}">
       <svg viewBox="0 0 24 24" aria-hidden="true">
-        {{if eq .Status "linked"}}<path d="m4 13 5 5L20 6" />{{else}}<path d="M6 6l12 12M18 6 6 18" />{{end}}
+        {{if eq .Status "linked"}}
+        <path d="m4 13 5 5L20 6" />
+        {{else}}
+        <path d="M6 6l12 12M18 6 6 18" />
+        {{end}}
       </svg>
       <h1>{{index .Texts .Status}}</h1>
       <p>{{.Texts.return}}</p>
