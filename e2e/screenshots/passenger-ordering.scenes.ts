@@ -13,10 +13,7 @@ import { expect, scene } from '../support/scenes';
 
 const MOSCOW = { lat: 55.7558, lon: 37.6173 };
 const SALEKHARD_CENTER = { lat: 66.53, lon: 66.60194 };
-<<<<<<< Updated upstream
-=======
 const SOUTH_DISTRICT = { lat: 54.6105, lon: 39.7425 };
->>>>>>> Stashed changes
 const FIELD_NEAR_RYAZAN = { lat: 54.47, lon: 39.62 };
 
 scene('map home and search', async ({ backend, openApp, capture, texts }) => {
@@ -72,11 +69,7 @@ scene('map home without a pickup', async ({ backend, openApp, capture, texts }) 
   await capture(page, 'service-not-available');
 
   // A GPS receiver that has not reported yet.
-<<<<<<< Updated upstream
-  await page.addInitScript('navigator.geolocation.watchPosition = () => 0');
-=======
   await page.addInitScript('navigator.geolocation.getCurrentPosition = () => {}');
->>>>>>> Stashed changes
   await page.reload();
   await expect(page.getByText(home.locating)).toBeVisible();
   await waitForMap(page);
@@ -86,14 +79,9 @@ scene('map home without a pickup', async ({ backend, openApp, capture, texts }) 
 scene('price offer', async ({ backend, openApp, capture, texts }) => {
   const { comment, entrance, payment, price } = texts.passenger;
   const driver = await backend.createDriver();
-<<<<<<< Updated upstream
-  const inviter = await backend.createPassenger();
-  const invitee = await backend.createPassenger({
-=======
   const inviter = await backend.createPassenger({ position: SOUTH_DISTRICT });
   const invitee = await backend.createPassenger({
     position: SOUTH_DISTRICT,
->>>>>>> Stashed changes
     referralCode: (await getReferrals(inviter)).code,
   });
   await linkCard(invitee);
@@ -130,10 +118,7 @@ scene('price offer', async ({ backend, openApp, capture, texts }) => {
   await expect(getButton(page, price.findDriver)).toBeDisabled();
   await capture(page, 'price-offline');
 
-<<<<<<< Updated upstream
-=======
   await backend.setOnline(driver);
->>>>>>> Stashed changes
   await completeRide(invitee, driver);
   const inviterPage = await openApp(inviter);
   await openPriceOffer(inviterPage, texts);

@@ -16,11 +16,8 @@ import {
 } from '../support/rides';
 import { expect, scene } from '../support/scenes';
 
-<<<<<<< Updated upstream
-=======
 const STATION = { label: 'Рязань-II', lat: 54.62836, lon: 39.6988 };
 
->>>>>>> Stashed changes
 scene('waiting for offers', async ({ backend, openApp, capture, texts }) => {
   const { expired, offers, waiting } = texts.passenger;
   const passenger = await backend.createPassenger();
@@ -35,11 +32,7 @@ scene('waiting for offers', async ({ backend, openApp, capture, texts }) => {
     position: { lat: 54.6145, lon: 39.752 },
     car: { carMake: 'Lada', carModel: 'Vesta', carColor: 'grey' },
   });
-<<<<<<< Updated upstream
-  const order = await createOrder(passenger);
-=======
   const order = await createOrder(passenger, { dropoff: STATION });
->>>>>>> Stashed changes
   const page = await openApp(passenger);
   await expect(page.getByText(waiting.title)).toBeVisible();
   await waitForMap(page);
@@ -75,11 +68,12 @@ scene('ride paid by card', async ({ backend, openApp, capture, texts }) => {
   const passenger = await backend.createPassenger({ referralCode: code });
   await linkCard(passenger);
   const driver = await backend.createDriver({ position: moveNorth(RYAZAN_CENTER, 1200) });
-<<<<<<< Updated upstream
-  const request = { offeredPrice: 300, paymentMethod: 'card' as const, entranceNumber: '2' };
-=======
-  const request = { dropoff: STATION, offeredPrice: 300, paymentMethod: 'card' as const, entranceNumber: '2' };
->>>>>>> Stashed changes
+  const request = {
+    dropoff: STATION,
+    offeredPrice: 300,
+    paymentMethod: 'card' as const,
+    entranceNumber: '2',
+  };
   const order = await createTrip(passenger, driver, request);
   const page = await openApp(passenger);
   await expect(page.getByText(ride.arriving.status)).toBeVisible();
@@ -113,11 +107,7 @@ scene('cancelled ride and cash ride', async ({ backend, openApp, capture, texts 
   const { cancelled, payment, ride } = texts.passenger;
   const passenger = await backend.createPassenger();
   const driver = await backend.createDriver();
-<<<<<<< Updated upstream
-  const cancelledOrder = await createTrip(passenger, driver);
-=======
   const cancelledOrder = await createTrip(passenger, driver, { dropoff: STATION });
->>>>>>> Stashed changes
   const page = await openApp(passenger);
   await expect(page.getByText(ride.arriving.status)).toBeVisible();
   await cancelOrder(driver, cancelledOrder);
@@ -135,11 +125,7 @@ scene('unpaid ride', async ({ backend, openApp, capture, texts }) => {
   const passenger = await backend.createPassenger();
   await linkCard(passenger, 'decline');
   const driver = await backend.createDriver();
-<<<<<<< Updated upstream
-  const order = await createTrip(passenger, driver, { paymentMethod: 'card' });
-=======
   const order = await createTrip(passenger, driver, { dropoff: STATION, paymentMethod: 'card' });
->>>>>>> Stashed changes
   const page = await openApp(passenger);
   await expect(page.getByText(ride.arriving.status)).toBeVisible();
   await advanceTrip(driver, order, 'completed');
