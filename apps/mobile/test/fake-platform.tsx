@@ -1,5 +1,5 @@
 import type { Position } from '@porukam/api';
-import { Fragment } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -16,7 +16,7 @@ type Options = {
 export const RYAZAN_CENTER: Position = { lat: 54.6292, lon: 39.7364 };
 
 /** Tests read its props, and fire its callbacks, through `getByTestId('map')`. */
-function FakeMapView(props: MapViewProps) {
+function FakeMapView(props: MapViewProps): ReactNode {
   return (
     <View testID="map" {...props}>
       {props.markers?.map((marker) => (

@@ -4,7 +4,13 @@ import NativeMap, { Polyline, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '../../theme';
-import { CAMERA_ANIMATION_MS, NO_INSETS, ROUTE_WIDTH, type MapViewProps } from '../map';
+import {
+  CAMERA_ANIMATION_MS,
+  NO_INSETS,
+  ROUTE_WIDTH,
+  type Coordinate,
+  type MapViewProps,
+} from '../map';
 import { MapFrame } from '../map-frame';
 import {
   getCoordinateAt,
@@ -27,6 +33,14 @@ function convertToRegion(viewport: Viewport, area: Size): Region {
   };
 }
 
+function RouteLine({ route }: { route: Coordinate[] }) {
+  const { colors } = useTheme();
+  const coordinates = useMemo(() => route.map(convertToLatLng), [route]);
+  return (
+    <Polyline coordinates={coordinates} strokeColor={colors.accent} strokeWidth={ROUTE_WIDTH} />
+  );
+}
+
 function SizedMap({ size, ...props }: MapViewProps & { size: Size }) {
   const { insets = NO_INSETS, isInteractive = true, route, markers, cars, pulse } = props;
   const { colors, dark } = useTheme();
@@ -38,7 +52,6 @@ function SizedMap({ size, ...props }: MapViewProps & { size: Size }) {
   const region = target && convertToRegion(target, area);
   const [initialRegion] = useState(region);
   const mapStyle = useMemo(() => buildMapStyle(colors), [colors]);
-  const routeCoordinates = useMemo(() => route?.map(convertToLatLng), [route]);
 
   const moveCamera = useEffectEvent(() => {
     if (region) mapRef.current?.animateToRegion(region, isMotionReduced ? 0 : CAMERA_ANIMATION_MS);
@@ -87,13 +100,7 @@ function SizedMap({ size, ...props }: MapViewProps & { size: Size }) {
         onPanDrag={isInteractive ? startUserMove : undefined}
         onRegionChangeComplete={() => void endUserMove()}
       >
-        {routeCoordinates && (
-          <Polyline
-            coordinates={routeCoordinates}
-            strokeColor={colors.accent}
-            strokeWidth={ROUTE_WIDTH}
-          />
-        )}
+        {route && route.length > 1 && <RouteLine route={route} />}
         {cars?.map((car) => (
           <CarMarker key={car.id} {...car} />
         ))}
