@@ -15,10 +15,17 @@ import (
 )
 
 var (
-	rowLock        = clause.Locking{Strength: "NO KEY UPDATE"}
-	skippingLock   = clause.Locking{Strength: rowLock.Strength, Options: clause.LockingOptionsSkipLocked}
-	readOnlyFields = []string{"id", "number", "passenger_id", "city_id", "polyline", "created_at"}
+	rowLock      = clause.Locking{Strength: "NO KEY UPDATE"}
+	skippingLock = clause.Locking{Strength: rowLock.Strength, Options: clause.LockingOptionsSkipLocked}
 )
+
+// mutableColumns are the columns that saving an order writes.
+var mutableColumns = []string{
+	"version", "status", "offered_price", "radius_m", "recipient_ids", "former_recipient_ids",
+	"driver_id", "eta_min", "final_price", "discount", "bonus_spent", "amount_due",
+	"payment_method", "payment_status", "is_switched_to_cash", "non_payment_reported_at", "cancelled_by", "cancel_reason",
+	"accepted_at", "arrived_at", "started_at", "finished_at",
+}
 
 // change is a transaction that collects timeline entries and events, and writes each kind with one statement.
 type change struct {
@@ -79,7 +86,7 @@ func (s *Service) SaveOrder(tx *gorm.DB, order *model.Order, entries ...model.Ti
 
 func (c *change) saveOrder(order *model.Order) (orderViews, error) {
 	order.Version++
-	if err := c.tx.Select("*").Omit(readOnlyFields...).Updates(order).Error; err != nil {
+	if err := c.tx.Select(mutableColumns).Updates(order).Error; err != nil {
 		return orderViews{}, err
 	}
 	return c.announceOrder(*order)

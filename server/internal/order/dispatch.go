@@ -12,7 +12,7 @@ import (
 )
 
 // dispatchBatchSize bounds how many orders one transaction of the job keeps locked.
-const dispatchBatchSize = 20
+const dispatchBatchSize = 10
 
 // driverSnapshot is every eligible driver at one time.
 type driverSnapshot struct {

@@ -9,7 +9,6 @@ import (
 
 	"porukam/server/api"
 	"porukam/server/internal/apperror"
-	"porukam/server/internal/database"
 	"porukam/server/internal/geo"
 	"porukam/server/internal/model"
 )
@@ -25,10 +24,10 @@ type eligibleDriver struct {
 }
 
 // queryEligibleDrivers is the only definition of eligibility. Callers add conditions on the presences table.
+// Being online implies approval: SetPresence checks it, and every loss of approval calls TakeDriverOffline.
 func (s *Service) queryEligibleDrivers(tx *gorm.DB) *gorm.DB {
 	return tx.Table("driver_presences AS presences").Select("driver_id, lat, lon, heading").Where(`
 		online AND last_seen_at > ?
-		AND EXISTS (SELECT FROM driver_profiles WHERE user_id = presences.driver_id AND status = 'approved')
 		AND NOT EXISTS (SELECT FROM orders WHERE orders.driver_id = presences.driver_id AND finished_at IS NULL)`,
 		s.getStalenessCutoff())
 }
@@ -50,7 +49,7 @@ func (s *Service) findEligibleDriversAround(tx *gorm.DB, center geo.Point, radiu
 
 func (s *Service) findEligibleDrivers(tx *gorm.DB, driverIDs ...uuid.UUID) ([]eligibleDriver, error) {
 	var drivers []eligibleDriver
-	err := s.queryEligibleDrivers(tx).Where("driver_id = ANY(?)", database.NewArray(driverIDs)).Find(&drivers).Error
+	err := s.queryEligibleDrivers(tx).Where("driver_id IN ?", driverIDs).Find(&drivers).Error
 	return drivers, err
 }
 
@@ -65,7 +64,7 @@ func (c *change) lockEligibleDrivers(driverIDs ...uuid.UUID) (model.IDList, erro
 }
 
 func lockPresences(tx *gorm.DB, driverIDs ...uuid.UUID) error {
-	return tx.Exec("SELECT FROM driver_presences WHERE driver_id = ANY(?) ORDER BY driver_id FOR NO KEY UPDATE", database.NewArray(driverIDs)).Error
+	return tx.Exec("SELECT FROM driver_presences WHERE driver_id IN ? ORDER BY driver_id FOR NO KEY UPDATE", driverIDs).Error
 }
 
 // describeIneligibility returns the error that tells a driver why they are not eligible.

@@ -81,7 +81,7 @@ func listOwnOffers(tx *gorm.DB, orders []model.Order, driverIDs ...uuid.UUID) (m
 		return nil, nil
 	}
 	var offers []model.Offer
-	err := tx.Order("id").Find(&offers, "order_id = ANY(?) AND driver_id = ANY(?)", database.NewArray(orderIDs), database.NewArray(driverIDs)).Error
+	err := tx.Order("id").Find(&offers, "order_id IN ? AND driver_id IN ?", orderIDs, driverIDs).Error
 	offersByKey := map[ownOfferKey][]model.Offer{}
 	for _, offer := range offers {
 		key := ownOfferKey{offer.OrderID, offer.DriverID}

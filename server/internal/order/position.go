@@ -78,18 +78,20 @@ func (s *Service) storePositions(ctx context.Context, reports []positionReport) 
 	var trips []tripPosition
 	err := db.Raw(`
 		WITH locked AS (
-			SELECT driver_id FROM driver_presences WHERE driver_id = ANY(?::uuid[]) ORDER BY driver_id FOR NO KEY UPDATE
+			SELECT reports.*
+			FROM unnest(?::uuid[], ?::float8[], ?::float8[], ?::float8[], ?::timestamptz[]) AS reports (driver_id, lat, lon, heading, recorded_at)
+			JOIN driver_presences AS presences USING (driver_id)
+			WHERE last_seen_at <= recorded_at
+				AND (online OR EXISTS (SELECT FROM orders WHERE orders.driver_id = presences.driver_id AND finished_at IS NULL))
+			ORDER BY driver_id FOR NO KEY UPDATE OF presences
 		), stored AS (
 			UPDATE driver_presences AS presences
-			SET lat = reports.lat, lon = reports.lon, heading = reports.heading, last_seen_at = reports.recorded_at
-			FROM unnest(?::uuid[], ?::float8[], ?::float8[], ?::float8[], ?::timestamptz[]) AS reports (driver_id, lat, lon, heading, recorded_at)
-			WHERE presences.driver_id = reports.driver_id AND presences.driver_id = ANY(ARRAY(TABLE locked))
-				AND presences.last_seen_at <= reports.recorded_at
-				AND (online OR EXISTS (SELECT FROM orders WHERE orders.driver_id = presences.driver_id AND finished_at IS NULL))
+			SET lat = locked.lat, lon = locked.lon, heading = locked.heading, last_seen_at = locked.recorded_at
+			FROM locked WHERE presences.driver_id = locked.driver_id
 			RETURNING presences.*
 		)
 		SELECT `+tripPositionColumns+` FROM stored JOIN orders USING (driver_id) WHERE finished_at IS NULL`,
-		database.NewArray(driverIDs), database.NewArray(driverIDs), database.NewArray(lats), database.NewArray(lons),
+		database.NewArray(driverIDs), database.NewArray(lats), database.NewArray(lons),
 		database.NewArray(headings), database.NewArray(times)).Find(&trips).Error
 	if err != nil {
 		return err

@@ -5,7 +5,6 @@ import (
 	"gorm.io/gorm"
 
 	"porukam/server/api"
-	"porukam/server/internal/database"
 	"porukam/server/internal/model"
 )
 
@@ -87,12 +86,13 @@ func loadRelatedRows(tx *gorm.DB, orders ...model.Order) (relatedRows, error) {
 	return related, err
 }
 
+// findByKey uses IN because keys is nearly always one or two ids, and PostgreSQL plans ANY of an array anew every time.
 func findByKey[Row any](query *gorm.DB, column string, keys []uuid.UUID, getKey func(Row) uuid.UUID) (map[uuid.UUID]Row, error) {
 	if len(keys) == 0 {
 		return nil, nil
 	}
 	var rows []Row
-	err := query.Find(&rows, column+" = ANY(?)", database.NewArray(keys)).Error
+	err := query.Find(&rows, column+" IN ?", keys).Error
 	rowsByKey := make(map[uuid.UUID]Row, len(rows))
 	for _, row := range rows {
 		rowsByKey[getKey(row)] = row
