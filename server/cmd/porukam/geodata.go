@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"runtime/debug"
 	"slices"
 	"strings"
 	"text/tabwriter"
@@ -15,7 +16,11 @@ import (
 	"porukam/server/internal/geodata/importer"
 )
 
-const allCities = "all"
+const (
+	allCities = "all"
+	// importMemoryLimitBytes makes the garbage collector work harder instead of letting the heap double.
+	importMemoryLimitBytes = 3 << 30
+)
 
 func newGeodataCommand() *cli.Command {
 	return &cli.Command{
@@ -46,6 +51,7 @@ func importGeodata(ctx context.Context, command *cli.Command) error {
 	for _, path := range command.Args().Slice() {
 		options.Sources = append(options.Sources, importer.NewFileSource(path))
 	}
+	debug.SetMemoryLimit(importMemoryLimitBytes)
 	summaries, err := importer.Import(ctx, options)
 	if err != nil {
 		return err

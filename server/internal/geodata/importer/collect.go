@@ -58,7 +58,8 @@ func collectObjects(ctx context.Context, sources []Source, extents []extent, pro
 		wayNodeIDs:            map[osm.WayID][]osm.NodeID{},
 	}
 	for _, source := range sources {
-		if err := source.scan(ctx, visitor{visitNode: c.addNode, visitRelation: c.addRelation}, progress, "1/3 places"); err != nil {
+		v := visitor{visitNode: c.addNode, isNodeNeeded: c.isNodeNeeded, visitRelation: c.addRelation}
+		if err := source.scan(ctx, v, progress, "1/3 places"); err != nil {
 			return nil, err
 		}
 	}
@@ -81,24 +82,33 @@ func collectObjects(ctx context.Context, sources []Source, extents []extent, pro
 
 	c.nodes = newNodeTable(slices.Concat(slices.Collect(maps.Values(c.wayNodeIDs))...))
 	for _, source := range sources {
-		if err := source.scan(ctx, visitor{visitNode: c.nodes.setNode}, progress, "3/3 coordinates"); err != nil {
+		if err := source.scan(ctx, visitor{visitNode: c.nodes.setNode, isNodeNeeded: c.nodes.hasID}, progress, "3/3 coordinates"); err != nil {
 			return nil, err
 		}
 	}
 	return c, nil
 }
 
-func (c *collection) addNode(node *osm.Node) {
-	point := geo.Point{Lat: node.Lat, Lon: node.Lon}
-	isDetailed := false
+func (c *collection) isNodeNeeded(node *osm.Node) bool {
+	return len(node.Tags) > 0 || c.isDetailedNode(node)
+}
+
+func (c *collection) isDetailedNode(node *osm.Node) bool {
 	for index := range c.extents {
-		isDetailed = isDetailed || c.extents[index].detail.contains(point)
+		if c.extents[index].detail.contains(geo.FromOrb(node.Point())) {
+			return true
+		}
 	}
+	return false
+}
+
+func (c *collection) addNode(node *osm.Node) {
+	isDetailed := c.isDetailedNode(node)
 	if isDetailed {
 		c.detailNodeIDs = append(c.detailNodeIDs, node.ID)
 	}
 	if len(node.Tags) > 0 && isFeatureNeeded(node.Tags, isDetailed) {
-		c.pointFeatures[node.ID] = feature{tags: node.Tags, point: point}
+		c.pointFeatures[node.ID] = feature{tags: node.Tags, point: geo.FromOrb(node.Point())}
 	}
 }
 

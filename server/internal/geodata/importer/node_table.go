@@ -20,13 +20,18 @@ type nodeTable struct {
 // newNodeTable takes ownership of ids, which may repeat.
 func newNodeTable(ids []osm.NodeID) *nodeTable {
 	slices.Sort(ids)
-	ids = slices.Compact(ids)
+	ids = slices.Clone(slices.Compact(ids))
 	return &nodeTable{
 		ids:       ids,
 		points:    make([]geo.Point, len(ids)),
 		controls:  make([]routing.Control, len(ids)),
 		isPresent: make([]bool, len(ids)),
 	}
+}
+
+func (t *nodeTable) hasID(node *osm.Node) bool {
+	_, isFound := slices.BinarySearch(t.ids, node.ID)
+	return isFound
 }
 
 // setNode ignores a node whose ID is not in the table.

@@ -47,6 +47,8 @@ type visitor struct {
 	visitNode     func(*osm.Node)
 	visitWay      func(*osm.Way)
 	visitRelation func(*osm.Relation)
+	// isNodeNeeded lets the PBF decoders drop nodes that visitNode would ignore. It runs concurrently.
+	isNodeNeeded func(*osm.Node) bool
 }
 
 func (v visitor) visitObject(object osm.Object) {
@@ -141,6 +143,7 @@ func (s Source) newScanner(ctx context.Context, input io.Reader, v visitor) osm.
 	}
 	scanner := osmpbf.New(ctx, input, runtime.GOMAXPROCS(0))
 	scanner.SkipNodes = v.visitNode == nil
+	scanner.FilterNode = v.isNodeNeeded
 	scanner.SkipWays = v.visitWay == nil
 	scanner.SkipRelations = v.visitRelation == nil
 	return scanner
