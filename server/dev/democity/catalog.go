@@ -46,18 +46,18 @@ func LoadCatalog(cacheDirectory string, realCatalog geodata.Catalog, cityIDs ...
 			cityIDs = append(cityIDs, area.CityID)
 		}
 	}
-	cacheKey, err := computeCacheKey()
-	if err != nil {
-		return nil, err
-	}
 
 	demoCatalogs := make([]geodata.Catalog, len(cityIDs))
 	var group errgroup.Group
 	group.SetLimit(runtime.GOMAXPROCS(0))
 	for index, cityID := range cityIDs {
 		if realCatalog[cityID] == nil {
-			group.Go(func() (err error) {
-				demoCatalogs[index], err = loadCity(filepath.Join(cacheDirectory, cacheKey, cityID), cityID)
+			group.Go(func() error {
+				directory, err := EnsureDataset(cacheDirectory, cityID)
+				if err != nil {
+					return err
+				}
+				demoCatalogs[index], err = geodata.LoadCatalog(directory)
 				return err
 			})
 		}
@@ -73,14 +73,20 @@ func LoadCatalog(cacheDirectory string, realCatalog geodata.Catalog, cityIDs ...
 	return catalog, nil
 }
 
-// loadCity needs no lock: the importer writes atomically, and every process generates the same city.
-func loadCity(directory, cityID string) (geodata.Catalog, error) {
+// EnsureDataset generates a demo city unless it is cached, and returns the directory of its dataset file.
+// It needs no lock: the importer writes atomically, and every process generates the same city.
+func EnsureDataset(cacheDirectory, cityID string) (string, error) {
+	cacheKey, err := computeCacheKey()
+	if err != nil {
+		return "", err
+	}
+	directory := filepath.Join(cacheDirectory, cacheKey, cityID)
 	if _, err := os.Stat(geodata.GetFilePath(directory, cityID)); errors.Is(err, fs.ErrNotExist) {
 		if err := importCity(directory, cityID); err != nil {
-			return nil, fmt.Errorf("generate demo city %q: %w", cityID, err)
+			return "", fmt.Errorf("generate demo city %q: %w", cityID, err)
 		}
 	}
-	return geodata.LoadCatalog(directory)
+	return directory, nil
 }
 
 func importCity(directory, cityID string) error {
