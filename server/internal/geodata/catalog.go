@@ -44,6 +44,8 @@ func LoadCatalog(directory string) (Catalog, error) {
 				return err
 			}
 			dataset := newDataset(area, file)
+			// Without this, the garbage of all loads would double the heap before the collector ran.
+			runtime.GC()
 			catalogMutex.Lock()
 			defer catalogMutex.Unlock()
 			catalog[area.CityID] = dataset

@@ -18,9 +18,9 @@ import (
 )
 
 // FormatVersion identifies the layout of File. Increment it when File or a type inside it changes.
-const FormatVersion = 4
+const FormatVersion = 5
 
-// headerFormat is the first line of a dataset file. A gzip stream with the gob encoding of File follows.
+// headerFormat is the first line of a dataset file. A gzip stream with the sections of File follows.
 const headerFormat = "porukam-geodata %d\n"
 
 // Errors of ReadFile and LoadCatalog.
@@ -86,13 +86,16 @@ func encodeFile(output io.Writer, file *File) error {
 	if _, err := fmt.Fprintf(output, headerFormat, FormatVersion); err != nil {
 		return err
 	}
-	// gzip is here for its checksum. Compression would save a third of the size and triple the load time.
+	// gzip is here for its checksum. Decompression would dominate the load time.
 	compressor, err := gzip.NewWriterLevel(output, gzip.NoCompression)
 	if err != nil {
 		return err
 	}
-	if err := gob.NewEncoder(compressor).Encode(file); err != nil {
-		return err
+	encoder := gob.NewEncoder(compressor)
+	for _, section := range file.listSections() {
+		if err := section.encode(encoder); err != nil {
+			return err
+		}
 	}
 	return compressor.Close()
 }
@@ -109,13 +112,15 @@ func decodeFile(input *bufio.Reader) (*File, error) {
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", ErrCorruptFile, err)
 	}
-	var file File
-	if err := gob.NewDecoder(decompressor).Decode(&file); err != nil {
-		return nil, fmt.Errorf("%w: %w", ErrCorruptFile, err)
+	file, decoder := newEmptyFile(), gob.NewDecoder(decompressor)
+	for _, section := range file.listSections() {
+		if err := section.decode(decoder); err != nil {
+			return nil, fmt.Errorf("%w: %w", ErrCorruptFile, err)
+		}
 	}
 	// gzip verifies its checksum only at the end of the stream.
 	if _, err := io.ReadAll(decompressor); err != nil {
 		return nil, fmt.Errorf("%w: %w", ErrCorruptFile, err)
 	}
-	return &file, nil
+	return file, nil
 }
