@@ -18,7 +18,7 @@ func main() {
 	command := &cli.Command{
 		Name:     "porukam",
 		Usage:    "the Porukam taxi server",
-		Commands: []*cli.Command{newServeCommand(), newMigrateCommand(), newGeodataCommand()},
+		Commands: []*cli.Command{newServeCommand(), newMigrateCommand(), newGeodataCommand(), newOperatorCommand()},
 	}
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)

@@ -1,14 +1,11 @@
-// Package operator serves the console: operator accounts, reports and audited actions.
+// Package operator serves the console: operator accounts, audited actions and reports.
 package operator
 
 import (
-	"context"
+	"time"
 
-	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
 
-	"porukam/server/api"
-	"porukam/server/internal/apperror"
 	"porukam/server/internal/auth"
 	"porukam/server/internal/city"
 	"porukam/server/internal/database"
@@ -18,7 +15,7 @@ import (
 	"porukam/server/internal/order"
 )
 
-// Service is the entry point of the package.
+// Service is the entry point of the package. Managing accounts needs only DB, Clock and AuthConfig.BcryptCost.
 type Service struct {
 	DB         *database.DB
 	Clock      clockwork.Clock
@@ -30,15 +27,9 @@ type Service struct {
 }
 
 // ListJobs returns the background jobs.
-func (s *Service) ListJobs() []job.Job { return nil }
-
-// Principal is a signed-in operator.
-type Principal struct {
-	SessionID uuid.UUID
-	Operator  api.Operator
-}
-
-// Authenticate returns the principal of a session cookie.
-func (s *Service) Authenticate(ctx context.Context, token string) (Principal, error) {
-	return Principal{}, apperror.New(api.ErrorCodeUnauthorized, "the operator session is missing or expired")
+func (s *Service) ListJobs() []job.Job {
+	return []job.Job{
+		{Name: "delete_expired_operator_sessions", Interval: time.Hour, Run: s.deleteExpiredSessions},
+		{Name: "summarize_orders", Interval: 10 * time.Minute, Run: s.summarizeOrders},
+	}
 }

@@ -1,0 +1,63 @@
+-- +goose Up
+CREATE TABLE operators (
+    id            uuid PRIMARY KEY,
+    login         text NOT NULL CONSTRAINT operators_one_per_login UNIQUE,
+    name          text NOT NULL,
+    -- Empty for a disabled operator, whose row stays for the audit log.
+    password_hash text NOT NULL,
+    created_at    timestamptz NOT NULL
+);
+
+CREATE TABLE operator_sessions (
+    id          uuid PRIMARY KEY,
+    token_hash  bytea NOT NULL UNIQUE,
+    operator_id uuid NOT NULL REFERENCES operators,
+    expires_at  timestamptz NOT NULL
+);
+
+CREATE TABLE audit_entries (
+    id          uuid PRIMARY KEY,
+    operator_id uuid NOT NULL REFERENCES operators,
+    action      text NOT NULL,
+    -- The id of a driver, an order or a city.
+    subject_id  text NOT NULL,
+    reason      text,
+    amount      integer,
+    created_at  timestamptz NOT NULL
+);
+CREATE INDEX audit_entries_subject_id ON audit_entries (subject_id, id);
+
+-- The orders of each past day, counted by the whole seconds until their first offer (-1 without an offer).
+-- Reading a month of orders is too slow for the overview, and this histogram still gives the median of any period.
+CREATE TABLE order_summaries (
+    city_id       text NOT NULL REFERENCES cities,
+    date          date NOT NULL,
+    first_offer_s integer NOT NULL,
+    order_count   integer NOT NULL,
+    matched_count integer NOT NULL,
+    PRIMARY KEY (city_id, date, first_offer_s)
+);
+
+-- The same rows, computed for the days after each city's last stored day.
+CREATE VIEW live_order_summaries AS
+SELECT cities.id AS city_id, summaries.*
+FROM cities, LATERAL (
+    SELECT (created_at AT TIME ZONE cities.time_zone)::date AS date,
+        coalesce(round(date_part('epoch', first_offer_at - created_at))::integer, -1) AS first_offer_s,
+        count(*)::integer AS order_count,
+        count(accepted_at)::integer AS matched_count
+    FROM orders
+    WHERE city_id = cities.id AND created_at >= (
+        SELECT coalesce(max(date) + 1, '-infinity')::timestamp AT TIME ZONE cities.time_zone
+        FROM order_summaries WHERE city_id = cities.id)
+    GROUP BY 1, 2
+) AS summaries;
+
+CREATE INDEX users_phone ON users (phone);
+CREATE INDEX driver_profiles_submitted_at ON driver_profiles (submitted_at, user_id);
+CREATE INDEX orders_by_city ON orders (city_id, created_at, number);
+CREATE INDEX orders_by_status ON orders (status, created_at, number);
+CREATE INDEX orders_created_at ON orders (created_at, number);
+CREATE INDEX orders_reported ON orders (non_payment_reported_at) WHERE non_payment_reported_at IS NOT NULL;
+CREATE INDEX orders_discounted ON orders (passenger_id, driver_id) WHERE discount > 0;
+CREATE INDEX ratings_by_stars ON ratings (stars, id);
