@@ -37,17 +37,24 @@ var Logins = []Login{
 		Role: string(api.RoleDriver), Name: "Дмитрий", Phone: "+79000000003",
 		application: &api.DriverProfileRequest{CarMake: "Lada", CarModel: "Vesta", CarColor: "grey", Plate: "К456МН62", LicenceNo: "6200000003"},
 	},
+	operatorLogin,
 }
 
 // CreateLogins creates the accounts that do not exist yet.
 func CreateLogins(ctx context.Context, server *app.App) error {
 	for _, login := range Logins {
-		err := server.Users.DB.Transact(ctx, func(tx *gorm.DB) error { return createUser(tx, server, login) })
-		if err != nil {
+		if err := createLogin(ctx, server, login); err != nil {
 			return fmt.Errorf("create test login %s: %w", login.Name, err)
 		}
 	}
 	return nil
+}
+
+func createLogin(ctx context.Context, server *app.App, login Login) error {
+	if login.Role == operatorLogin.Role {
+		return createOperator(ctx, server, login)
+	}
+	return server.Users.DB.Transact(ctx, func(tx *gorm.DB) error { return createUser(tx, server, login) })
 }
 
 func createUser(tx *gorm.DB, server *app.App, login Login) error {

@@ -23,7 +23,7 @@ var (
 
 // NormalizePlate returns a plate in Cyrillic capitals without separators, or a field error for plate.
 func NormalizePlate(input string) (string, error) {
-	plate := normalizeDocumentNumber(input)
+	plate := NormalizeDocumentNumber(input)
 	if !platePattern.MatchString(plate) {
 		return "", apperror.NewInvalidField("plate", api.FieldErrorCodeInvalidPlate, "plate must have the form А123ВС62 or АВ12362", nil)
 	}
@@ -32,14 +32,15 @@ func NormalizePlate(input string) (string, error) {
 
 // NormalizeLicenceNo returns a licence number in Cyrillic capitals without separators, or a field error for licenceNo.
 func NormalizeLicenceNo(input string) (string, error) {
-	licenceNo := normalizeDocumentNumber(input)
+	licenceNo := NormalizeDocumentNumber(input)
 	if !licenceNoPattern.MatchString(licenceNo) {
 		return "", apperror.NewInvalidField("licenceNo", api.FieldErrorCodeInvalidLicenceNo, "licenceNo must have the form 6212345678 or 62АВ345678", nil)
 	}
 	return licenceNo, nil
 }
 
-func normalizeDocumentNumber(input string) string {
+// NormalizeDocumentNumber returns any part of a plate or a licence number in the form that is stored.
+func NormalizeDocumentNumber(input string) string {
 	compact := strings.ToUpper(usertext.RemoveSeparators(input))
 	return latinToCyrillic.Replace(decorationPattern.ReplaceAllString(compact, ""))
 }

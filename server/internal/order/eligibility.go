@@ -29,11 +29,11 @@ func (s *Service) queryEligibleDrivers(tx *gorm.DB) *gorm.DB {
 	return tx.Table("driver_presences AS presences").Select("driver_id, lat, lon, heading").Where(`
 		online AND last_seen_at > ?
 		AND NOT EXISTS (SELECT FROM orders WHERE orders.driver_id = presences.driver_id AND finished_at IS NULL)`,
-		s.getStalenessCutoff())
+		s.GetStalenessCutoff())
 }
 
-// getStalenessCutoff returns the time at or before which a position is stale.
-func (s *Service) getStalenessCutoff() time.Time {
+// GetStalenessCutoff returns the time at or before which a position is stale.
+func (s *Service) GetStalenessCutoff() time.Time {
 	return s.getTime().Add(-maxPositionAge)
 }
 

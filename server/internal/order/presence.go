@@ -59,7 +59,7 @@ func (s *Service) withdrawStaleOffers(ctx context.Context) error {
 	return s.transact(ctx, func(c *change) error {
 		var driverIDs []uuid.UUID
 		err := c.tx.Model(&model.DriverPresence{}).Clauses(skippingLock).
-			Where("last_seen_at <= ? AND driver_id IN (SELECT driver_id FROM offers WHERE status = 'open')", c.getStalenessCutoff()).
+			Where("last_seen_at <= ? AND driver_id IN (SELECT driver_id FROM offers WHERE status = 'open')", c.GetStalenessCutoff()).
 			Pluck("driver_id", &driverIDs).Error
 		if err != nil || len(driverIDs) == 0 {
 			return err
