@@ -52,7 +52,6 @@ type Config struct {
 
 // Handlers implements StrictServerInterface.
 type Handlers struct {
-	StrictServerInterface // TEMPORARY: removed once every operation has a handler.
 	Services
 	Config         Config
 	Clock          clockwork.Clock
