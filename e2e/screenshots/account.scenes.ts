@@ -121,7 +121,8 @@ scene('history', async ({ backend, openApp, capture, texts }) => {
   const passenger = await backend.createPassenger({ referralCode });
   const driver = await backend.createDriver({ name: LONG_NAME });
   await linkCard(passenger);
-  await completeRide(passenger, driver, { offeredPrice: 300 });
+  const station = await findPlace(passenger, 'вокзал');
+  await completeRide(passenger, driver, { offeredPrice: 300, dropoff: station });
   const dropoff = await findPlace(passenger, 'Первомайский проспект 7');
   await cancelOrder(driver, await createTrip(passenger, driver, { dropoff }));
   await cancelOrder(passenger, await createOrder(passenger));

@@ -35,8 +35,8 @@ const BUILDS: Build[] = [
 ];
 
 const BUILD_ENVIRONMENT = {
-  ...process.env,
   CGO_ENABLED: '0',
+  ...process.env,
   EXPO_OFFLINE: '1',
   EXPO_UNSTABLE_HEADLESS: '1',
   NEXT_TELEMETRY_DISABLED: '1',

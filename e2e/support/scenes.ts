@@ -68,6 +68,8 @@ export const scene = test.extend<SceneFixtures>({
     let captureIndex = 0;
 
     await provide(async (page, stateName) => {
+      // A phone has no hover state.
+      await page.mouse.move(0, 0);
       const initialSize = page.viewportSize();
       // The prefix sorts a contact sheet in the order of the scene file.
       const fileName = `${String(line * 100 + captureIndex++).padStart(6, '0')}_${stateName}.png`;

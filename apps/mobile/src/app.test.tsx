@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 
 import { createFakePlatform } from '../test/fake-platform';
 import { buildCompletedOrder, buildErrorBody, buildTrip, buildUser } from '../test/fixtures';
@@ -139,12 +140,12 @@ describe('a referral reward', () => {
 
 test('a crashed screen is reported and has a way back', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
-  const MapView = jest.fn((): null => {
+  const MapView = jest.fn((): ReactElement => {
     throw new Error('The map failed to render');
   });
   const platform = { ...createFakePlatform(), MapView };
   await renderApp({ user: PASSENGER, platform });
-  MapView.mockReturnValue(null);
+  MapView.mockReturnValue(<></>);
 
   await pressButton('Back to the start');
   await advanceTime();

@@ -1,4 +1,5 @@
 import type { Order } from '@porukam/api';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakePlatform } from '../test/fake-platform';
@@ -157,6 +158,21 @@ describe('passenger', () => {
 
     expect(screen.getByText('Where to?')).toBeOnTheScreen();
   });
+});
+
+test('a position update does not write to the device', async () => {
+  serveActiveOrder(buildTrip());
+  await renderApp({ user: PASSENGER });
+  jest.mocked(AsyncStorage.setItem).mockClear();
+
+  await emitServerEvent('driver:location', {
+    ...TEST_DROPOFF,
+    orderId: 'order-1',
+    recordedAt: getTimeFromNow(0),
+  });
+  await advanceTime();
+
+  expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });
 
 describe('driver', () => {

@@ -27,7 +27,7 @@ export async function pressButton(name: string | RegExp) {
 /** The drawer reveals itself through animated props, which Jest does not apply. */
 export async function openMenuItem(name: string | RegExp) {
   await pressButton('Menu');
-  fireEvent.press(screen.getByRole('button', { name, includeHiddenElements: true }));
+  fireEvent.press(screen.getByLabelText(name, { includeHiddenElements: true }));
   await advanceTime();
 }
 

@@ -22,8 +22,6 @@ import { createFakePlatform, type FakePlatform } from './fake-platform';
 import { buildUser, TEST_CITY } from './fixtures';
 import { server } from './mock-server';
 
-jest.mock('socket.io-client', () => jest.requireActual('./fake-socket'));
-
 export { emitServerEvent, getSocket } from './fake-socket';
 export * from './mock-server';
 

@@ -5,6 +5,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
+import { getErrorMessage } from '../lib/error-messages';
 import { createShadow, createThemedStyles, GUTTER, radii, type Tone } from '../theme';
 import { IconCircle, type IconName } from './icon';
 import { Text } from './text';
@@ -26,6 +27,10 @@ const useToastStore = create<{ toast?: { message: string; tone: Tone } }>(() => 
 export function showToast(message: string, tone: Tone = 'neutral'): void {
   useToastStore.setState({ toast: { message, tone } });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(getErrorMessage(error), 'error');
 }
 
 export function hideToast(): void {

@@ -1,7 +1,6 @@
 import { getSocket } from '../../test/fake-socket';
 import { openSocket, reconnectSocket, sendDriverPing } from './socket';
 
-jest.mock('socket.io-client', () => jest.requireActual('../../test/fake-socket'));
 jest.useFakeTimers();
 
 const POSITION = { lat: 54.6, lon: 39.7 };

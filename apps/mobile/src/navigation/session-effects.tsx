@@ -1,5 +1,6 @@
 import type { PushKind } from '@porukam/api';
-import { useEffect, useRef } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
@@ -15,6 +16,7 @@ import { useIsOnline } from '../stores/connection-store';
 import { usePreferencesStore } from '../stores/preferences-store';
 import { useTripActionStore } from '../stores/trip-action-store';
 import type { Tone } from '../theme';
+import { useOrderStatusChange } from './use-order-status-change';
 import { useReturnHome } from './use-return-home';
 
 /** The other kinds change the home screen, so in the foreground they need no toast. */
@@ -62,18 +64,16 @@ function usePushMessages() {
   });
 }
 
-/** The current order's status selects the screen, also while an account screen is open. */
+/** The current order's status selects the screen, unless that would discard a half-typed card. */
 function useOrderNavigation() {
+  const navigation = useNavigation();
   const returnHome = useReturnHome();
-  const status = useCurrentOrder()?.status;
-  const previousStatus = useRef(status);
 
-  useEffect(() => {
-    if (status && status !== previousStatus.current) {
+  useOrderStatusChange(() => {
+    if (navigation.getState()?.routes.at(-1)?.name !== 'CardForm') {
       returnHome();
     }
-    previousStatus.current = status;
-  }, [status, returnHome]);
+  });
 }
 
 function useTripRefusalToasts() {

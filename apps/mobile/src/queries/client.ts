@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type QueryKey } from '@tanstack/react-query';
+import { QueryClient, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
-  persistQueryClientSubscribe,
+  persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
 import { APP_VERSION } from '../lib/app-version';
@@ -47,18 +47,44 @@ export async function restoreCache() {
   await queryClient.invalidateQueries({ refetchType: 'none' });
 }
 
-/** Stores the queries of `PERSISTED_KEYS` on every change, until the returned function is called. */
-export function persistCacheChanges() {
-  return persistQueryClientSubscribe({
+function isPersisted({ queryKey }: { queryKey: QueryKey }) {
+  return PERSISTED_KEYS.some(([name]) => name === queryKey[0]);
+}
+
+function isPaginated(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pages' in data;
+}
+
+/** Android cannot read a stored value above 2 MB, which a long history would reach. */
+function keepFirstPage(data: unknown) {
+  return isPaginated(data)
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+}
+
+function saveCache() {
+  return persistQueryClientSave({
     queryClient,
     persister,
     buster: APP_VERSION,
     dehydrateOptions: {
       // The default drops a query whose last refetch failed, which is every query when offline.
-      shouldDehydrateQuery: ({ queryKey, state }) =>
-        state.data !== undefined && PERSISTED_KEYS.some(([name]) => name === queryKey[0]),
+      shouldDehydrateQuery: (query) => isPersisted(query) && query.state.data !== undefined,
       shouldDehydrateMutation: () => false,
+      serializeData: keepFirstPage,
     },
+  });
+}
+
+/**
+ * Stores the queries of `PERSISTED_KEYS` whenever one changes, until the returned function is
+ * called. `persistQueryClientSubscribe` would also write on every position update.
+ */
+export function persistCacheChanges() {
+  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if ((type === 'updated' || type === 'removed') && isPersisted(query)) {
+      void saveCache();
+    }
   });
 }
 

@@ -7,6 +7,7 @@ import { isActiveOrder } from '../lib/order-status';
 import { queryClient, refetchQueries } from './client';
 import { queryKeys } from './keys';
 import { getCurrentOrder, storeOrder } from './order-cache';
+import { sendQueuedTripActions } from './trip-actions';
 
 async function fetchDriverProfile() {
   try {
@@ -24,9 +25,8 @@ function storeProfile(profile: DriverProfile) {
 }
 
 function storeOnlineFlag(online: boolean) {
-  queryClient.setQueryData<DriverProfile | null>(
-    queryKeys.driverProfile,
-    (profile) => profile && { ...profile, online },
+  queryClient.setQueryData<DriverProfile | null>(queryKeys.driverProfile, (profile) =>
+    profile && profile.online !== online ? { ...profile, online } : undefined,
   );
 }
 
@@ -34,6 +34,8 @@ function storeOnlineFlag(online: boolean) {
 export function storeShift({ online, feed, currentOrder }: Shift) {
   storeOnlineFlag(online);
   queryClient.setQueryData(queryKeys.feed, feed);
+  // Android suspends the queue's retry timer in the background.
+  void sendQueuedTripActions();
   const followedOrder = getCurrentOrder();
   if (currentOrder) {
     storeOrder(currentOrder);

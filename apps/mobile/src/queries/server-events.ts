@@ -38,8 +38,8 @@ function handleNewOrder(item: FeedItem) {
   );
 }
 
-function handleOrderStatus({ orderId, order }: OrderStatusEvent) {
-  updateFeed((feed) => feed.filter(({ id }) => id !== orderId));
+function handleOrderStatus({ orderId, version, order }: OrderStatusEvent) {
+  updateFeed((feed) => feed.filter((item) => item.id !== orderId || item.version > version));
   if (!order) {
     return;
   }

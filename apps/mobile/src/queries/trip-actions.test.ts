@@ -75,6 +75,18 @@ test('a refusal drops the later actions of the order', async () => {
   expect(getQueue()).toEqual([]);
 });
 
+test('a status that the server already has does not drop the later actions', async () => {
+  const refusal = buildErrorBody('invalid_transition', { status: 'driver_arriving' });
+  server.onPost(STATUS_URL).replyOnce(409, refusal).onPost(STATUS_URL).replyOnce(200, buildTrip());
+
+  submitStatus('driver_arriving');
+  submitStatus('driver_arrived');
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(getRequestBodies('post', STATUS_URL)).toContainEqual({ status: 'driver_arrived' });
+  expect(useTripActionStore.getState().lastRefusal).toBeUndefined();
+});
+
 describe('applyTripActions', () => {
   const queued = { orderId: 'order-1', idempotencyKey: 'key', queuedAt: '2026-01-05T09:00:00Z' };
 

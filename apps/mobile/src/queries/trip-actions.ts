@@ -1,11 +1,12 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import { api } from '../lib/api';
-import { convertToApiError } from '../lib/api-error';
+import { convertToApiError, type ApiError } from '../lib/api-error';
 import { generateIdempotencyKey } from '../lib/api/http';
 import { getServerTimeMs } from '../lib/server-clock';
 import { onSignOut } from '../stores/session-store';
 import {
+  isActionApplied,
   useTripActionStore,
   type QueuedTripAction,
   type TripAction,
@@ -57,27 +58,40 @@ function requestAction(action: QueuedTripAction) {
     : api.orders.cancel(action.orderId, { reason: action.reason }, action.idempotencyKey);
 }
 
+function removeAction(action: QueuedTripAction) {
+  useTripActionStore.setState({ actions: getActions().filter((queued) => queued !== action) });
+}
+
+/** The server's state wins. The order's later actions depend on `action`, so they are dropped. */
+function handleRefusal(action: QueuedTripAction, error: ApiError) {
+  useTripActionStore.setState({
+    actions: getActions().filter(({ orderId }) => orderId !== action.orderId),
+    lastRefusal: error,
+  });
+}
+
 /** Returns false when `action` stays in the queue for another attempt. */
 async function sendAction(action: QueuedTripAction) {
   try {
     storeOrder(await requestAction(action));
-    useTripActionStore.setState({ actions: getActions().filter((queued) => queued !== action) });
+    removeAction(action);
     return true;
   } catch (cause) {
     const error = convertToApiError(cause);
-    const isQueued = getActions().includes(action);
-    if (!isQueued) {
+    // Sign-out empties the queue and aborts the request.
+    if (!getActions().includes(action)) {
       return true;
     }
     if (error.isTransient || error.code === 'internal_error' || error.code === 'rate_limited') {
       return false;
     }
-    // The server's state wins. The order's later actions depend on this one, so they are dropped.
-    useTripActionStore.setState({
-      actions: getActions().filter(({ orderId }) => orderId !== action.orderId),
-      lastRefusal: error,
-    });
-    await refetchQueries(queryKeys.currentOrder);
+    // The cached order was behind the server's when the action was queued.
+    if (isActionApplied(action, error.params.status)) {
+      removeAction(action);
+    } else {
+      handleRefusal(action, error);
+    }
+    void refetchQueries(queryKeys.currentOrder);
     return true;
   }
 }

@@ -39,6 +39,13 @@ const TRIP_SEQUENCE: OrderStatus[] = [
   'completed',
 ];
 
+/** True when an order in `status` needs `action` no more. */
+export function isActionApplied(action: TripAction, status: unknown) {
+  return action.type === 'cancel'
+    ? status === 'cancelled'
+    : TRIP_SEQUENCE.slice(TRIP_SEQUENCE.indexOf(action.status)).some((later) => later === status);
+}
+
 const TIMESTAMP_FIELDS = {
   driver_arriving: undefined,
   driver_arrived: 'arrivedAt',
@@ -55,7 +62,7 @@ export function applyTripActions(order: Order, actions: QueuedTripAction[]): Ord
     if (action.orderId !== order.id || action.type !== 'advance' || !isActiveOrder(result)) {
       return result;
     }
-    if (TRIP_SEQUENCE.indexOf(action.status) <= TRIP_SEQUENCE.indexOf(result.status)) {
+    if (isActionApplied(action, result.status)) {
       return result;
     }
     const timestampField = TIMESTAMP_FIELDS[action.status];

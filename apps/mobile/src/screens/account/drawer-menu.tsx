@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { formatPhone, formatPrice, useFormatters } from '../../lib/format';
 import type { RootRoutes } from '../../navigation/routes';
+import { useOrderStatusChange } from '../../navigation/use-order-status-change';
 import { useCity, useServiceConfig, useUser } from '../../queries/account';
 import { useReferrals } from '../../queries/referrals';
 import { createThemedStyles, GUTTER, radii } from '../../theme';
@@ -33,6 +34,8 @@ export function DrawerMenu({ navigation }: DrawerContentComponentProps) {
   const city = useCity();
   const areCardsEnabled = useServiceConfig().data?.cardsEnabled;
   const contactSupport = useContactSupport();
+
+  useOrderStatusChange(() => isOpen && navigation.closeDrawer());
 
   function openRoute(route: keyof RootRoutes) {
     navigation.closeDrawer();

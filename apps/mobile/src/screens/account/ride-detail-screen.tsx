@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   Avatar,
   Button,
-  Divider,
+  Card,
   DriverRow,
   ListRow,
   Notice,
@@ -25,7 +25,7 @@ import type { RootRoutes } from '../../navigation/routes';
 import { useReturnHome } from '../../navigation/use-return-home';
 import { usePlatform } from '../../platform';
 import { useUser } from '../../queries/account';
-import { dismissCurrentOrder, useCurrentOrder, useOrder } from '../../queries/orders';
+import { useCurrentOrder, useOrder } from '../../queries/orders';
 import { radii } from '../../theme';
 import { useOrderDateTime } from './order-details';
 import { DriverReceipt, PassengerReceipt } from './ride-receipts';
@@ -39,6 +39,7 @@ export function RideDetailScreen() {
   const returnHome = useReturnHome();
   const user = useUser();
   const currentOrder = useCurrentOrder();
+  const contactSupport = useContactSupport();
   const query = useOrder(orderId);
   const order = query.data;
 
@@ -51,7 +52,6 @@ export function RideDetailScreen() {
   }
 
   function repeatOrder(pastOrder: Order) {
-    dismissCurrentOrder();
     prepareRepeatOrder(pastOrder);
     returnHome();
   }
@@ -74,8 +74,14 @@ export function RideDetailScreen() {
       }
     >
       <RouteOverview order={order} />
+      <OtherParty order={order} />
       <RideOutcome order={order} />
-      <RideParticipants order={order} />
+      <ListRow
+        hasChevron
+        icon="help-buoy-outline"
+        title={t('account.ride.help')}
+        onPress={() => contactSupport(order.number)}
+      />
     </Screen>
   );
 }
@@ -131,49 +137,30 @@ function RideOutcome({ order }: { order: Order }) {
   return isDriver ? <DriverReceipt order={order} /> : <PassengerReceipt order={order} />;
 }
 
-function RideParticipants({ order }: { order: Order }) {
+function OtherParty({ order }: { order: Order }) {
   const { t } = useTranslation();
   const { formatPersonName } = useFormatters();
   const isDriver = useUser().role === 'driver';
-  const contactSupport = useContactSupport();
   const { driver, passenger } = order;
 
-  return (
-    <View>
-      {isDriver && passenger && (
-        <>
-          <ListRow
-            left={<Avatar name={passenger.name} />}
-            title={formatPersonName(passenger.name)}
-            subtitle={t('account.ride.passenger')}
-          />
-          <Divider />
-        </>
-      )}
-      {!isDriver && driver && (
-        <>
-          <View style={styles.driver}>
-            <DriverRow
-              driver={driver}
-              right={driver.plate ? <Plate plate={driver.plate} /> : null}
-            />
-            <RideRating order={order} />
-          </View>
-          <Divider />
-        </>
-      )}
+  if (isDriver) {
+    return passenger ? (
       <ListRow
-        hasChevron
-        icon="help-buoy-outline"
-        title={t('account.ride.help')}
-        onPress={() => contactSupport(order.number)}
+        left={<Avatar name={passenger.name} />}
+        title={formatPersonName(passenger.name)}
+        subtitle={t('account.ride.passenger')}
       />
-    </View>
-  );
+    ) : null;
+  }
+  return driver ? (
+    <Card>
+      <DriverRow driver={driver} right={driver.plate ? <Plate plate={driver.plate} /> : null} />
+      <RideRating order={order} />
+    </Card>
+  ) : null;
 }
 
 const styles = StyleSheet.create({
-  map: { height: 220, overflow: 'hidden', borderRadius: radii.dialog },
+  map: { height: 200, overflow: 'hidden', borderRadius: radii.dialog },
   route: { gap: 4 },
-  driver: { gap: 12, paddingBottom: 14 },
 });

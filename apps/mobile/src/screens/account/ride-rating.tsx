@@ -8,11 +8,11 @@ import {
   Dialog,
   EMPTY_RATING,
   RatingFields,
+  showErrorToast,
   showToast,
   Stars,
   Text,
 } from '../../components';
-import { getErrorMessage } from '../../lib/error-messages';
 import { useRateOrder } from '../../queries/orders';
 import { isRateable } from './order-details';
 
@@ -44,7 +44,7 @@ export function RideRating({ order }: { order: Order }) {
       { orderId: order.id, ...rating },
       {
         onSuccess: () => showToast(t('account.ride.rated'), 'success'),
-        onError: (error) => showToast(getErrorMessage(error), 'error'),
+        onError: showErrorToast,
       },
     );
   }

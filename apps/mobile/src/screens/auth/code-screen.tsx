@@ -5,7 +5,15 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Button, Notice, Screen, showToast, Text, useServerTimeMs } from '../../components';
+import {
+  Button,
+  Notice,
+  Screen,
+  showErrorToast,
+  showToast,
+  Text,
+  useServerTimeMs,
+} from '../../components';
 import { hasErrorCode } from '../../lib/api-error';
 import { getErrorMessage } from '../../lib/error-messages';
 import { formatPhone, formatTimer } from '../../lib/format';
@@ -102,7 +110,7 @@ function ResendButton({ phone, resendAfterS, onResent }: ResendButtonProps) {
           showToast(t('auth.code.resent'), 'success');
           onResent();
         },
-        onError: (error) => showToast(getErrorMessage(error), 'error'),
+        onError: showErrorToast,
       },
     );
   }

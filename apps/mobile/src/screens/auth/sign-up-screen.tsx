@@ -4,9 +4,9 @@ import { useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormTextField, Screen, showToast } from '../../components';
+import { Button, FormTextField, Screen, showErrorToast } from '../../components';
 import { getLanguage } from '../../i18n';
-import { getErrorMessage, getFieldErrorMessage } from '../../lib/error-messages';
+import { getFieldErrorMessage } from '../../lib/error-messages';
 import { useSignUp } from '../../queries/account';
 import { useSignOut } from '../../queries/session';
 import { usePreferencesStore } from '../../stores/preferences-store';
@@ -36,7 +36,7 @@ export function SignUpScreen({ cities }: { cities: City[] }) {
     if (field) {
       setError(field, { message: getFieldErrorMessage(error, field) }, { shouldFocus: true });
     } else {
-      showToast(getErrorMessage(error), 'error');
+      showErrorToast(error);
     }
   }
 

@@ -53,7 +53,7 @@ export const account = {
     cashOnlyMessage: 'Pay the driver at the end of the ride.',
     cashHint: 'Always available',
     default: 'Default',
-    defaultHint: 'We charge this card when a ride ends.',
+    defaultHint: 'Your rides are charged to this card',
     makeDefault: 'Make default',
     remove: 'Remove card',
     removed: 'Card removed',

@@ -56,7 +56,7 @@ export const account: Translation<typeof english> = {
     cashOnlyMessage: 'Расплатитесь с водителем в конце поездки.',
     cashHint: 'Доступны всегда',
     default: 'Основная',
-    defaultHint: 'С этой карты мы списываем оплату в конце поездки.',
+    defaultHint: 'С неё списывается оплата поездок',
     makeDefault: 'Сделать основной',
     remove: 'Удалить карту',
     removed: 'Карта удалена',
@@ -90,7 +90,7 @@ export const account: Translation<typeof english> = {
     emptyTitle: 'Бонусов пока нет',
     emptyMessage: 'Бонус придёт, когда приглашённый друг завершит первую поездку.',
     reasons: {
-      referral_reward: 'Первая поездка друга',
+      referral_reward: 'Бонус за друга',
       first_ride_discount: 'Скидка на первую поездку',
       spent: 'Оплата поездки',
     },
