@@ -34,8 +34,9 @@ const REWARD_MESSAGE = {
 
 async function signOut() {
   await openMenuItem(/^Profile/);
-  await pressButton(/Sign out/);
   await pressButton('Sign out');
+  fireEvent.press(screen.getByLabelText('Sign out'));
+  await advanceTime();
 }
 
 describe('session', () => {
