@@ -28,13 +28,13 @@ var testCards = []payment.Card{
 var textsByLanguage = map[api.Language]map[string]string{
 	api.LanguageRu: {
 		"badge": "Тестовая форма", "title": "Выберите карту", "note": "Деньги не списываются. Номер настоящей карты не нужен.",
-		"approves": "Оплата проходит", "declines": "Банк отклоняет оплату", "reject": "Проверить отказ в привязке",
+		"approves": "Оплата проходит", "declines": "Оплата не проходит", "reject": "Проверить отказ в привязке",
 		"linked": "Карта привязана", "rejected": "Карта не привязана", "return": "Можно вернуться в приложение.",
 		"mir": "Мир", "visa": "Visa", "mastercard": "Mastercard",
 	},
 	api.LanguageEn: {
 		"badge": "Test form", "title": "Choose a card", "note": "No money moves. You don’t need a real card number.",
-		"approves": "Payments succeed", "declines": "Payments are declined", "reject": "Try a refused link",
+		"approves": "Payments succeed", "declines": "Payments fail", "reject": "Try a refused link",
 		"linked": "Card linked", "rejected": "Card not linked", "return": "You can return to the app.",
 		"mir": "Mir", "visa": "Visa", "mastercard": "Mastercard",
 	},

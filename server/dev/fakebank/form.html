@@ -73,6 +73,8 @@
         gap: 18px 12px;
         padding: 18px 20px;
         color: #fff;
+        font-size: 14px;
+        font-weight: 500;
         text-align: left;
       }
       .mir {

@@ -49,14 +49,15 @@ func (g *Gateway) GetLinkResult(ctx context.Context, userID uuid.UUID, sessionRe
 	case "REJECTED":
 		return payment.LinkResult{Status: api.CardSessionStatusRejected}, nil
 	case "COMPLETED":
-		return g.getLinkedCard(ctx, userID.String(), state.GetText("CardId"))
+		return g.getLinkedCard(ctx, userID.String(), state)
 	default:
 		return payment.LinkResult{Status: api.CardSessionStatusPending}, err
 	}
 }
 
-// getLinkedCard reads the masked number, which GetAddCardState does not return.
-func (g *Gateway) getLinkedCard(ctx context.Context, customerKey, cardID string) (payment.LinkResult, error) {
+// getLinkedCard adds the masked number to the state, which has only the card's ids.
+func (g *Gateway) getLinkedCard(ctx context.Context, customerKey string, state Message) (payment.LinkResult, error) {
+	cardID := state.GetText("CardId")
 	var cards []Message
 	if err := g.post(ctx, "GetCardList", Message{"CustomerKey": customerKey}, &cards); err != nil {
 		return payment.LinkResult{}, err
@@ -65,7 +66,8 @@ func (g *Gateway) getLinkedCard(ctx context.Context, customerKey, cardID string)
 	if index < 0 {
 		return payment.LinkResult{}, fmt.Errorf("GetCardList has no active card with CardId %s", cardID)
 	}
-	return buildLinkResult(customerKey, cards[index]), nil
+	state["Pan"] = cards[index]["Pan"]
+	return buildLinkResult(customerKey, state), nil
 }
 
 // buildLinkResult rejects a card without a RebillId, because it could never be charged.
