@@ -80,6 +80,9 @@ scene('feed', async ({ backend, openApp, capture, texts }) => {
   const passenger = await backend.createPassenger();
   const station = await findPlace(passenger, 'вокзал');
   const order = await createOrder(passenger, { dropoff: station, comment: 'С детским креслом' });
+  await expect(page.getByText(`${feed.title} · 1`)).toBeVisible();
+  await capture(page, 'one-order');
+
   const farPassenger = await backend.createPassenger({ position: moveNorth(RYAZAN_CENTER, 2100) });
   const dropoff = await findPlace(farPassenger, 'улица Гагарина 13');
   await createOrder(farPassenger, { dropoff, offeredPrice: 350 });
@@ -198,6 +201,25 @@ scene('cancellation', async ({ backend, openApp, capture, texts }) => {
   await cancelOrder(passenger, order);
   await expect(page.getByText(texts.driver.trip.cancelledByPassenger)).toBeVisible();
   await capture(page, 'cancelled-by-passenger');
+});
+
+scene('loading and failure', async ({ backend, openApp, capture, texts }) => {
+  const page = await openApp(await backend.createDriver());
+  const dataUrl = /\/driver\/(orders|statistics)$/;
+  await page.route(dataUrl, () => {});
+  await page.addInitScript(() => localStorage.removeItem('query-cache'));
+  await page.reload();
+  await expect(page.getByRole('switch')).toBeVisible();
+  await capture(page, 'feed-loading');
+
+  await page.route(dataUrl, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText(texts.common.loadFailed)).toBeVisible();
+  await capture(page, 'feed-error');
+
+  await openMenuItem(page, texts.driver.statistics.title, texts);
+  await expect(page.getByText(texts.common.loadFailed).last()).toBeVisible();
+  await capture(page, 'statistics-error');
 });
 
 scene('statistics', async ({ backend, openApp, capture, texts }) => {

@@ -9,6 +9,8 @@ import { setAppState } from './app-state';
 import type { FakePlatform } from './fake-platform';
 import { buildDriverProfile, buildUser } from './fixtures';
 
+const FLUSHED_TASK_COUNT = 6;
+
 export const DRIVER = buildUser({ id: 'driver-1', name: 'Сергей', role: 'driver' });
 
 export function buildStatistics(overrides?: Partial<DriverStatistics>): DriverStatistics {
@@ -37,9 +39,11 @@ export function mockDriverProfile(profile: DriverProfile | null) {
   server.onGet('/driver/profile').reply(profile ? 200 : 404, profile ?? { code: 'not_found' });
 }
 
-/** Lets the query cache notify its observers, and the screens that then mount read the device. */
-function flushUpdates() {
-  return act(() => new Promise<void>((resolve) => setTimeout(resolve)));
+/** A response reaches the screen in a later task, and a screen that mounts can start a request. */
+export async function flushUpdates() {
+  for (let taskIndex = 0; taskIndex < FLUSHED_TASK_COUNT; taskIndex++) {
+    await act(() => new Promise<void>((resolve) => setTimeout(resolve)));
+  }
 }
 
 export async function findButton(name: string | RegExp) {

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { formatPhone } from '../../src/lib/format';
+import { TOKEN_KEY } from '../../src/queries/session';
 import {
   apiUrl,
   createSessionToken,
@@ -18,9 +19,9 @@ import {
 } from '../fakes/gps-settings';
 
 const SMS_POLL_INTERVAL_MS = 1000;
-const CONSOLE_URL = process.env.EXPO_PUBLIC_CONSOLE_URL ?? `${apiUrl}/console/`;
-/** The app's storage keys that hold one user's session and data. */
-const SESSION_KEYS = { token: 'sessionToken', cache: 'query-cache', queue: 'trip-actions' };
+const CONSOLE_URL = `${apiUrl}/console/`;
+/** The app's storage keys that hold one user's data. */
+const USER_DATA_KEYS = ['query-cache', 'trip-actions'];
 
 const GPS_PRESET_LABELS: Record<GpsPreset, string> = {
   center: 'City centre',
@@ -35,9 +36,8 @@ function TestLogins({ logins, onRestart }: Props & { logins: TestLogin[] }) {
     {
       mutationFn: createSessionToken,
       onSuccess(token) {
-        localStorage.removeItem(SESSION_KEYS.cache);
-        localStorage.removeItem(SESSION_KEYS.queue);
-        localStorage.setItem(SESSION_KEYS.token, token);
+        USER_DATA_KEYS.forEach((key) => localStorage.removeItem(key));
+        localStorage.setItem(TOKEN_KEY, token);
         onRestart();
       },
     },

@@ -59,6 +59,8 @@ export function Screen({
       )}
       {scrollable ? (
         <ScrollView
+          // Lets a hardware keyboard scroll content that has no control.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, !footer && { paddingBottom }, contentStyle]}
         >

@@ -19,12 +19,12 @@ test('getCoordinateAt inverts getOffset', () => {
   fc.assert(property, { seed: 1 });
 });
 
-test('every fitted coordinate lies inside the area', () => {
+test.each([80, 300, 700])('every fitted coordinate lies inside an area %i high', (height) => {
   const property = fc.property(fc.array(coordinateArbitrary, { minLength: 1 }), (fit) => {
-    const viewport = resolveCamera({ fit }, AREA);
+    const viewport = resolveCamera({ fit }, { ...AREA, height });
     return fit.every((coordinate) => {
       const offset = viewport && getOffset(viewport, coordinate);
-      return offset && Math.abs(offset.x) < AREA.width / 2 && Math.abs(offset.y) < AREA.height / 2;
+      return offset && Math.abs(offset.x) < AREA.width / 2 && Math.abs(offset.y) < height / 2;
     });
   });
   fc.assert(property, { seed: 1 });

@@ -10,7 +10,8 @@ const TILE_SIZE = 256;
 const EQUATOR_LENGTH_M = 40_075_017;
 /** Space around fitted coordinates, in points. The top leaves room for a pin and its label. */
 const FIT_PADDING = { top: 72, bottom: 28, side: 56 };
-const MIN_FIT_LENGTH = 48;
+/** In a lower area, the vertical padding shrinks in proportion. */
+const FULL_PADDING_HEIGHT = 200;
 
 const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 
@@ -56,12 +57,13 @@ export function resolveCamera(camera: MapCamera, area: Size): Viewport | undefin
   const points = camera.fit.map(projectCoordinate);
   const min = points.reduce((a, b) => ({ x: Math.min(a.x, b.x), y: Math.min(a.y, b.y) }));
   const max = points.reduce((a, b) => ({ x: Math.max(a.x, b.x), y: Math.max(a.y, b.y) }));
-  const width = Math.max(MIN_FIT_LENGTH, area.width - 2 * FIT_PADDING.side);
-  const height = Math.max(MIN_FIT_LENGTH, area.height - FIT_PADDING.top - FIT_PADDING.bottom);
+  const paddingScale = Math.min(1, area.height / FULL_PADDING_HEIGHT);
+  const width = area.width - 2 * FIT_PADDING.side;
+  const height = area.height - (FIT_PADDING.top + FIT_PADDING.bottom) * paddingScale;
   const worldSize = Math.min(width / (max.x - min.x), height / (max.y - min.y));
   const zoom = Math.min(DEFAULT_ZOOM, Math.log2(worldSize / TILE_SIZE));
 
   const center = unprojectPoint({ x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 });
-  const paddingOffset = { x: 0, y: (FIT_PADDING.bottom - FIT_PADDING.top) / 2 };
+  const paddingOffset = { x: 0, y: ((FIT_PADDING.bottom - FIT_PADDING.top) * paddingScale) / 2 };
   return { ...getCoordinateAt({ ...center, zoom }, paddingOffset), zoom };
 }

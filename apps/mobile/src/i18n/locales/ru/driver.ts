@@ -61,6 +61,7 @@ export const driver: Translation<typeof english> = {
     title: 'Заказы рядом',
     emptyTitle: 'Ищем заказы',
     emptyMessage: 'Можно свернуть приложение: о новом заказе придёт уведомление.',
+    moreOrders: 'Новые заказы появятся здесь',
     orderLabel: 'Заказ за {{price}}: {{dropoff}}',
     distanceToPickup: '{{distance}} до вас',
     pricePerKm: '{{price}}/км',

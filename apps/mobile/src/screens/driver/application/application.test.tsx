@@ -123,7 +123,7 @@ describe('My car', () => {
 
     await pressButton('Save');
 
-    await screen.findByText('Check the marked fields above');
+    await screen.findByText('Check the marked fields');
     expect(getRoute()?.name).toBe('Subject');
   });
 

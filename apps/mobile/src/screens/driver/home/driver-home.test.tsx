@@ -5,6 +5,7 @@ import {
   mockDriverProfile,
   mockFeed,
   findButton,
+  flushUpdates,
   pressButton,
   renderDriverFlow,
 } from '../../../../test/driver';
@@ -20,8 +21,9 @@ import { emitServerEvent, getRequestBodies, getRequests, server } from '../../..
 const OFFERS_URL = '/orders/order-1/offers';
 const OFFLINE_PROFILE = buildDriverProfile({ online: false });
 
-function emitOrderTaken() {
-  return emitServerEvent('order:status', { orderId: 'order-1', status: 'accepted', version: 2 });
+async function emitOrderTaken() {
+  await emitServerEvent('order:status', { orderId: 'order-1', status: 'accepted', version: 2 });
+  await flushUpdates();
 }
 
 describe('going online', () => {
@@ -32,6 +34,7 @@ describe('going online', () => {
     mockDriverProfile(buildDriverProfile({ online: true }));
 
     fireEvent.press(button);
+    await flushUpdates();
 
     await screen.findByText('Looking for orders');
     expect(getRequestBodies('put', '/driver/presence')).toEqual([
@@ -75,6 +78,7 @@ describe('the feed', () => {
     await screen.findByText('Looking for orders');
 
     await emitServerEvent('order:new', buildFeedItem());
+    await flushUpdates();
 
     expect(await screen.findByText('3.1 km · 8 min · 65 ₽/km · Cash')).toBeOnTheScreen();
   });
@@ -86,6 +90,7 @@ describe('the feed', () => {
     mockFeed(buildFeedItem());
 
     fireEvent.press(retryButton);
+    await flushUpdates();
 
     expect(await screen.findByText('Orders nearby · 1')).toBeOnTheScreen();
   });
@@ -98,6 +103,7 @@ describe('the feed', () => {
     mockFeed(buildFeedItem({ offer: buildOffer({ price: 200 }) }));
 
     fireEvent.press(button);
+    await flushUpdates();
 
     await screen.findByText('You offered 200 ₽');
     expect(getRequestBodies('post', OFFERS_URL)).toEqual([
@@ -123,6 +129,7 @@ describe('the feed', () => {
     mockFeed(buildFeedItem({ offer: buildOffer({ status: 'withdrawn' }) }));
 
     fireEvent.press(button);
+    await flushUpdates();
 
     await findButton('Accept');
     expect(getRequests('post', '/offers/offer-1/withdraw')).toHaveLength(1);

@@ -1,12 +1,15 @@
 import type { FeedItem } from '@porukam/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import {
   EmptyState,
   ErrorState,
+  Icon,
   SheetList,
   SkeletonRows,
+  Text,
   useBottomPadding,
 } from '../../../components';
 import { getErrorMessage } from '../../../lib/error-messages';
@@ -19,6 +22,7 @@ import { createPriceMarker } from './price-marker';
 import { TodaySummary } from './today-summary';
 import { useFeedEntries } from './use-feed-entries';
 
+/** The height is fixed, so that a new order moves no card under a finger. */
 const LIST_HEIGHT_RATIO = 0.62;
 
 function FeedHeading({ orderCount }: { orderCount: number }) {
@@ -29,6 +33,18 @@ function FeedHeading({ orderCount }: { orderCount: number }) {
       title={[t('driver.feed.title'), orderCount].filter(Boolean).join(' · ')}
       detail={today && t('driver.shift.todayEarnings', { amount: formatPrice(today.earnings) })}
     />
+  );
+}
+
+function FeedFooter() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.footer}>
+      <Icon name="radio-outline" size={28} color="success" />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('driver.feed.moreOrders')}
+      </Text>
+    </View>
   );
 }
 
@@ -82,6 +98,7 @@ export function FeedScene({ onCounter, ...sceneProps }: Props) {
   return (
     <DriverMapScene
       {...sceneProps}
+      cameraKey="orders"
       focus={feed.map(({ pickup }) => pickup)}
       markers={feed.map(createPriceMarker)}
       heightRatio={LIST_HEIGHT_RATIO}
@@ -90,6 +107,7 @@ export function FeedScene({ onCounter, ...sceneProps }: Props) {
       <SheetList
         data={entries}
         keyExtractor={({ item }) => item.id}
+        ListFooterComponent={FeedFooter}
         contentContainerStyle={{ paddingBottom }}
         // The key stops FlashList from reusing one order's pending request for another.
         renderItem={({ item: entry }) => (
@@ -99,3 +117,7 @@ export function FeedScene({ onCounter, ...sceneProps }: Props) {
     </DriverMapScene>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { alignItems: 'center', gap: 6, paddingTop: 32, paddingBottom: 12 },
+});

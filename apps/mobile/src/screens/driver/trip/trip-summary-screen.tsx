@@ -24,6 +24,9 @@ function PaymentNotice({ order }: { order: Order }) {
   const dialPhone = useDialPhone();
   const phone = order.passenger?.phone;
 
+  if (order.isNonPaymentReported) {
+    return <NonPaymentReport order={order} />;
+  }
   if (order.isSwitchedToCash) {
     const amount = formatPrice(splitFare(order).passengerAmount);
     return (
@@ -57,13 +60,24 @@ export function TripSummaryScreen({ order }: { order: Order }) {
   const { formatRouteLength } = useFormatters();
   const { earnings, subsidy, passengerAmount } = splitFare(order);
   const collectsCash = order.paymentMethod === 'cash' && passengerAmount > 0;
+  const cashlessKey =
+    order.paymentStatus === 'due' ? 'driver.fare.cardPayment' : 'driver.fare.noCash';
   const rows = [
     { label: t(`driver.statistics.${order.paymentMethod}`), amount: passengerAmount },
     { label: t('driver.fare.subsidy'), amount: subsidy },
   ].filter(({ amount }) => amount > 0);
 
   return (
-    <Screen footer={<Button label={t('driver.summary.done')} onPress={dismissCurrentOrder} />}>
+    <Screen
+      footer={
+        <>
+          <Button label={t('driver.summary.done')} onPress={dismissCurrentOrder} />
+          {order.isSwitchedToCash && !order.isNonPaymentReported && (
+            <NonPaymentReport order={order} />
+          )}
+        </>
+      }
+    >
       <View style={styles.hero}>
         <IconCircle icon="checkmark" tone="success" size={72} />
         <Text role="heading" variant="title" align="center" style={styles.title}>
@@ -71,7 +85,7 @@ export function TripSummaryScreen({ order }: { order: Order }) {
         </Text>
         <Text variant="price">{formatPrice(collectsCash ? passengerAmount : earnings)}</Text>
         <Text color="textSecondary" align="center">
-          {t(collectsCash ? 'driver.fare.collectCash' : 'driver.fare.noCash')}
+          {t(collectsCash ? 'driver.fare.collectCash' : cashlessKey)}
         </Text>
       </View>
       <QueuedActionsNotice orderId={order.id} />
@@ -83,7 +97,6 @@ export function TripSummaryScreen({ order }: { order: Order }) {
           {formatRouteLength(order)}
         </Text>
       </Card>
-      {order.isSwitchedToCash && <NonPaymentReport order={order} />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import type { Order } from '@porukam/api';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { findButton, pressButton, renderDriverFlow } from '../../../../test/driver';
+import { findButton, flushUpdates, pressButton, renderDriverFlow } from '../../../../test/driver';
 import {
   buildCompletedOrder,
   buildTrip,
@@ -19,9 +19,10 @@ async function renderTrip(overrides?: Partial<Order>) {
   return result;
 }
 
-function emitOrder(order: Order) {
+async function emitOrder(order: Order) {
   const { id: orderId, status, version } = order;
-  return emitServerEvent('order:status', { orderId, status, version, order });
+  await emitServerEvent('order:status', { orderId, status, version, order });
+  await flushUpdates();
 }
 
 beforeEach(() => {
@@ -58,6 +59,7 @@ describe('the active trip', () => {
     fireEvent.press(await findButton('Arrived'));
 
     expect(screen.getByRole('button', { name: 'Start trip' })).toBeDisabled();
+    await flushUpdates();
   });
 
   test('keeps the screen awake', async () => {
