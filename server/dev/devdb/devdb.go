@@ -1,4 +1,4 @@
-// Package devdb creates and drops the databases of dev runs and benchmarks.
+// Package devdb creates and drops the databases of dev runs, tests and benchmarks. It needs only CREATEDB.
 package devdb
 
 import (
@@ -22,9 +22,7 @@ func GetURL() string {
 // Create creates the database that url names, unless it exists.
 func Create(ctx context.Context, url string) error {
 	return connectToServer(ctx, url, func(connection *pgx.Conn, name string) error {
-		var exists bool
-		err := connection.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name).Scan(&exists)
-		if err != nil || exists {
+		if exists, err := checkExists(ctx, connection, name); err != nil || exists {
 			return err
 		}
 		if _, err := connection.Exec(ctx, "CREATE DATABASE "+pgx.Identifier{name}.Sanitize()); err != nil {
@@ -37,9 +35,14 @@ func Create(ctx context.Context, url string) error {
 // Drop drops the database that url names, if it exists.
 func Drop(ctx context.Context, url string) error {
 	return connectToServer(ctx, url, func(connection *pgx.Conn, name string) error {
-		_, err := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
+		_, err := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+pgx.Identifier{name}.Sanitize())
 		return err
 	})
+}
+
+func checkExists(ctx context.Context, connection *pgx.Conn, name string) (exists bool, err error) {
+	err = connection.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name).Scan(&exists)
+	return exists, err
 }
 
 // connectToServer calls run with a connection to the maintenance database and the name of url's database.

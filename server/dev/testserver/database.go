@@ -2,53 +2,31 @@ package testserver
 
 import (
 	"context"
-	"crypto/sha256"
-	"database/sql"
-	"encoding/hex"
-	"io/fs"
-	"strconv"
+	"crypto/rand"
+	"strings"
+	"sync"
 	"testing"
 
-	_ "github.com/jackc/pgx/v5/stdlib" // Registers the driver that pgtestdb opens.
-	"github.com/peterldowns/pgtestdb"
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"porukam/server/dev/devdb"
-	"porukam/server/internal/database"
-	"porukam/server/migrations"
 )
 
-// CreateDatabase returns the URL of a new, migrated database that is dropped when the test passes.
+var ensureTemplate = sync.OnceValues(func() (string, error) { return devdb.EnsureTemplate(context.Background()) })
+
+// CreateDatabase returns the URL of a new, migrated database that is dropped when the test ends.
 func CreateDatabase(t testing.TB) string {
 	t.Helper()
-	server, err := database.ParseURL(devdb.GetURL())
+	template, err := ensureTemplate()
 	require.NoError(t, err)
-	return pgtestdb.Custom(t, pgtestdb.Config{
-		DriverName: "pgx", Host: server.Host, Port: strconv.Itoa(int(server.Port)),
-		User: server.User, Password: server.Password, Database: "postgres",
-		TestRole: &pgtestdb.Role{Username: server.User, Password: server.Password},
-		// A test never needs its commits to survive a crash of PostgreSQL.
-		Options:                   "synchronous_commit=off",
-		ForceTerminateConnections: true,
-	}, migrator{}).URL()
-}
+	url, err := devdb.GetSiblingURL("porukam_test_" + strings.ToLower(rand.Text()))
+	require.NoError(t, err)
+	query := url.Query()
+	query.Set("synchronous_commit", "off") // Few tests need their commits to survive a crash of PostgreSQL.
+	url.RawQuery = query.Encode()
 
-// migrator implements pgtestdb.Migrator, which builds one template database per hash.
-type migrator struct{}
-
-func (migrator) Hash() (string, error) {
-	hash := sha256.New()
-	err := fs.WalkDir(migrations.Files, ".", func(path string, entry fs.DirEntry, err error) error {
-		if err != nil || entry.IsDir() {
-			return err
-		}
-		content, err := migrations.Files.ReadFile(path)
-		hash.Write(content)
-		return err
-	})
-	return hex.EncodeToString(hash.Sum(nil)), err
-}
-
-func (migrator) Migrate(ctx context.Context, pool *sql.DB, _ pgtestdb.Config) error {
-	return migrations.Apply(ctx, pool)
+	require.NoError(t, devdb.CopyTemplate(t.Context(), url.String(), template))
+	t.Cleanup(func() { assert.NoError(t, devdb.Drop(context.Background(), url.String())) })
+	return url.String()
 }

@@ -40,7 +40,7 @@ func Open(ctx context.Context, url string, poolSize int) (*DB, error) {
 	// Compiling a query takes longer than any query of this service runs.
 	config.RuntimeParams["jit"] = "off"
 
-	pool := stdlib.OpenDB(*config)
+	pool := stdlib.OpenDB(*config, stdlib.OptionAfterConnect(registerUUIDEncoding))
 	pool.SetMaxOpenConns(poolSize)
 	pool.SetMaxIdleConns(poolSize)
 	if err := pool.PingContext(ctx); err != nil {

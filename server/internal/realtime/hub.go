@@ -73,7 +73,7 @@ func (h *Hub) authenticateSocket(client *socket.Socket, next func(*socket.Extend
 		reject(api.ErrorCodeServiceUnavailable)
 	case principal.User == nil:
 		reject(api.ErrorCodeSignUpRequired)
-	case h.countRoomSockets(getRoom(principal.User.ID)) >= maxSocketsPerUser:
+	case len(h.listRoomSockets(getRoom(principal.User.ID))) >= maxSocketsPerUser:
 		reject(api.ErrorCodeRateLimited)
 	default:
 		// Joining before the handshake completes means that a connected client misses no event.
@@ -107,12 +107,13 @@ func (h *Hub) DeliverEvent(received event.Received) {
 		h.disconnectSession(received.Payload)
 		return
 	}
-	room := getRoom(received.UserID)
-	if h.countRoomSockets(room) == 0 {
-		return
-	}
-	if err := h.server.To(room).Emit(string(received.Name), received.Payload); err != nil {
-		slog.Error("socket emit failed", "event", received.Name, "error", err)
+	// A broadcast to the room would allocate an 8 KB frame for every event.
+	for _, socketID := range h.listRoomSockets(getRoom(received.UserID)) {
+		if client, isConnected := h.server.Sockets().Sockets().Load(socketID); isConnected {
+			if err := client.Emit(string(received.Name), received.Payload); err != nil {
+				slog.Error("socket emit failed", "event", received.Name, "error", err)
+			}
+		}
 	}
 }
 
@@ -144,12 +145,12 @@ func (h *Hub) disconnectSession(payload json.RawMessage) {
 	h.server.In(getRoom(sessionID)).DisconnectSockets(true)
 }
 
-func (h *Hub) countRoomSockets(room socket.Room) int {
+func (h *Hub) listRoomSockets(room socket.Room) []socket.SocketId {
 	socketIDs, exists := h.server.Sockets().Adapter().Rooms().Load(room)
 	if !exists {
-		return 0
+		return nil
 	}
-	return socketIDs.Len()
+	return socketIDs.Keys()
 }
 
 func getRoom(id uuid.UUID) socket.Room {
