@@ -65,7 +65,9 @@ CREATE TABLE orders (
     CONSTRAINT orders_finished_matches_status CHECK ((finished_at IS NOT NULL) = (status IN ('completed', 'cancelled', 'expired')))
 );
 CREATE UNIQUE INDEX orders_one_active_per_passenger ON orders (passenger_id) WHERE finished_at IS NULL;
-CREATE UNIQUE INDEX orders_one_active_per_driver ON orders (driver_id) WHERE finished_at IS NULL;
+-- With the predicate of the index above, the planner could scan one in place of the other.
+CREATE UNIQUE INDEX orders_one_active_per_driver ON orders (driver_id)
+    WHERE status IN ('accepted', 'driver_arriving', 'driver_arrived', 'on_trip');
 CREATE INDEX orders_passenger_history ON orders (passenger_id, number);
 CREATE INDEX orders_driver_history ON orders (driver_id, number);
 CREATE INDEX orders_searching ON orders (expires_at) WHERE status = 'searching';

@@ -24,7 +24,7 @@ func loadAccountState(tx *gorm.DB, userID uuid.UUID) (accountState, error) {
 		SELECT users.city_id, cities.min_fare,
 			EXISTS (SELECT FROM payment_cards WHERE user_id = users.id) AS has_card,
 			EXISTS (SELECT FROM orders WHERE passenger_id = users.id AND finished_at IS NULL)
-				OR EXISTS (SELECT FROM orders WHERE driver_id = users.id AND finished_at IS NULL) AS has_active_order,
+				OR EXISTS (SELECT FROM orders WHERE driver_id = users.id AND `+isActiveTrip+`) AS has_active_order,
 			(SELECT payment_status FROM orders WHERE passenger_id = users.id AND payment_status IN ('pending', 'due') LIMIT 1) AS unpaid_status
 		FROM users JOIN cities ON cities.id = users.city_id
 		WHERE users.id = ?`, userID).Take(&state).Error

@@ -2,6 +2,7 @@ package order
 
 import (
 	"context"
+	"maps"
 	"slices"
 
 	"github.com/google/uuid"
@@ -47,7 +48,7 @@ func (s *Service) expireOrders(ctx context.Context) error {
 func (s *Service) updateDispatches(ctx context.Context) error {
 	var orders []model.Order
 	err := s.DB.WithContext(ctx).
-		Select("id, passenger_id, pickup_lat, pickup_lon, radius_m, recipient_ids, excluded_driver_id, first_offer_at, created_at").
+		Select("id, version, passenger_id, pickup_lat, pickup_lon, radius_m, recipient_ids, excluded_driver_id, first_offer_at, created_at").
 		Find(&orders, "status = 'searching'").Error
 	if err != nil || len(orders) == 0 {
 		return err
@@ -57,13 +58,16 @@ func (s *Service) updateDispatches(ctx context.Context) error {
 		return err
 	}
 
-	var orderIDs []uuid.UUID
+	versionsByID := map[uuid.UUID]int{}
 	for _, order := range orders {
 		if s.planDispatchUpdate(order, snapshot).changesOrder(order) {
-			orderIDs = append(orderIDs, order.ID)
+			versionsByID[order.ID] = order.Version
 		}
 	}
-	return s.claimSearchingOrders(ctx, orderIDs, dispatchBatchSize, func(c *change, order *model.Order) error {
+	return s.claimSearchingOrders(ctx, slices.Collect(maps.Keys(versionsByID)), dispatchBatchSize, func(c *change, order *model.Order) error {
+		if order.Version != versionsByID[order.ID] {
+			return nil // Another process may have applied a newer snapshot.
+		}
 		return c.applyDispatchUpdate(order, c.planDispatchUpdate(*order, snapshot))
 	})
 }

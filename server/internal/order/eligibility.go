@@ -16,6 +16,13 @@ import (
 // latBandsPerDegree matches the definition of driver_presences.lat_band.
 const latBandsPerDegree = 20
 
+// isActiveTrip is the predicate of the index orders_one_active_per_driver.
+const isActiveTrip = "status IN ('accepted', 'driver_arriving', 'driver_arrived', 'on_trip')"
+
+// selectActiveTrip is a subquery for the trip of a row named presences. OFFSET 0 keeps it one index lookup a driver:
+// as a join, with statistics from a quiet hour, it would compare every driver with every trip.
+const selectActiveTrip = "SELECT * FROM orders WHERE orders.driver_id = presences.driver_id AND " + isActiveTrip + " OFFSET 0"
+
 // eligibleDriver is approved, online, seen within maxPositionAge and has no active trip.
 type eligibleDriver struct {
 	DriverID uuid.UUID
@@ -28,7 +35,7 @@ type eligibleDriver struct {
 func (s *Service) queryEligibleDrivers(tx *gorm.DB) *gorm.DB {
 	return tx.Table("driver_presences AS presences").Select("driver_id, lat, lon, heading").Where(`
 		online AND last_seen_at > ?
-		AND NOT EXISTS (SELECT FROM orders WHERE orders.driver_id = presences.driver_id AND finished_at IS NULL)`,
+		AND NOT EXISTS (`+selectActiveTrip+`)`,
 		s.GetStalenessCutoff())
 }
 

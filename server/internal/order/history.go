@@ -27,7 +27,11 @@ func (s *Service) GetOrder(ctx context.Context, userID, orderID uuid.UUID) (api.
 func (s *Service) FindCurrentOrder(ctx context.Context, user model.User) (*api.Order, error) {
 	db := s.DB.WithContext(ctx)
 	var order model.Order
-	err := queryOwnOrders(db, user).Take(&order, "finished_at IS NULL").Error
+	isActive := "finished_at IS NULL"
+	if user.Role == api.RoleDriver {
+		isActive = isActiveTrip
+	}
+	err := queryOwnOrders(db, user).Take(&order, isActive).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil, nil
 	}

@@ -82,7 +82,7 @@ func (s *Service) storePositions(ctx context.Context, reports []positionReport) 
 			FROM unnest(?::uuid[], ?::float8[], ?::float8[], ?::float8[], ?::timestamptz[]) AS reports (driver_id, lat, lon, heading, recorded_at)
 			JOIN driver_presences AS presences USING (driver_id)
 			WHERE last_seen_at <= recorded_at
-				AND (online OR EXISTS (SELECT FROM orders WHERE orders.driver_id = presences.driver_id AND finished_at IS NULL))
+				AND (online OR EXISTS (`+selectActiveTrip+`))
 			ORDER BY driver_id FOR NO KEY UPDATE OF presences
 		), stored AS (
 			UPDATE driver_presences AS presences
@@ -90,7 +90,7 @@ func (s *Service) storePositions(ctx context.Context, reports []positionReport) 
 			FROM locked WHERE presences.driver_id = locked.driver_id
 			RETURNING presences.*
 		)
-		SELECT `+tripPositionColumns+` FROM stored JOIN orders USING (driver_id) WHERE finished_at IS NULL`,
+		SELECT `+tripPositionColumns+` FROM stored AS presences, LATERAL (`+selectActiveTrip+`) AS orders`,
 		database.NewArray(driverIDs), database.NewArray(lats), database.NewArray(lons),
 		database.NewArray(headings), database.NewArray(times)).Find(&trips).Error
 	if err != nil {
@@ -121,7 +121,7 @@ type tripPosition struct {
 	LastSeenAt  time.Time
 }
 
-const tripPositionColumns = `orders.id AS order_id, passenger_id, driver_id, orders.city_id, status,
+const tripPositionColumns = `orders.id AS order_id, passenger_id, orders.driver_id, orders.city_id, status,
 	pickup_lat, pickup_lon, dropoff_lat, dropoff_lon, lat, lon, heading, last_seen_at`
 
 // FindDriverLocation returns the last position of an order's driver, however old, or nil when the order is not an active trip.
