@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Chip, ChipRow, showToast } from '../../../components';
+import { Button, Chip, ChipRow } from '../../../components';
 import { formatPrice, useFormatters } from '../../../lib/format';
 import { usePassengerNavigation } from '../../../navigation/passenger-routes';
 import { usePayOrder } from '../../../queries/payments';
@@ -30,17 +30,8 @@ export function DuePaymentActions({ order }: { order: Order }) {
   const isDisabled = !isOnline || payOrder.isPending;
   const amount = formatPrice(order.amountDue ?? 0);
 
-  function showOutcome({ paymentStatus, paymentMethod }: Order) {
-    if (paymentStatus === 'due') {
-      showToast(t('passenger.payment.declinedAgain'), 'error');
-    } else if (paymentMethod === 'cash') {
-      showToast(t('passenger.payment.switchedToCash', { amount }), 'success');
-    }
-  }
-
-  // The result unmounts this component, and `mutate` would then skip its callbacks.
   function submitPayment(request: PaymentRequest) {
-    payOrder.mutateAsync({ orderId: order.id, ...request }).then(showOutcome, showErrorToast);
+    payOrder.mutate({ orderId: order.id, ...request }, { onError: showErrorToast });
   }
 
   return (

@@ -8,7 +8,7 @@ import {
   renderPassengerFlow,
   typeText,
 } from '../../../../test/passenger';
-import { getRequestBodies, server } from '../../../../test/render';
+import { emitServerEvent, getRequestBodies, server } from '../../../../test/render';
 
 const PAYMENT: Payment = {
   id: 'payment-1',
@@ -106,6 +106,16 @@ describe('map home with an unpaid order', () => {
     expect(getRequestBodies('post', '/orders/order-1/payment')).toEqual([
       { paymentMethod: 'card', cardId: 'card-2' },
     ]);
+  });
+
+  it('confirms the payment when the bank answers', async () => {
+    await renderPassengerFlow();
+    await screen.findByText('Payment due');
+    const order: Order = { ...DUE_ORDER, paymentStatus: 'paid', version: 8 };
+
+    await emitServerEvent('order:status', { ...order, orderId: order.id, order });
+
+    expect(await screen.findByText('Paid 260 ₽ by card')).toBeOnTheScreen();
   });
 
   it('offers no second attempt while the charge is pending', async () => {

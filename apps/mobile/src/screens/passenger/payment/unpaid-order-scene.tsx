@@ -6,9 +6,12 @@ import {
   MapTopBar,
   MenuButton,
   Notice,
+  showToast,
   useDialPhone,
   useRouteMap,
 } from '../../../components';
+import { formatPrice } from '../../../lib/format';
+import { useServerEvent } from '../../../lib/socket';
 import { DuePaymentActions } from './due-payment-actions';
 import { PaymentResult } from './payment-result';
 
@@ -19,6 +22,17 @@ export function UnpaidOrderScene({ order }: { order: Order }) {
   const dialPhone = useDialPhone();
   const isDue = order.paymentStatus === 'due';
   const phone = order.driver?.phone;
+
+  // A settled order leaves this scene, so a toast carries the result.
+  useServerEvent('order:status', ({ order: changedOrder }) => {
+    if (changedOrder?.id === order.id && changedOrder.paymentStatus === 'paid') {
+      const amount = formatPrice(order.amountDue ?? 0);
+      showToast(
+        t(`passenger.payment.settled.${changedOrder.paymentMethod}`, { amount }),
+        'success',
+      );
+    }
+  });
 
   return (
     <MapScene
