@@ -41,7 +41,7 @@ scene('map home and search', async ({ backend, openApp, capture, texts }) => {
   await getButton(page, home.whereTo).click();
   await capture(page, 'search-recent');
 
-  const dropoffField = page.getByRole('textbox', { name: texts.common.dropoff });
+  const dropoffField = page.getByRole('textbox', { name: texts.common.dropoff, exact: true });
   await dropoffField.fill('есенина 1');
   await expect(getButton(page, /^улица Есенина, 1,/)).toBeVisible();
   await capture(page, 'search-results');

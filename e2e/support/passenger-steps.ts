@@ -15,7 +15,7 @@ export function getPriceField(page: Page, texts: Texts = en) {
 
 /** Types `query` into the search field `label` and chooses the first result that has `result`. */
 export async function searchPlace(page: Page, label: string, query: string, result: string) {
-  await page.getByRole('textbox', { name: label }).fill(query);
+  await page.getByRole('textbox', { name: label, exact: true }).fill(query);
   await page.getByRole('button', { name: result }).first().click();
 }
 

@@ -126,8 +126,12 @@ test('Acceptance check 11: a second rating of the same ride is refused', async (
   await expect(firstPage.getByText('Driver on the way')).toBeVisible();
   await expect(secondPage.getByText('Driver on the way')).toBeVisible();
   await advanceTrip(driver, order, 'completed');
-  await sendRating(firstPage, 5);
-  await expect(getButton(firstPage, 'Where to?')).toBeVisible();
+  // A rating removes the form from every phone, so the first one is sent while the second is in flight.
+  await secondPage.route('**/rating', async (route) => {
+    await sendRating(firstPage, 5);
+    await expect(getButton(firstPage, 'Where to?')).toBeVisible();
+    await route.continue();
+  });
 
   await sendRating(secondPage, 2);
 

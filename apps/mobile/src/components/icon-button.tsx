@@ -58,7 +58,7 @@ export function IconButton({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, dark }) => ({
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
@@ -79,7 +79,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: MAP_BUTTON_SIZE,
     height: MAP_BUTTON_SIZE,
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
+    backgroundColor: dark ? colors.surfaceVariant : colors.surface,
   },
   shadow: { borderRadius: radii.pill, ...createShadow(colors) },
 }));

@@ -1,15 +1,17 @@
 import { createContext, use, useId, useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { usePlatform, type MapViewProps } from '../platform';
 import { createThemedStyles, GUTTER } from '../theme';
 import { IconButton } from './icon-button';
 import { MapSheet } from './map-sheet';
-import { useMapTopInset } from './map-top-bar';
+import { MAP_TOP_BAR_HEIGHT, useMapTopInset } from './map-top-bar';
 
 const INITIAL_SHEET_HEIGHT = 320;
+/** In a shorter map, the top padding of a fitted camera overlaps the top bar to save height. */
+const SHORT_MAP_HEIGHT = 300;
 
 type MapStore = StoreApi<MapViewProps | null>;
 
@@ -66,7 +68,8 @@ export function MapScene({
   const styles = useStyles();
   const store = use(MapContext);
   const sceneId = useId();
-  const defaultTopInset = useMapTopInset();
+  const barInset = useMapTopInset();
+  const windowHeight = useWindowDimensions().height;
   const [sheetHeight, setSheetHeight] = useState(
     store?.getState()?.insets?.bottom ?? INITIAL_SHEET_HEIGHT,
   );
@@ -74,6 +77,8 @@ export function MapScene({
   const [movedCameraKey, setMovedCameraKey] = useState<string>();
   // An overlay marks the camera's centre, so the map must follow when the sheet moves that centre.
   const cameraKey = [sceneId, map.cameraKey, recenterCount, overlay ? sheetHeight : 0].join('/');
+  const isMapShort = 'fit' in map.camera && windowHeight - sheetHeight < SHORT_MAP_HEIGHT;
+  const defaultTopInset = isMapShort ? barInset - MAP_TOP_BAR_HEIGHT : barInset;
   const insets = { top: topInset ?? defaultTopInset, bottom: sheetHeight };
 
   useLayoutEffect(() => {

@@ -26,13 +26,14 @@ interface MapTopBarProps {
 export function MapTopBar({ left, center, right }: MapTopBarProps) {
   const styles = useStyles();
   const top = useSafeAreaInsets().top + BAR_MARGIN;
+  const sideStyle = [styles.side, center ? styles.equalSide : undefined];
   return (
     <View pointerEvents="box-none" style={[styles.bar, { top }]}>
-      <View pointerEvents="box-none" style={styles.side}>
+      <View pointerEvents="box-none" style={sideStyle}>
         {left}
       </View>
       {center}
-      <View pointerEvents="box-none" style={[styles.side, styles.right]}>
+      <View pointerEvents="box-none" style={[sideStyle, styles.right]}>
         {right}
       </View>
     </View>
@@ -71,7 +72,7 @@ export function StatusPill({ label, icon, iconColor = 'accent', onPress }: Statu
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, dark }) => ({
   bar: {
     position: 'absolute',
     left: GUTTER,
@@ -81,6 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 8,
   },
   side: { flexGrow: 1, minWidth: MAP_BUTTON_SIZE, flexDirection: 'row' },
+  equalSide: { flexBasis: MAP_BUTTON_SIZE },
   right: { flexShrink: 1, justifyContent: 'flex-end' },
   shadow: { flexShrink: 1, borderRadius: radii.pill, ...createShadow(colors) },
   pill: {
@@ -90,7 +92,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 8,
     paddingHorizontal: 18,
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
+    backgroundColor: dark ? colors.surfaceVariant : colors.surface,
   },
   label: { flexShrink: 1, fontSize: 15 },
 }));

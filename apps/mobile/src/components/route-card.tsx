@@ -75,17 +75,24 @@ export function RouteCard({
   );
 }
 
-/** The ferry and winter road labels of a route; nothing when it uses neither. */
-export function RouteBadges({ route }: { route: Pick<Quote, 'usesFerry' | 'usesWinterRoad'> }) {
+interface RouteBadgesProps {
+  route: Pick<Quote, 'usesFerry' | 'usesWinterRoad'>;
+  /** Further badges for the same row. */
+  children?: ReactNode;
+}
+
+/** The ferry and winter road labels of a route; nothing when there is no badge. */
+export function RouteBadges({ route, children }: RouteBadgesProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (!route.usesFerry && !route.usesWinterRoad) {
+  if (!route.usesFerry && !route.usesWinterRoad && !children) {
     return null;
   }
   return (
     <View style={styles.badges}>
       {route.usesFerry && <Badge tone="warning" icon="boat" label={t('common.ferry')} />}
       {route.usesWinterRoad && <Badge tone="accent" icon="snow" label={t('common.winterRoad')} />}
+      {children}
     </View>
   );
 }

@@ -74,7 +74,7 @@ export const passenger = {
     amountDue: 'You pay {{amount}}',
     useBonus: 'Use my bonus ({{balance}})',
     autoAccept: 'Auto-accept a driver at my price',
-    noCars: 'No cars within {{radius}} right now',
+    noCars: 'No cars within {{radius}}',
     findDriver: 'Find driver',
     noRoute: 'No route',
     quoteFailed: 'Could not plan the route',
@@ -155,6 +155,7 @@ export const passenger = {
   payment: {
     method: 'Payment method',
     linkCard: 'Link a card',
+    newCard: 'New card',
     outcomes: {
       paid: 'Paid with {{card}}',
       covered: 'Nothing to pay this time',
@@ -171,7 +172,7 @@ export const passenger = {
     switchToCash: 'Switch to cash',
     settled: { card: 'Paid {{amount}} by card', cash: 'Give the driver {{amount}} in cash' },
     blockedByDue: 'Pay for your last ride to order again.',
-    blockedByPending: 'You can order again once the bank confirms the payment for your last ride.',
+    blockedByPending: 'You can order again once your last ride is paid.',
     callDriver: 'Call driver',
   },
   rating: {

@@ -18,7 +18,7 @@ export const common: Translation<typeof english> = {
   pickup: 'Откуда',
   dropoff: 'Куда',
   entrance: 'Подъезд {{number}}',
-  ferry: 'Паромная переправа',
+  ferry: 'Паром',
   winterRoad: 'Зимник',
   deletedUser: 'Аккаунт удалён',
   plate: 'Госномер {{plate}}',

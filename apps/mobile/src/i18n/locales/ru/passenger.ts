@@ -19,7 +19,7 @@ export const passenger: Translation<typeof english> = {
     locationOffHint: 'Введите адрес подачи или сдвиньте карту.',
     enterAddress: 'Ввести адрес',
     notAvailable: 'Здесь сервис недоступен',
-    notAvailableHint: 'Ваш город — {{city}}. Укажите адрес подачи в нём или рядом.',
+    notAvailableHint: 'Выберите адрес в городе {{city}} или рядом.',
     otherCity: 'Похоже, вы в городе {{city}}',
     switchCity: 'Сменить город',
     recentFailed: 'Недавние адреса не загрузились',
@@ -78,8 +78,8 @@ export const passenger: Translation<typeof english> = {
     bonusSpent: 'Бонусы: {{amount}}',
     amountDue: 'К оплате {{amount}}',
     useBonus: 'Списать бонусы ({{balance}})',
-    autoAccept: 'Сразу принять водителя по моей цене',
-    noCars: 'Сейчас нет машин ближе {{radius}}',
+    autoAccept: 'Автовыбор по моей цене',
+    noCars: 'Нет машин ближе {{radius}}',
     findDriver: 'Найти водителя',
     noRoute: 'Нет маршрута',
     quoteFailed: 'Маршрут не построен',
@@ -91,8 +91,8 @@ export const passenger: Translation<typeof english> = {
     hint: 'Телефон запомнит его для этого адреса.',
   },
   comment: {
-    title: 'Комментарий',
-    label: 'Комментарий водителю',
+    title: 'Пожелания',
+    label: 'Пожелания к поездке',
     placeholder: 'Что важно знать водителю',
     childSeat: 'Детское кресло',
     luggage: 'Багаж',
@@ -136,8 +136,8 @@ export const passenger: Translation<typeof english> = {
     back: 'К предложениям',
   },
   expired: {
-    title: 'Никто не согласился на {{price}}',
-    message: 'Поднимите цену, и мы отправим заказ снова.',
+    title: 'За {{price}} никто не поехал',
+    message: 'Поднимите цену и попробуйте снова.',
     findDriverFor: 'Найти водителя за {{price}}',
   },
   ride: {
@@ -164,6 +164,7 @@ export const passenger: Translation<typeof english> = {
   payment: {
     method: 'Способ оплаты',
     linkCard: 'Привязать карту',
+    newCard: 'Новая карта',
     outcomes: {
       paid: 'Оплачено: {{card}}',
       covered: 'В этот раз платить не нужно',
@@ -180,7 +181,7 @@ export const passenger: Translation<typeof english> = {
     switchToCash: 'Заплатить наличными',
     settled: { card: 'Оплачено картой: {{amount}}', cash: 'Отдайте водителю {{amount}} наличными' },
     blockedByDue: 'Оплатите прошлую поездку, чтобы заказать новую.',
-    blockedByPending: 'Новый заказ будет доступен, когда банк подтвердит оплату прошлой поездки.',
+    blockedByPending: 'Заказ станет доступен после ответа банка.',
     callDriver: 'Позвонить',
   },
   rating: {

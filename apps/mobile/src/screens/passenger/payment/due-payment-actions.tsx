@@ -49,7 +49,7 @@ export function DuePaymentActions({ order }: { order: Order }) {
           ))}
           <Chip
             icon="add"
-            label={t('passenger.payment.linkCard')}
+            label={t('passenger.payment.newCard')}
             onPress={() => navigation.navigate('CardForm')}
           />
         </ChipRow>

@@ -23,7 +23,7 @@ function getPaymentOutcome({ paymentStatus, paymentMethod, amountDue }: Order): 
 }
 
 /** The amount due of a completed order and the state of its payment. */
-export function PaymentResult({ order, iconSize }: { order: Order; iconSize: number }) {
+export function PaymentResult({ order, hasIcon = false }: { order: Order; hasIcon?: boolean }) {
   const { t } = useTranslation();
   const { formatCard } = useFormatters();
   const outcome = getPaymentOutcome(order);
@@ -32,7 +32,7 @@ export function PaymentResult({ order, iconSize }: { order: Order; iconSize: num
 
   return (
     <View aria-live="polite" style={styles.result}>
-      <IconCircle {...OUTCOME_STYLES[outcome]} size={iconSize} />
+      {hasIcon && <IconCircle {...OUTCOME_STYLES[outcome]} size={72} />}
       <View>
         <Text role="heading" variant="price" align="center">
           {formatPrice(order.amountDue ?? 0)}

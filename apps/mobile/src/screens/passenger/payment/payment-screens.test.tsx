@@ -58,6 +58,13 @@ describe('ride summary', () => {
     ]);
   });
 
+  it('has no rating form for a rated ride', async () => {
+    await renderFinishedOrder(buildCompletedOrder({ rateableUntil: undefined }));
+
+    await screen.findByRole('button', { name: 'Back to map' });
+    expect(screen.queryByText('How was the ride?')).toBeNull();
+  });
+
   it('keeps the comment when the rating fails', async () => {
     server.onPost('/orders/order-1/rating').reply(429, buildErrorBody('rate_limited'));
     await renderFinishedOrder(buildCompletedOrder());

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
+  Card,
   DriverRow,
   EMPTY_RATING,
   PriceBreakdown,
@@ -65,7 +66,7 @@ export function RideSummaryScreen({ order }: { order: Order }) {
   );
   return (
     <Screen footer={footer} contentStyle={styles.content}>
-      <PaymentResult order={order} iconSize={72} />
+      <PaymentResult hasIcon order={order} />
       {order.amountDue !== order.finalPrice && <PriceBreakdown order={order} />}
       {canRate && order.driver ? (
         <View style={styles.rating}>
@@ -78,7 +79,9 @@ export function RideSummaryScreen({ order }: { order: Order }) {
           <RatingFields value={rating} onChange={setRating} />
         </View>
       ) : (
-        <RouteCard pickup={order.pickup} dropoff={order.dropoff} />
+        <Card>
+          <RouteCard pickup={order.pickup} dropoff={order.dropoff} />
+        </Card>
       )}
     </Screen>
   );

@@ -40,9 +40,9 @@ export function UnpaidOrderScene({ order }: { order: Order }) {
       topBar={<MapTopBar left={<MenuButton variant="map" />} />}
       footer={isDue && <DuePaymentActions order={order} />}
     >
-      <PaymentResult order={order} iconSize={56} />
+      <PaymentResult order={order} />
       <Notice
-        icon="lock-closed-outline"
+        tone={isDue ? 'error' : 'warning'}
         message={t(isDue ? 'passenger.payment.blockedByDue' : 'passenger.payment.blockedByPending')}
         action={
           phone

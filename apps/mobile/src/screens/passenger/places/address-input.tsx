@@ -50,7 +50,7 @@ export function AddressInput({ label, left, isActive, ...inputProps }: AddressIn
   );
 }
 
-/** The card around one or two AddressInput elements. */
+/** The card around the inputs of the pickup and the dropoff. */
 export function AddressInputGroup({ children }: { children: ReactNode }) {
   return <View style={useStyles().group}>{children}</View>;
 }

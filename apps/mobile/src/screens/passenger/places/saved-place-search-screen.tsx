@@ -8,7 +8,7 @@ import { Chip, ChipRow, Icon, Screen } from '../../../components';
 import type { PassengerRoutes } from '../../../navigation/passenger-routes';
 import { useOrderDraftStore } from '../../../stores/order-draft-store';
 import { GUTTER } from '../../../theme';
-import { AddressInput, AddressInputGroup } from './address-input';
+import { AddressInput } from './address-input';
 import { SAVED_PLACE_ICONS } from './place-icons';
 import { PlaceSuggestions } from './place-suggestions';
 import { useSelectSavedPlace } from './use-select-place';
@@ -32,17 +32,16 @@ export function SavedPlaceSearchScreen({
       scrollable={false}
     >
       <View style={styles.controls}>
-        <AddressInputGroup>
-          <AddressInput
-            isActive
-            autoFocus
-            label={title}
-            placeholder={t('passenger.places.placeholders.address')}
-            left={<Icon name={SAVED_PLACE_ICONS[kind]} color="accent" />}
-            value={query}
-            onChangeText={setQuery}
-          />
-        </AddressInputGroup>
+        <AddressInput
+          isActive
+          autoFocus
+          label={title}
+          placeholder={t('passenger.places.placeholders.address')}
+          left={<Icon name={SAVED_PLACE_ICONS[kind]} color="accent" />}
+          value={query}
+          onChangeText={setQuery}
+        />
+
         <ChipRow>
           <Chip
             icon="map-outline"

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import {
+  Badge,
   Button,
   IconButton,
   MapScene,
   MapTopBar,
-  Notice,
   PriceStepper,
   RouteBadges,
   RouteCard,
@@ -113,7 +113,7 @@ function PriceFields({ quote, pickup }: { quote: Quote; pickup: DraftPickup }) {
 
   return (
     <>
-      <RouteBadges route={quote} />
+      <RouteWarnings quote={quote} pickup={pickup} />
       <PriceStepper
         label={t('passenger.price.yourPrice')}
         value={price}
@@ -124,7 +124,6 @@ function PriceFields({ quote, pickup }: { quote: Quote; pickup: DraftPickup }) {
         error={priceError}
       />
       <OrderOptions />
-      <NoCarsNotice pickup={pickup} />
       <View>
         <Savings quote={quote} price={priceError ? undefined : price} />
         <SwitchRow
@@ -137,16 +136,22 @@ function PriceFields({ quote, pickup }: { quote: Quote; pickup: DraftPickup }) {
   );
 }
 
-function NoCarsNotice({ pickup }: { pickup: DraftPickup }) {
+function RouteWarnings({ quote, pickup }: { quote: Quote; pickup: DraftPickup }) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const { data: nearbyDrivers } = useNearbyDrivers(pickup);
 
-  if (nearbyDrivers?.driverCount !== 0) {
-    return null;
-  }
-  const radius = formatDistance(nearbyDrivers.radiusM);
-  return <Notice tone="warning" icon="car" message={t('passenger.price.noCars', { radius })} />;
+  return (
+    <RouteBadges route={quote}>
+      {nearbyDrivers?.driverCount === 0 && (
+        <Badge
+          tone="warning"
+          icon="car"
+          label={t('passenger.price.noCars', { radius: formatDistance(nearbyDrivers.radiusM) })}
+        />
+      )}
+    </RouteBadges>
+  );
 }
 
 interface FindDriverButtonProps {

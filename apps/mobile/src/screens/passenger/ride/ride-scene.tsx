@@ -43,6 +43,7 @@ export function RideScene({ order }: { order: Order }) {
         dropoff={order.dropoff}
         numberOfLines={1}
         pickupRight={
+          stage !== 'onTrip' &&
           order.entranceNumber && (
             <Text variant="caption" color="textSecondary">
               {t('common.entrance', { number: order.entranceNumber })}
