@@ -104,7 +104,10 @@ type slowQueryLogger struct {
 }
 
 func (l slowQueryLogger) Trace(ctx context.Context, begin time.Time, describe func() (string, int64), _ error) {
-	l.Interface.Trace(ctx, begin, describe, nil)
+	// GORM's logger formats every statement before it compares the duration.
+	if time.Since(begin) > slowQueryThreshold {
+		l.Interface.Trace(ctx, begin, describe, nil)
+	}
 }
 
 func (slowQueryLogger) ParamsFilter(_ context.Context, sql string, _ ...any) (string, []any) {
