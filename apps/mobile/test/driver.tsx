@@ -1,5 +1,4 @@
 import type { DriverProfile, DriverStatistics, FeedItem, Order } from '@porukam/api';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderScreen, server } from './render';
 
@@ -8,8 +7,7 @@ import { DriverShift } from '../src/screens/driver/driver-shift';
 import { setAppState } from './app-state';
 import type { FakePlatform } from './fake-platform';
 import { buildDriverProfile, buildUser } from './fixtures';
-
-const FLUSHED_TASK_COUNT = 6;
+import { advanceTime } from './render-app';
 
 export const DRIVER = buildUser({ id: 'driver-1', name: 'Сергей', role: 'driver' });
 
@@ -39,26 +37,9 @@ export function mockDriverProfile(profile: DriverProfile | null) {
   server.onGet('/driver/profile').reply(profile ? 200 : 404, profile ?? { code: 'not_found' });
 }
 
-/** A response reaches the screen in a later task, and a screen that mounts can start a request. */
-export async function flushUpdates() {
-  for (let taskIndex = 0; taskIndex < FLUSHED_TASK_COUNT; taskIndex++) {
-    await act(() => new Promise<void>((resolve) => setTimeout(resolve)));
-  }
-}
-
-export async function findButton(name: string | RegExp) {
-  await flushUpdates();
-  return screen.findByRole('button', { name });
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await findButton(name));
-  await flushUpdates();
-}
-
 type Options = { profile?: DriverProfile | null; order?: Order; platform?: FakePlatform };
 
-/** Renders the driver's screens in the foreground. By default the driver is online. */
+/** Renders the driver's screens, by default online. Requires `jest.useFakeTimers()`. */
 export async function renderDriverFlow(options: Options = {}) {
   const { profile = buildDriverProfile({ online: true }), order, platform } = options;
   setAppState('active');
@@ -75,6 +56,7 @@ export async function renderDriverFlow(options: Options = {}) {
     </>,
     { user: DRIVER, platform },
   );
-  await flushUpdates();
+  await advanceTime(0);
+  await advanceTime();
   return result;
 }

@@ -11,6 +11,7 @@ import {
   renderScreen,
   server,
 } from '../../../test/render';
+import { i18n } from '../../i18n';
 import { DriverShift, PING_INTERVAL_MS } from './driver-shift';
 
 async function renderShift(platform = createFakePlatform()) {
@@ -65,6 +66,14 @@ test('background updates stop when the driver goes offline', async () => {
   await emitServerEvent('account:changed', { resource: 'driver_profile' });
 
   await waitFor(() => expect(location.stopBackgroundUpdates).toHaveBeenCalled());
+});
+
+test('a change of language does not interrupt background updates', async () => {
+  const { location } = await renderShift();
+
+  await act(() => i18n.changeLanguage('ru'));
+
+  expect(location.stopBackgroundUpdates).not.toHaveBeenCalled();
 });
 
 test('a revoked permission takes the driver offline', async () => {

@@ -1,6 +1,5 @@
 import type { Position } from '@porukam/api';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, AppState } from 'react-native';
 
 import { isActiveOrder } from '../../lib/order-status';
@@ -8,7 +7,7 @@ import { sendDriverPing, useServerEvent } from '../../lib/socket';
 import { useLocationPermission, usePlatform } from '../../platform';
 import { useDriverProfile, useSetPresence } from '../../queries/driver';
 import { useCurrentOrder } from '../../queries/orders';
-import { describeNewOrder } from './shift/order-notifications';
+import { describeNewOrder, describeShift } from './shift/notification-texts';
 
 export const PING_INTERVAL_MS = 4000;
 
@@ -34,9 +33,6 @@ function usePositionPings(isEnabled: boolean) {
 
 function useBackgroundUpdates(isEnabled: boolean) {
   const { location, crashReporter } = usePlatform();
-  const { t } = useTranslation();
-  const title = t('driver.notifications.shiftTitle');
-  const body = t('driver.notifications.shiftBody');
 
   useEffect(() => {
     if (!isEnabled) return undefined;
@@ -45,7 +41,7 @@ function useBackgroundUpdates(isEnabled: boolean) {
     function startInForeground() {
       if (isStarted || AppState.currentState !== 'active') return;
       isStarted = true;
-      location.startBackgroundUpdates({ title, body }).catch((error: unknown) => {
+      location.startBackgroundUpdates(describeShift()).catch((error: unknown) => {
         isStarted = false;
         crashReporter.captureError(error);
       });
@@ -56,7 +52,7 @@ function useBackgroundUpdates(isEnabled: boolean) {
       subscription.remove();
       location.stopBackgroundUpdates().catch(crashReporter.captureError);
     };
-  }, [isEnabled, location, crashReporter, title, body]);
+  }, [isEnabled, location, crashReporter]);
 }
 
 function ActiveShift({ isOnline }: { isOnline: boolean }) {

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { DRIVER, mockDriverProfile, pressButton, renderDriverFlow } from '../../../../test/driver';
+import { DRIVER, mockDriverProfile, renderDriverFlow } from '../../../../test/driver';
 import { createFakePlatform } from '../../../../test/fake-platform';
 import { buildDriverProfile, buildFieldErrorBody } from '../../../../test/fixtures';
 import {
@@ -10,7 +10,10 @@ import {
   renderScreen,
   server,
 } from '../../../../test/render';
+import { pressButton } from '../../../../test/render-app';
 import { VehicleScreen } from '../vehicle-screen';
+
+jest.useFakeTimers();
 
 const PROFILE_URL = '/driver/profile';
 const PHOTO_URL = '/driver/profile/licence-photo';

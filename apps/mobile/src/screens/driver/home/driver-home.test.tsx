@@ -1,14 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns';
 
-import {
-  mockDriverProfile,
-  mockFeed,
-  findButton,
-  flushUpdates,
-  pressButton,
-  renderDriverFlow,
-} from '../../../../test/driver';
+import { mockDriverProfile, mockFeed, renderDriverFlow } from '../../../../test/driver';
 import { createFakePlatform, RYAZAN_CENTER } from '../../../../test/fake-platform';
 import {
   buildDriverProfile,
@@ -17,24 +10,27 @@ import {
   buildOffer,
 } from '../../../../test/fixtures';
 import { emitServerEvent, getRequestBodies, getRequests, server } from '../../../../test/render';
+import { advanceTime, pressButton } from '../../../../test/render-app';
+
+jest.useFakeTimers();
 
 const OFFERS_URL = '/orders/order-1/offers';
 const OFFLINE_PROFILE = buildDriverProfile({ online: false });
 
+const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
+
 async function emitOrderTaken() {
   await emitServerEvent('order:status', { orderId: 'order-1', status: 'accepted', version: 2 });
-  await flushUpdates();
+  await advanceTime();
 }
 
 describe('going online', () => {
   test("sends the device's position", async () => {
     server.onPut('/driver/presence').reply(204);
     await renderDriverFlow({ profile: OFFLINE_PROFILE });
-    const button = await findButton('Go online');
     mockDriverProfile(buildDriverProfile({ online: true }));
 
-    fireEvent.press(button);
-    await flushUpdates();
+    await pressButton('Go online');
 
     await screen.findByText('Looking for orders');
     expect(getRequestBodies('put', '/driver/presence')).toEqual([
@@ -78,7 +74,7 @@ describe('the feed', () => {
     await screen.findByText('Looking for orders');
 
     await emitServerEvent('order:new', buildFeedItem());
-    await flushUpdates();
+    await advanceTime();
 
     expect(await screen.findByText('3.1 km · 8 min · 65 ₽/km · Cash')).toBeOnTheScreen();
   });
@@ -86,11 +82,9 @@ describe('the feed', () => {
   test('offers a retry when it fails to load', async () => {
     server.onGet('/driver/orders').reply(500, buildErrorBody('internal_error'));
     await renderDriverFlow();
-    const retryButton = await findButton('Try again');
     mockFeed(buildFeedItem());
 
-    fireEvent.press(retryButton);
-    await flushUpdates();
+    await pressButton('Try again');
 
     expect(await screen.findByText('Orders nearby · 1')).toBeOnTheScreen();
   });
@@ -99,11 +93,9 @@ describe('the feed', () => {
     mockFeed(buildFeedItem());
     server.onPost(OFFERS_URL).reply(201, buildOffer());
     await renderDriverFlow();
-    const button = await findButton('Accept');
     mockFeed(buildFeedItem({ offer: buildOffer({ price: 200 }) }));
 
-    fireEvent.press(button);
-    await flushUpdates();
+    await pressButton('Accept');
 
     await screen.findByText('You offered 200 ₽');
     expect(getRequestBodies('post', OFFERS_URL)).toEqual([
@@ -125,13 +117,11 @@ describe('the feed', () => {
     mockFeed(buildFeedItem({ offer: buildOffer() }));
     server.onPost('/offers/offer-1/withdraw').reply(204);
     await renderDriverFlow();
-    const button = await findButton('Withdraw');
     mockFeed(buildFeedItem({ offer: buildOffer({ status: 'withdrawn' }) }));
 
-    fireEvent.press(button);
-    await flushUpdates();
+    await pressButton('Withdraw');
 
-    await findButton('Accept');
+    expect(getButton('Accept')).toBeEnabled();
     expect(getRequests('post', '/offers/offer-1/withdraw')).toHaveLength(1);
   });
 
@@ -148,7 +138,6 @@ describe('the feed', () => {
   test('marks an order that another driver took', async () => {
     mockFeed(buildFeedItem());
     await renderDriverFlow();
-    await findButton('Accept');
 
     await emitOrderTaken();
 
@@ -158,11 +147,10 @@ describe('the feed', () => {
   test('disables Accept without a connection', async () => {
     mockFeed(buildFeedItem());
     const { platform } = await renderDriverFlow();
-    await findButton('Accept');
 
     act(() => platform.device.setConnected(false));
 
-    expect(await findButton('Accept')).toBeDisabled();
+    expect(getButton('Accept')).toBeDisabled();
   });
 });
 
@@ -197,7 +185,7 @@ describe('the counteroffer', () => {
     fireEvent.changeText(screen.getByLabelText('Your price'), '601');
 
     expect(screen.getByText('The limit is 600 ₽, 3× the passenger’s price')).toBeOnTheScreen();
-    expect(await findButton(/^Offer 601/)).toBeDisabled();
+    expect(getButton(/^Offer 601/)).toBeDisabled();
   });
 
   test('follows a price that the passenger raises', async () => {
@@ -211,8 +199,7 @@ describe('the counteroffer', () => {
   test('converts a picked time to minutes', () => {
     pickArrivalTime(25);
 
-    // The minute may change between the two readings of the clock.
-    expect(screen.getByRole('radio', { name: /^2[45]\smin/ })).toBeChecked();
+    expect(screen.getByRole('radio', { name: /^25\smin/ })).toBeChecked();
   });
 
   test('refuses an arrival later than two hours', () => {
@@ -224,6 +211,6 @@ describe('the counteroffer', () => {
   test('says when the order has gone', async () => {
     await emitOrderTaken();
 
-    expect(await findButton('Back to orders')).toBeOnTheScreen();
+    expect(getButton('Back to orders')).toBeOnTheScreen();
   });
 });

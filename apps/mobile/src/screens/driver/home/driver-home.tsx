@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { MapTopBar, MenuButton, showToast } from '../../../components';
 import { useServerEvent } from '../../../lib/socket';
-import { describeNewOrder } from '../shift/order-notifications';
+import { describeNewOrder } from '../shift/notification-texts';
 import { CounterofferScene } from './counteroffer-scene';
 import { FeedScene } from './feed-scene';
 import { OfflineScene } from './offline-scene';

@@ -9,18 +9,15 @@ import {
   Notice,
   RouteBadges,
   RouteCard,
-  showToast,
+  showErrorToast,
   Text,
 } from '../../../components';
-import { getErrorMessage } from '../../../lib/error-messages';
 import { formatPrice, useFormatters } from '../../../lib/format';
 import { useCreateOffer, useWithdrawOffer } from '../../../queries/offers';
 import { useIsOnline } from '../../../stores/connection-store';
 import type { FeedEntry } from './use-feed-entries';
 
 type ActionsProps = { item: FeedItem; onCounter: (item: FeedItem) => void };
-
-const showError = (error: unknown) => showToast(getErrorMessage(error), 'error');
 
 function OrderActions({ item, onCounter }: ActionsProps) {
   const { t } = useTranslation();
@@ -38,7 +35,7 @@ function OrderActions({ item, onCounter }: ActionsProps) {
         action={{
           label: t('driver.feed.withdraw'),
           loading: withdrawOffer.isPending,
-          onPress: () => withdrawOffer.mutate(offer.id, { onError: showError }),
+          onPress: () => withdrawOffer.mutate(offer.id, { onError: showErrorToast }),
         }}
       />
     );
@@ -48,7 +45,7 @@ function OrderActions({ item, onCounter }: ActionsProps) {
   const acceptOrder = () =>
     createOffer.mutate(
       { orderId, price: offeredPrice, offeredPrice, etaMin },
-      { onError: showError },
+      { onError: showErrorToast },
     );
   return (
     <>

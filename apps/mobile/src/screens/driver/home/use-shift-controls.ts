@@ -1,8 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../../../components';
-import { getErrorMessage } from '../../../lib/error-messages';
+import { showErrorToast, showToast } from '../../../components';
 import { useLocationPermission, usePlatform } from '../../../platform';
 import { useSetPresence } from '../../../queries/driver';
 
@@ -26,7 +25,7 @@ export function useShiftControls() {
 
   const { mutate: setOnline, isPending } = useMutation({
     mutationFn: (online: boolean) => (online ? goOnline() : presence.mutateAsync({ online })),
-    onError: (error) => showToast(getErrorMessage(error), 'error'),
+    onError: showErrorToast,
   });
 
   /** After a final refusal the system shows no prompt, so only its settings can grant it. */

@@ -15,7 +15,7 @@ import {
   describeAcceptedOffer,
   describeCancellation,
   describeNewOrder,
-} from './order-notifications';
+} from './notification-texts';
 
 /** Admits Android's 4-second updates despite jitter, and thins out iOS's 1-second ones. */
 const MIN_REPORT_INTERVAL_MS = 3500;

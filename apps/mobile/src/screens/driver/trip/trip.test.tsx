@@ -1,7 +1,7 @@
 import type { Order } from '@porukam/api';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { findButton, flushUpdates, pressButton, renderDriverFlow } from '../../../../test/driver';
+import { renderDriverFlow } from '../../../../test/driver';
 import {
   buildCompletedOrder,
   buildTrip,
@@ -9,20 +9,23 @@ import {
   TEST_DROPOFF,
 } from '../../../../test/fixtures';
 import { emitServerEvent, getRequestBodies, server } from '../../../../test/render';
+import { advanceTime, pressButton } from '../../../../test/render-app';
+
+jest.useFakeTimers();
 
 const STATUS_URL = '/orders/order-1/status';
 const CANCEL_URL = '/orders/order-1/cancel';
 
-async function renderTrip(overrides?: Partial<Order>) {
-  const result = await renderDriverFlow({ order: buildTrip(overrides) });
-  await findButton('Safety');
-  return result;
+const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
+
+function renderTrip(overrides?: Partial<Order>) {
+  return renderDriverFlow({ order: buildTrip(overrides) });
 }
 
 async function emitOrder(order: Order) {
   const { id: orderId, status, version } = order;
   await emitServerEvent('order:status', { orderId, status, version, order });
-  await flushUpdates();
+  await advanceTime();
 }
 
 beforeEach(() => {
@@ -56,10 +59,10 @@ describe('the active trip', () => {
   test('a double tap advances by one status', async () => {
     await renderTrip();
 
-    fireEvent.press(await findButton('Arrived'));
+    fireEvent.press(getButton('Arrived'));
 
     expect(screen.getByRole('button', { name: 'Start trip' })).toBeDisabled();
-    await flushUpdates();
+    await advanceTime();
   });
 
   test('keeps the screen awake', async () => {

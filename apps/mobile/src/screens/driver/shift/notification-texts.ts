@@ -18,3 +18,10 @@ export function describeAcceptedOffer(order: Order): NotificationContent {
 export function describeCancellation(order: Order): NotificationContent {
   return { title: i18n.t('driver.notifications.orderCancelled'), body: formatRoute(order) };
 }
+
+export function describeShift(): NotificationContent {
+  return {
+    title: i18n.t('driver.notifications.shiftTitle'),
+    body: i18n.t('driver.notifications.shiftBody'),
+  };
+}
