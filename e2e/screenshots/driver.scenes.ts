@@ -83,7 +83,9 @@ scene('feed', async ({ backend, openApp, capture, texts }) => {
   await expect(page.getByText(`${feed.title} · 1`)).toBeVisible();
   await capture(page, 'one-order');
 
-  const farPassenger = await backend.createPassenger({ position: moveNorth(RYAZAN_CENTER, 2100) });
+  const farPassenger = await backend.createPassenger({
+    position: { ...moveNorth(RYAZAN_CENTER, 400), lon: RYAZAN_CENTER.lon + 0.02 },
+  });
   const dropoff = await findPlace(farPassenger, 'улица Гагарина 13');
   await createOrder(farPassenger, { dropoff, offeredPrice: 350 });
   await expect(page.getByText(`${feed.title} · 2`)).toBeVisible();

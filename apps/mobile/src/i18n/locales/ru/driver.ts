@@ -36,7 +36,7 @@ export const driver: Translation<typeof english> = {
     pendingTitle: 'Анкета на проверке',
     pendingMessage: 'Оператор проверяет ваши данные. Решение появится на этом экране.',
     rejectedTitle: 'Анкета отклонена',
-    rejectedMessage: 'Исправьте данные и отправьте анкету ещё раз.',
+    rejectedMessage: 'Исправьте данные и отправьте её снова.',
     suspendedTitle: 'Доступ приостановлен',
     suspendedMessage: 'Заказы пока не приходят. Напишите в поддержку, чтобы пересмотреть решение.',
     reason: 'Причина',

@@ -45,7 +45,13 @@ export function TripMapScene({ order, ...sheetProps }: Props) {
             .filter(Boolean)
             .join(' · ')}
         </Text>
-        <Text role="heading" variant="subtitle" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <Text
+          role="heading"
+          variant="subtitle"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.address}
+        >
           {destination.label}
         </Text>
         {!isOnTrip && order.entranceNumber ? (
@@ -87,5 +93,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     ...createShadow(colors),
   },
+  // Tabular figures also widen the hyphen in an address.
+  address: { fontVariant: ['proportional-nums'] },
   texts: { flex: 1, gap: 1 },
 }));
