@@ -93,6 +93,7 @@ scene('price offer', async ({ backend, openApp, capture, texts }) => {
 
   await openPriceOffer(page, texts);
   await getPriceField(page, texts).fill('200');
+  await getPriceField(page, texts).blur();
   await capture(page, 'price-discount');
   await getPriceField(page, texts).fill('40');
   await capture(page, 'price-too-low');

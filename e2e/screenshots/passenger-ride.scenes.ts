@@ -38,11 +38,12 @@ scene('waiting for offers', async ({ backend, openApp, capture, texts }) => {
   await waitForMap(page);
   await capture(page, 'waiting-3-km');
 
-  await backend.advanceClock(60);
+  // One step of 60 s would make the drivers' positions stale.
+  await backend.advanceClock(30);
+  await backend.advanceClock(30);
   await expect(page.getByRole('status').filter({ hasText: /6\s(km|км)/ })).toBeVisible();
   await capture(page, 'waiting-6-km');
 
-  await backend.advanceClock(1);
   await createOffer(firstDriver, order);
   const counteroffer = await createOffer(secondDriver, order, { price: 260, etaMin: 2 });
   await createOffer(thirdDriver, order, { price: 230, etaMin: 7 });

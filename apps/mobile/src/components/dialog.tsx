@@ -145,6 +145,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderTopLeftRadius: radii.dialog,
     borderTopRightRadius: radii.dialog,
     backgroundColor: colors.surface,
+    shadowColor: 'transparent',
   },
   body: { flexShrink: 1, paddingTop: 24 },
   content: { gap: 14, paddingHorizontal: GUTTER },

@@ -5,9 +5,9 @@ import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { usePlatform, type MapViewProps } from '../platform';
 import { createThemedStyles, GUTTER } from '../theme';
-import { IconButton } from './icon-button';
+import { IconButton, MAP_BUTTON_SIZE } from './icon-button';
 import { MapSheet } from './map-sheet';
-import { MAP_TOP_BAR_HEIGHT, useMapTopInset } from './map-top-bar';
+import { useMapTopInset } from './map-top-bar';
 
 const INITIAL_SHEET_HEIGHT = 320;
 /** In a shorter map, the top padding of a fitted camera overlaps the top bar to save height. */
@@ -78,7 +78,7 @@ export function MapScene({
   // An overlay marks the camera's centre, so the map must follow when the sheet moves that centre.
   const cameraKey = [sceneId, map.cameraKey, recenterCount, overlay ? sheetHeight : 0].join('/');
   const isMapShort = 'fit' in map.camera && windowHeight - sheetHeight < SHORT_MAP_HEIGHT;
-  const defaultTopInset = isMapShort ? barInset - MAP_TOP_BAR_HEIGHT : barInset;
+  const defaultTopInset = isMapShort ? barInset - MAP_BUTTON_SIZE : barInset;
   const insets = { top: topInset ?? defaultTopInset, bottom: sheetHeight };
 
   useLayoutEffect(() => {

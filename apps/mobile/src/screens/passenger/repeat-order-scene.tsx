@@ -2,10 +2,16 @@ import type { Order, OrderRequest } from '@porukam/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, MapScene, MapTopBar, MenuButton, useRouteMap } from '../../components';
+import {
+  Button,
+  MapScene,
+  MapTopBar,
+  MenuButton,
+  showErrorToast,
+  useRouteMap,
+} from '../../components';
 import { dismissCurrentOrder, useCreateOrder } from '../../queries/orders';
 import { useIsOnline } from '../../stores/connection-store';
-import { showErrorToast } from './show-error-toast';
 import { useBackButton } from './use-back-button';
 
 interface RepeatOrderSceneProps {

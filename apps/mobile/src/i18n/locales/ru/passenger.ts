@@ -180,7 +180,7 @@ export const passenger: Translation<typeof english> = {
     payByCard: 'Оплатить {{amount}} картой',
     switchToCash: 'Заплатить наличными',
     settled: { card: 'Оплачено картой: {{amount}}', cash: 'Отдайте водителю {{amount}} наличными' },
-    blockedByDue: 'Оплатите прошлую поездку, чтобы заказать новую.',
+    blockedByDue: 'Оплатите поездку, чтобы заказать новую.',
     blockedByPending: 'Заказ станет доступен после ответа банка.',
     callDriver: 'Позвонить',
   },

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../../components';
+import { Notice, showErrorToast } from '../../../components';
 import { useFormatters } from '../../../lib/format';
 import { useCity, useUpdateUser } from '../../../queries/account';
-import { showErrorToast } from '../show-error-toast';
 import type { PassengerLocation } from './use-passenger-location';
 
 interface LocationNoticeProps {

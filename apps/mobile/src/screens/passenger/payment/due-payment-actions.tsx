@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Chip, ChipRow } from '../../../components';
+import { Button, Chip, ChipRow, showErrorToast } from '../../../components';
 import { formatPrice, useFormatters } from '../../../lib/format';
 import { usePassengerNavigation } from '../../../navigation/passenger-routes';
 import { usePayOrder } from '../../../queries/payments';
 import { useIsOnline } from '../../../stores/connection-store';
-import { showErrorToast } from '../show-error-toast';
 import { usePaymentChoice } from './use-payment-choice';
 
 /** Prefers a card other than the one whose charge has just failed. */

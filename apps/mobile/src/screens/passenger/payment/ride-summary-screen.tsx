@@ -12,12 +12,12 @@ import {
   RatingFields,
   RouteCard,
   Screen,
+  showErrorToast,
   showToast,
   Text,
 } from '../../../components';
 import { hasErrorCode } from '../../../lib/api-error';
 import { dismissCurrentOrder, useRateOrder } from '../../../queries/orders';
-import { showErrorToast } from '../show-error-toast';
 import { useBackButton } from '../use-back-button';
 import { DuePaymentActions } from './due-payment-actions';
 import { PaymentResult } from './payment-result';

@@ -8,12 +8,12 @@ import {
   ListRow,
   QueryPlaceholder,
   Screen,
+  showErrorToast,
   showToast,
   Text,
 } from '../../../components';
 import { usePassengerNavigation } from '../../../navigation/passenger-routes';
 import { useDeleteSavedPlace, useSavedPlaces } from '../../../queries/places';
-import { showErrorToast } from '../show-error-toast';
 import { SAVED_PLACE_ICONS, SAVED_PLACE_KINDS } from './place-icons';
 
 export function SavedPlacesScreen() {

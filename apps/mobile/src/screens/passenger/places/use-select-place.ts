@@ -2,11 +2,10 @@ import type { Place, SavedPlaceKind } from '@porukam/api';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { showToast, type RoutePoint } from '../../../components';
+import { showErrorToast, showToast, type RoutePoint } from '../../../components';
 import { usePassengerNavigation } from '../../../navigation/passenger-routes';
 import { extractPlace, useSavePlace } from '../../../queries/places';
 import { setDraftRoute, useOrderDraftStore } from '../../../stores/order-draft-store';
-import { showErrorToast } from '../show-error-toast';
 
 /** Returns a function that sets a point, then opens the other point's search or the price offer. */
 export function useSelectRoutePoint() {

@@ -11,6 +11,7 @@ import {
   PriceStepper,
   RouteBadges,
   RouteCard,
+  showErrorToast,
   SwitchRow,
   Text,
   useRouteMap,
@@ -35,7 +36,6 @@ import {
 import { usePaymentChoice } from '../payment/use-payment-choice';
 import { useLabelledPlace } from '../places/use-labelled-place';
 import { getPriceError } from '../price-limits';
-import { showErrorToast } from '../show-error-toast';
 import { useBackButton } from '../use-back-button';
 import { EntranceButton } from './entrance-button';
 import { OrderOptions } from './order-options';

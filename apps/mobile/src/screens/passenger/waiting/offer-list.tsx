@@ -1,10 +1,9 @@
 import type { Offer } from '@porukam/api';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { SheetList } from '../../../components';
+import { SheetList, showErrorToast } from '../../../components';
 import { useAcceptOffer, useDeclineOffer } from '../../../queries/offers';
 import { useIsOnline } from '../../../stores/connection-store';
-import { showErrorToast } from '../show-error-toast';
 import { OfferCard, type OfferAction } from './offer-card';
 
 export function OfferList({ offers, offeredPrice }: { offers: Offer[]; offeredPrice: number }) {

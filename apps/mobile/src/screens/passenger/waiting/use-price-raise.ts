@@ -3,12 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { showToast } from '../../../components';
+import { showErrorToast, showToast } from '../../../components';
 import { formatPrice } from '../../../lib/format';
 import { useRaisePrice } from '../../../queries/orders';
 import { useIsOnline } from '../../../stores/connection-store';
 import { calculateRaisedPrice, getPriceError } from '../price-limits';
-import { showErrorToast } from '../show-error-toast';
 
 const SUGGESTED_RAISE_PERCENT = 10;
 
