@@ -74,3 +74,8 @@ export async function typeText(label: string, text: string) {
 export function getMapProps() {
   return screen.getByTestId('map').props as MapViewProps;
 }
+
+/** Resolves once the map home has filled its pickup from GPS. */
+export function findPickupPin() {
+  return screen.findByLabelText(`Pickup · 3 cars nearby: ${TEST_PICKUP.label}`);
+}

@@ -7,7 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, GUTTER, radii } from '../theme';
-import { useMapTopInset } from './map-top-bar';
+import { MAP_TOP_BAR_HEIGHT, useMapTopInset } from './map-top-bar';
 import { useBottomPadding } from './use-bottom-padding';
 import { useKeyboardHeight } from './use-keyboard-height';
 
@@ -32,7 +32,9 @@ export function MapSheet({ footer, onHeightChange, heightRatio, children }: MapS
   const topInset = useMapTopInset();
   const keyboardHeight = useKeyboardHeight();
   const paddingBottom = useBottomPadding();
-  const maxHeight = screenHeight - topInset - keyboardHeight - HANDLE_HEIGHT;
+  // With the keyboard open, the sheet may cover the top bar to keep its field and button visible.
+  const reservedHeight = topInset + (keyboardHeight > 0 ? keyboardHeight - MAP_TOP_BAR_HEIGHT : 0);
+  const maxHeight = screenHeight - reservedHeight - HANDLE_HEIGHT;
   const height = heightRatio && Math.round(screenHeight * heightRatio) - HANDLE_HEIGHT;
 
   return (

@@ -89,7 +89,6 @@ export function createFormatters(t: TFunction, language: Language) {
     formatDistance,
     formatDuration,
     formatDate,
-    formatTime,
     formatCarColor,
     formatDateTime: (timestamp: string, timeZone?: string) =>
       `${formatDate(timestamp, timeZone)}, ${formatTime(timestamp, timeZone)}`,

@@ -5,7 +5,7 @@ import { persist } from 'zustand/middleware';
 import { deviceStorage } from './device-storage';
 import { resetOnSignOut } from './session-store';
 
-export const MAX_ENTRANCE_COUNT = 50;
+const MAX_ENTRANCE_COUNT = 50;
 
 type Entrance = { cityId: string; label: string; entranceNumber: string };
 

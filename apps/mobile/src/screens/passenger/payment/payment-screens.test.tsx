@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildCard, buildCompletedOrder, buildErrorBody } from '../../../../test/fixtures';
 import {
+  findPickupPin,
   pressControl,
   renderFinishedOrder,
   renderPassengerFlow,
@@ -52,7 +53,7 @@ describe('ride summary', () => {
     await typeText('Comment (optional)', 'Спасибо');
     await pressControl('Send rating');
 
-    expect(await screen.findByText('Where to?')).toBeOnTheScreen();
+    expect(await findPickupPin()).toBeOnTheScreen();
     expect(getRequestBodies('post', '/orders/order-1/rating')).toEqual([
       { stars: 4, comment: 'Спасибо' },
     ]);
@@ -100,7 +101,7 @@ describe('map home with an unpaid order', () => {
 
     await pressControl('Switch to cash');
 
-    expect(await screen.findByText('Where to?')).toBeOnTheScreen();
+    expect(await findPickupPin()).toBeOnTheScreen();
   });
 
   it('pays with a card other than the declined one by default', async () => {

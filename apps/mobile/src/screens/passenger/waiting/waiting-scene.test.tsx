@@ -8,6 +8,7 @@ import {
   buildTrip,
 } from '../../../../test/fixtures';
 import {
+  findPickupPin,
   mockOffers,
   pressControl,
   renderFinishedOrder,
@@ -128,7 +129,7 @@ it('returns to the map home after a cancellation', async () => {
   await pressControl('Cancel order');
   await pressControl('Yes, cancel');
 
-  expect(await screen.findByText('Where to?')).toBeOnTheScreen();
+  expect(await findPickupPin()).toBeOnTheScreen();
 });
 
 it('sends an expired order again at a higher price with one tap', async () => {
