@@ -43,6 +43,7 @@ scene('expired code', async ({ backend, openApp, capture, texts }) => {
   await backend.advanceClock(301);
   await page.getByLabel(texts.auth.code.label).fill(await backend.getSignInCode(phone));
   await expect(page.getByText(texts.errors.fields.code_expired)).toBeVisible();
+  await expect(page.getByRole('button', { name: texts.auth.code.resend })).toBeEnabled();
   await capture(page, 'code-expired');
 });
 

@@ -18,7 +18,7 @@ import {
   readDeviceStorage,
   renderApp,
   restartApp,
-  setAppState,
+  changeAppState,
   typeText,
 } from '../test/render-app';
 import { submitTripAction } from './queries/trip-actions';
@@ -131,7 +131,7 @@ describe('a referral reward', () => {
 
   test('shows as a notification in the background', async () => {
     const { notifications } = await renderApp({ user: PASSENGER });
-    await setAppState('background');
+    await changeAppState('background');
 
     await emitServerEvent('push:message', REWARD_MESSAGE);
 

@@ -29,7 +29,7 @@ import {
   pressButton,
   renderApp,
   restartApp,
-  setAppState,
+  changeAppState,
 } from '../test/render-app';
 
 jest.useFakeTimers();
@@ -92,11 +92,11 @@ describe('passenger', () => {
     serveActiveOrder(buildOrder());
     server.onGet('/orders/order-1/offers').reply(200, { items: [] });
     await renderApp({ user: PASSENGER });
-    await setAppState('background');
+    await changeAppState('background');
     server.onGet('/orders/order-1/offers').reply(200, { items: [buildOffer()] });
     jest.setSystemTime(Date.now() + 120_000);
 
-    await setAppState('active');
+    await changeAppState('active');
 
     expect(screen.getByText('Accept 260 ₽')).toBeOnTheScreen();
   });
@@ -115,7 +115,7 @@ describe('passenger', () => {
     serveActiveOrder(buildTrip({ status: 'on_trip' }));
     const platform = await renderApp({ user: PASSENGER });
     failAllRequests();
-    await setAppState('active');
+    await changeAppState('active');
 
     await restartApp(platform);
 
@@ -151,7 +151,7 @@ describe('passenger', () => {
     serveActiveOrder(buildOrder());
     const platform = await renderApp({ user: PASSENGER });
     serveFinishedOrder(buildOrder({ status: 'expired', version: 2 }));
-    await setAppState('active');
+    await changeAppState('active');
 
     await pressButton('Back to map');
     await restartApp(platform);

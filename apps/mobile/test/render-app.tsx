@@ -7,6 +7,7 @@ import { App } from '../src/app';
 import { endSession, TOKEN_KEY } from '../src/queries/session';
 import { useConnectionStore } from '../src/stores/connection-store';
 import { usePreferencesStore } from '../src/stores/preferences-store';
+import { setAppState } from './app-state';
 import { createFakePlatform, type FakePlatform } from './fake-platform';
 import { server, TEST_TOKEN } from './render';
 
@@ -36,11 +37,8 @@ export async function typeText(label: string, text: string) {
   await advanceTime();
 }
 
-export async function setAppState(state: AppStateStatus) {
-  AppState.currentState = state;
-  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
-  const isSubscribed = (index: number) => results[index]?.value.remove.mock.calls.length === 0;
-  act(() => calls.forEach(([, listener], index) => isSubscribed(index) && listener(state)));
+export async function changeAppState(state: AppStateStatus) {
+  act(() => setAppState(state));
   await advanceTime();
 }
 

@@ -7,7 +7,6 @@ import {
   Avatar,
   Button,
   Card,
-  DriverRow,
   ListRow,
   Notice,
   Plate,
@@ -139,7 +138,7 @@ function RideOutcome({ order }: { order: Order }) {
 
 function OtherParty({ order }: { order: Order }) {
   const { t } = useTranslation();
-  const { formatPersonName } = useFormatters();
+  const { formatCar, formatPersonName } = useFormatters();
   const isDriver = useUser().role === 'driver';
   const { driver, passenger } = order;
 
@@ -153,8 +152,13 @@ function OtherParty({ order }: { order: Order }) {
     ) : null;
   }
   return driver ? (
-    <Card>
-      <DriverRow driver={driver} right={driver.plate ? <Plate plate={driver.plate} /> : null} />
+    <Card style={styles.driver}>
+      <ListRow
+        left={<Avatar name={driver.name} />}
+        title={formatPersonName(driver.name)}
+        subtitle={formatCar(driver)}
+        right={driver.plate ? <Plate plate={driver.plate} /> : null}
+      />
       <RideRating order={order} />
     </Card>
   ) : null;
@@ -163,4 +167,5 @@ function OtherParty({ order }: { order: Order }) {
 const styles = StyleSheet.create({
   map: { height: 200, overflow: 'hidden', borderRadius: radii.dialog },
   route: { gap: 4 },
+  driver: { gap: 0, paddingVertical: 4 },
 });

@@ -57,6 +57,7 @@ export function RideRating({ order }: { order: Order }) {
         variant="tonal"
         size="medium"
         icon="star-outline"
+        style={styles.button}
         label={t('account.ride.rate')}
         onPress={() => setIsDialogOpen(true)}
       />
@@ -83,6 +84,7 @@ export function RideRating({ order }: { order: Order }) {
 }
 
 const styles = StyleSheet.create({
-  rating: { gap: 6 },
+  rating: { gap: 6, paddingBottom: 10 },
+  button: { marginBottom: 10 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -67,7 +67,9 @@ export function CodeScreen({ navigation, route }: NativeStackScreenProps<AuthRou
           {t('auth.code.title')}
         </Text>
         <Text color="textSecondary">
-          {t('auth.code.sentTo', { phone: formatPhone(phone).replaceAll(' ', '\u00A0') })}
+          {t('auth.code.sentTo')}
+          {'\n'}
+          <Text variant="bodyStrong">{formatPhone(phone)}</Text>
         </Text>
       </View>
       <CodeInput

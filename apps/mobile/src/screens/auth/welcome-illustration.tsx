@@ -126,7 +126,7 @@ export function WelcomeIllustration() {
 
 const CENTER = TOWN_SIZE / 2;
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, dark }) => ({
   frame: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
@@ -159,7 +159,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     right: CENTER - 85,
     top: CENTER - 120,
     borderBottomRightRadius: 5,
-    backgroundColor: colors.brand,
+    backgroundColor: dark ? colors.brandContainer : colors.brand,
   },
   dealBubble: {
     left: CENTER - 136,

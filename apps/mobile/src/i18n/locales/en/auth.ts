@@ -10,7 +10,7 @@ export const auth = {
   },
   code: {
     title: 'Enter the code',
-    sentTo: 'We sent an SMS to {{phone}}',
+    sentTo: 'We sent an SMS to',
     label: 'Code from the SMS',
     checking: 'Checking the code',
     resend: 'Send a new code',
