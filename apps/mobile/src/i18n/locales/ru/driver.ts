@@ -131,7 +131,7 @@ export const driver: Translation<typeof english> = {
     switched: 'Получите у пассажира {{amount}}.',
     report: 'Сообщить о неоплате',
     reportTitle: 'Пассажир не заплатил?',
-    reportMessage: 'Оператор разберётся с заказом № {{number}}.',
+    reportMessage: 'Оператор разберётся с заказом №\u00A0{{number}}.',
     reportConfirm: 'Сообщить',
     reported: 'Мы получили сообщение о неоплате. Оператор разберётся.',
     done: 'К следующему заказу',

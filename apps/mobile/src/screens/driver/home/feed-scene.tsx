@@ -11,6 +11,7 @@ import {
   SkeletonRows,
   Text,
   useBottomPadding,
+  useMapTopInset,
 } from '../../../components';
 import { getErrorMessage } from '../../../lib/error-messages';
 import { formatPrice } from '../../../lib/format';
@@ -87,6 +88,7 @@ export function FeedScene({ onCounter, ...sceneProps }: Props) {
   const feed = query.data ?? [];
   const entries = useFeedEntries(query.data);
   const paddingBottom = useBottomPadding();
+  const topInset = useMapTopInset();
 
   if (entries.length === 0) {
     return (
@@ -99,6 +101,7 @@ export function FeedScene({ onCounter, ...sceneProps }: Props) {
     <DriverMapScene
       {...sceneProps}
       cameraKey="orders"
+      topInset={topInset}
       focus={feed.map(({ pickup }) => pickup)}
       markers={feed.map(createPriceMarker)}
       heightRatio={LIST_HEIGHT_RATIO}
