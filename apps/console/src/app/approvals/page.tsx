@@ -1,0 +1,3 @@
+'use client';
+
+export { ApprovalsScreen as default } from '../../screens/approvals/approvals-screen';

@@ -1,0 +1,3 @@
+'use client';
+
+export { CitiesScreen as default } from '../../screens/cities/cities-screen';

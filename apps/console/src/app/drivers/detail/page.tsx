@@ -1,0 +1,3 @@
+'use client';
+
+export { DriverScreen as default } from '../../../screens/drivers/driver-screen';

@@ -1,0 +1,3 @@
+'use client';
+
+export { DriversScreen as default } from '../../screens/drivers/drivers-screen';

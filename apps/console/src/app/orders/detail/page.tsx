@@ -1,0 +1,3 @@
+'use client';
+
+export { OrderScreen as default } from '../../../screens/orders/order-screen';

@@ -1,0 +1,3 @@
+'use client';
+
+export { OrdersScreen as default } from '../../screens/orders/orders-screen';

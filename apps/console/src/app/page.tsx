@@ -1,0 +1,3 @@
+'use client';
+
+export { OverviewScreen as default } from '../screens/overview/overview-screen';

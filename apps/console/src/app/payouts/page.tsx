@@ -1,0 +1,3 @@
+'use client';
+
+export { PayoutsScreen as default } from '../../screens/payouts/payouts-screen';

@@ -1,0 +1,3 @@
+'use client';
+
+export { RatingsScreen as default } from '../../screens/ratings/ratings-screen';

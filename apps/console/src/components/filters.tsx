@@ -1,0 +1,98 @@
+import { ChevronDown, X } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../lib/format';
+import { setFilter, useUrlState } from '../lib/use-url-state';
+import { useCities } from '../queries/cities';
+import { useDriver } from '../queries/reports';
+
+type FilterProps<Label> = {
+  /** The URL parameter. */
+  name: string;
+  label: string;
+  value?: string | number;
+  /** An option with an empty `value` removes the filter. */
+  options: { value: string | number; label: Label }[];
+};
+
+export function SelectFilter({ name, label, value = '', options }: FilterProps<string>) {
+  return (
+    <div className="relative">
+      <select
+        aria-label={label}
+        value={value}
+        onChange={(event) => setFilter(name, event.target.value)}
+        className="h-10 control appearance-none pr-9 font-medium"
+      >
+        {options.map((option) => (
+          <option key={option.value} value={option.value}>
+            {option.label}
+          </option>
+        ))}
+      </select>
+      <ChevronDown
+        size={16}
+        className="pointer-events-none absolute top-3 right-3 text-secondary"
+      />
+    </div>
+  );
+}
+
+export function SegmentedFilter({ name, label, value = '', options }: FilterProps<ReactNode>) {
+  return (
+    <div
+      role="group"
+      aria-label={label}
+      className="flex max-w-full gap-0.5 overflow-x-auto rounded-control bg-outline/60 p-1"
+    >
+      {options.map((option) => (
+        <button
+          key={option.value}
+          type="button"
+          aria-pressed={option.value === value}
+          onClick={() => setFilter(name, String(option.value))}
+          className="flex h-8 items-center gap-1 rounded-[7px] px-3 font-medium whitespace-nowrap text-secondary transition-colors hover:text-text focus-visible:outline-offset-0 aria-pressed:bg-surface aria-pressed:text-text aria-pressed:shadow-xs"
+        >
+          {option.label}
+        </button>
+      ))}
+    </div>
+  );
+}
+
+export function CityFilter() {
+  const { t } = useTranslation();
+  const { formatCityName } = useFormatters();
+  const { data: cities = [] } = useCities();
+  return (
+    <SelectFilter
+      name="cityId"
+      label={t('common.city')}
+      value={useUrlState().getText('cityId')}
+      options={[
+        { value: '', label: t('common.allCities') },
+        ...cities.map(({ city }) => ({ value: city.id, label: formatCityName(city) })),
+      ]}
+    />
+  );
+}
+
+/** Shows, and removes, the `driverId` filter that a link from a driver's page sets. */
+export function DriverFilterChip({ driverId }: { driverId: string }) {
+  const { t } = useTranslation();
+  const { formatPersonName } = useFormatters();
+  const { data: detail } = useDriver(driverId);
+  const name = detail ? formatPersonName(detail.driver.name) : t('common.driver');
+  return (
+    <button
+      type="button"
+      aria-label={t('common.clearDriverFilter', { name })}
+      onClick={() => setFilter('driverId', '')}
+      className="flex h-10 max-w-64 items-center gap-2 rounded-control bg-accent-container px-3 font-medium text-accent"
+    >
+      <span className="truncate">{name}</span>
+      <X size={16} />
+    </button>
+  );
+}

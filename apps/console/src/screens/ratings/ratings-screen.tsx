@@ -1,0 +1,129 @@
+import type { OperatorRating } from '@porukam/api';
+import { ListFilter, Star } from 'lucide-react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/button';
+import { Card, CardToolbar } from '../../components/card';
+import { EmptyList } from '../../components/empty-state';
+import { CityFilter, DriverFilterChip, SegmentedFilter } from '../../components/filters';
+import { PageHeader } from '../../components/page-header';
+import { PagedList } from '../../components/paged-list';
+import { Person } from '../../components/person';
+import { STAR_VALUES, StarIcon, Stars } from '../../components/stars';
+import { Table, TwoLines, type Column } from '../../components/table';
+import { useFormatters } from '../../lib/format';
+import { getDriverRoute } from '../../lib/routes';
+import { setFilter, useUrlState } from '../../lib/use-url-state';
+import { useCityLookup } from '../../queries/cities';
+import { useRatings } from '../../queries/reports';
+import { OrderLink } from '../orders/order-cells';
+
+export function RatingsScreen() {
+  const { t } = useTranslation();
+  const url = useUrlState();
+  const stars = url.getChoice('stars', STAR_VALUES);
+  const driverId = url.getText('driverId');
+  const ratings = useRatings({
+    cityId: url.getText('cityId'),
+    stars,
+    driverId,
+    cursor: url.cursor,
+  });
+
+  return (
+    <>
+      <PageHeader title={t('ratings.title')} subtitle={t('ratings.subtitle')}>
+        <CityFilter />
+      </PageHeader>
+      <Card>
+        <CardToolbar>
+          <SegmentedFilter
+            name="stars"
+            label={t('ratings.stars')}
+            value={stars}
+            options={[
+              { value: '', label: t('ratings.allStars') },
+              ...STAR_VALUES.map((value) => ({
+                value,
+                label: (
+                  <>
+                    {value}
+                    <StarIcon />
+                  </>
+                ),
+              })),
+            ]}
+          />
+          {driverId && <DriverFilterChip driverId={driverId} />}
+        </CardToolbar>
+        <PagedList
+          query={ratings}
+          emptyState={
+            <EmptyList icon={Star} title={t('ratings.empty')} hint={t('ratings.emptyHint')} />
+          }
+        >
+          {(rows) => <RatingTable ratings={rows} />}
+        </PagedList>
+      </Card>
+    </>
+  );
+}
+
+function RatingTable({ ratings }: { ratings: OperatorRating[] }) {
+  const { t } = useTranslation();
+  const { formatDateTime, formatPersonName } = useFormatters();
+  const { getCityName, getTimeZone } = useCityLookup();
+
+  const columns: Column<OperatorRating>[] = [
+    { header: t('ratings.stars'), renderCell: ({ rating }) => <Stars stars={rating.stars} /> },
+    {
+      header: t('ratings.comment'),
+      isFlexible: true,
+      renderCell: ({ rating }) => (
+        <p className={rating.comment ? 'wrap-anywhere' : 'text-secondary'}>
+          {rating.comment ?? t('ratings.noComment')}
+        </p>
+      ),
+    },
+    {
+      header: t('common.driver'),
+      renderCell({ rating, driverName }) {
+        const label = t('ratings.driverRatings', { name: formatPersonName(driverName) });
+        return (
+          <div className="flex w-max items-center gap-1">
+            <Person name={driverName} href={getDriverRoute(rating.driverId)} />
+            <Button
+              variant="quiet"
+              size="small"
+              icon={ListFilter}
+              aria-label={label}
+              title={label}
+              onClick={() => setFilter('driverId', rating.driverId)}
+            />
+          </div>
+        );
+      },
+    },
+    {
+      header: t('common.passenger'),
+      renderCell: ({ passengerName }) => <Person name={passengerName} />,
+    },
+    { header: t('common.city'), renderCell: ({ cityId }) => getCityName(cityId) },
+    {
+      header: t('orders.order'),
+      renderCell: ({ rating, orderNumber, cityId }) => (
+        <TwoLines note={formatDateTime(rating.createdAt, getTimeZone(cityId))}>
+          <OrderLink id={rating.orderId} number={orderNumber} />
+        </TwoLines>
+      ),
+    },
+  ];
+  return (
+    <Table
+      label={t('ratings.title')}
+      columns={columns}
+      rows={ratings}
+      getKey={({ rating }) => rating.id}
+    />
+  );
+}
