@@ -85,6 +85,8 @@ CREATE TABLE ratings (
     id         uuid PRIMARY KEY,
     order_id   uuid NOT NULL REFERENCES orders CONSTRAINT ratings_one_per_order UNIQUE,
     driver_id  uuid NOT NULL REFERENCES driver_profiles,
+    -- The order's city, repeated here so that one index serves the console's filters.
+    city_id    text NOT NULL REFERENCES cities,
     stars      integer NOT NULL CHECK (stars BETWEEN 1 AND 5),
     comment    text,
     created_at timestamptz NOT NULL

@@ -27,37 +27,43 @@ CREATE TABLE audit_entries (
 );
 CREATE INDEX audit_entries_subject_id ON audit_entries (subject_id, id);
 
--- The orders of each past day, counted by the whole seconds until their first offer (-1 without an offer).
--- Reading a month of orders is too slow for the overview, and this histogram still gives the median of any period.
+-- The totals of each past day. Reading a month of orders is too slow for the overview.
 CREATE TABLE order_summaries (
-    city_id       text NOT NULL REFERENCES cities,
-    date          date NOT NULL,
-    first_offer_s integer NOT NULL,
-    order_count   integer NOT NULL,
-    matched_count integer NOT NULL,
-    PRIMARY KEY (city_id, date, first_offer_s)
+    city_id               text NOT NULL REFERENCES cities,
+    date                  date NOT NULL,
+    order_count           integer NOT NULL,
+    matched_count         integer NOT NULL,
+    -- Order counts by the whole seconds until the first offer, from which the median of any period follows.
+    first_offer_histogram json,
+    PRIMARY KEY (city_id, date)
 );
 
 -- The same rows, computed for the days after each city's last stored day.
 CREATE VIEW live_order_summaries AS
-SELECT cities.id AS city_id, summaries.*
+SELECT cities.id AS city_id, date, sum(order_count)::integer AS order_count, sum(matched_count)::integer AS matched_count,
+    json_object_agg(first_offer_s, order_count) FILTER (WHERE first_offer_s IS NOT NULL) AS first_offer_histogram
 FROM cities, LATERAL (
     SELECT (created_at AT TIME ZONE cities.time_zone)::date AS date,
-        coalesce(round(date_part('epoch', first_offer_at - created_at))::integer, -1) AS first_offer_s,
-        count(*)::integer AS order_count,
-        count(accepted_at)::integer AS matched_count
+        round(date_part('epoch', first_offer_at - created_at))::integer AS first_offer_s,
+        count(*) AS order_count, count(accepted_at) AS matched_count
     FROM orders
     WHERE city_id = cities.id AND created_at >= (
         SELECT coalesce(max(date) + 1, '-infinity')::timestamp AT TIME ZONE cities.time_zone
         FROM order_summaries WHERE city_id = cities.id)
-    GROUP BY 1, 2
-) AS summaries;
+    GROUP BY date, first_offer_s
+) AS buckets
+GROUP BY cities.id, date;
 
+-- The driver search and the payout report read every driver's user, which this index answers without the table.
+CREATE INDEX users_contacts ON users (id) INCLUDE (name, phone, city_id, deleted);
 CREATE INDEX users_phone ON users (phone);
 CREATE INDEX driver_profiles_submitted_at ON driver_profiles (submitted_at, user_id);
 CREATE INDEX orders_by_city ON orders (city_id, created_at, number);
 CREATE INDEX orders_by_status ON orders (status, created_at, number);
 CREATE INDEX orders_created_at ON orders (created_at, number);
 CREATE INDEX orders_reported ON orders (non_payment_reported_at) WHERE non_payment_reported_at IS NOT NULL;
-CREATE INDEX orders_discounted ON orders (passenger_id, driver_id) WHERE discount > 0;
+CREATE INDEX orders_discounted ON orders (passenger_id, driver_id) INCLUDE (id) WHERE discount > 0;
 CREATE INDEX ratings_by_stars ON ratings (stars, id);
+CREATE INDEX ratings_by_city ON ratings (city_id, id);
+CREATE INDEX driver_balances_owed_amount ON driver_balances (owed_amount, driver_id);
+CREATE INDEX ratings_by_city_and_stars ON ratings (city_id, stars, id);

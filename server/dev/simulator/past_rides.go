@@ -70,7 +70,8 @@ func (c *city) storePastOrder(tx *gorm.DB, order model.Order) error {
 		{OrderID: order.ID, Kind: api.TimelineKindStatusChanged, Actor: api.ActorDriver, Status: &order.Status, CreatedAt: *order.FinishedAt},
 	}
 	ratingRow := model.Rating{
-		ID: model.NewID(), OrderID: order.ID, DriverID: *order.DriverID, Stars: rating.Stars, Comment: rating.Comment, CreatedAt: *order.FinishedAt,
+		ID: model.NewID(), OrderID: order.ID, DriverID: *order.DriverID, CityID: order.CityID,
+		Stars: rating.Stars, Comment: rating.Comment, CreatedAt: *order.FinishedAt,
 	}
 	for _, rows := range []any{&order, timeline, &ratingRow} {
 		if err := tx.Create(rows).Error; err != nil {

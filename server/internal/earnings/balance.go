@@ -104,7 +104,8 @@ func (s *Service) ListAllBalances(ctx context.Context, cityID *string) ([]api.Dr
 // queryBalances selects the drivers to be paid. Deleting an account forfeits its balance.
 func (s *Service) queryBalances(ctx context.Context, cityID *string) *gorm.DB {
 	query := s.DB.WithContext(ctx).Table("driver_balances").
-		Joins("JOIN users ON users.id = driver_id").
+		// LIMIT makes PostgreSQL look each driver up in the index users_contacts, instead of scanning every passenger too.
+		Joins("CROSS JOIN LATERAL (SELECT name, phone, city_id, deleted FROM users WHERE id = driver_id LIMIT 1) AS users").
 		Where("owed_amount > 0 AND NOT users.deleted")
 	if cityID != nil {
 		query = query.Where("city_id = ?", *cityID)
@@ -112,8 +113,20 @@ func (s *Service) queryBalances(ctx context.Context, cityID *string) *gorm.DB {
 	return query
 }
 
+// findBalances scans the rows itself, because GORM's reflection would dominate an export of 10,000 drivers.
 func findBalances(query *gorm.DB) ([]api.DriverBalance, error) {
-	var balances []api.DriverBalance
-	err := query.Select(balanceColumns).Order("owed_amount DESC, driver_id DESC").Find(&balances).Error
-	return balances, err
+	rows, err := query.Select(balanceColumns).Order("owed_amount DESC, driver_id DESC").Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer rows.Close()
+	balances := []api.DriverBalance{}
+	var balance api.DriverBalance
+	for rows.Next() {
+		if err := rows.Scan(&balance.DriverID, &balance.Name, &balance.Phone, &balance.CityID, &balance.OwedAmount, &balance.LastPayoutAt); err != nil {
+			return nil, err
+		}
+		balances = append(balances, balance)
+	}
+	return balances, rows.Err()
 }

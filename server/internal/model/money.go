@@ -41,6 +41,7 @@ type Rating struct {
 	ID        uuid.UUID
 	OrderID   uuid.UUID
 	DriverID  uuid.UUID
+	CityID    string
 	Stars     int
 	Comment   *string
 	CreatedAt time.Time

@@ -14,9 +14,10 @@ import (
 	"porukam/server/internal/pagination"
 )
 
-// Only an invitee's first ride has a discount.
-const drivenByInviterCondition = `discount > 0 AND status <> 'cancelled'
-	AND EXISTS (SELECT FROM referrals WHERE invitee_id = orders.passenger_id AND owner_id = orders.driver_id)`
+// Only an invitee's first ride has a discount. The subquery reads just the index orders_discounted, and not every first ride.
+const drivenByInviterCondition = `status <> 'cancelled' AND EXISTS (
+	SELECT FROM orders AS first_rides JOIN referrals ON invitee_id = first_rides.passenger_id AND owner_id = first_rides.driver_id
+	WHERE first_rides.id = orders.id AND first_rides.discount > 0)`
 
 var flagConditions = map[api.OrderFlag]string{
 	api.OrderFlagActive:          "finished_at IS NULL",

@@ -2,7 +2,6 @@ package operator
 
 import (
 	"context"
-	"database/sql"
 	"maps"
 	"slices"
 	"time"
@@ -19,13 +18,13 @@ const (
 	summaryDelay = time.Hour
 )
 
-// summaryRow totals the orders of a city either for one Date or for one FirstOfferS. The other field is nil.
-type summaryRow struct {
-	CityID       string
-	Date         *time.Time
-	FirstOfferS  *int
-	OrderCount   int
-	MatchedCount int
+// orderSummary totals the orders of one city on one day.
+type orderSummary struct {
+	CityID              string
+	Date                time.Time
+	OrderCount          int
+	MatchedCount        int
+	FirstOfferHistogram map[int]int `gorm:"serializer:json"`
 }
 
 // GetOverview returns the figures of the last dayCount days, today included. A nil cityID means all cities.
@@ -39,24 +38,24 @@ func (s *Service) GetOverview(ctx context.Context, cityID *string, dayCount int)
 	if err != nil {
 		return api.Overview{}, err
 	}
-	rows, err := s.listSummaryRows(ctx, days[0].Date.Time, days[len(days)-1].Date.Time)
+	summariesByCityID, err := s.loadSummaries(ctx, days[0].Date.Time)
 	if err != nil {
 		return api.Overview{}, err
 	}
 
 	overview := api.Overview{Days: days}
-	var selectedRows []summaryRow
+	var selectedSummaries []orderSummary
 	var selectedDriverCount int
 	for _, city := range cities {
-		cityRows := rows[city.CityID]
-		overview.Cities = append(overview.Cities, api.CityOverview{CityID: city.CityID, Figures: calculateFigures(cityRows, city.DriverCount)})
+		summaries := summariesByCityID[city.CityID]
+		overview.Cities = append(overview.Cities, api.CityOverview{CityID: city.CityID, Figures: calculateFigures(summaries, city.DriverCount)})
 		if cityID == nil || *cityID == city.CityID {
-			selectedRows = append(selectedRows, cityRows...)
+			selectedSummaries = append(selectedSummaries, summaries...)
 			selectedDriverCount += city.DriverCount
 		}
 	}
-	overview.Figures = calculateFigures(selectedRows, selectedDriverCount)
-	addToDays(overview.Days, selectedRows)
+	overview.Figures = calculateFigures(selectedSummaries, selectedDriverCount)
+	addToDays(overview.Days, selectedSummaries)
 	return overview, nil
 }
 
@@ -96,37 +95,29 @@ func (s *Service) countOnlineDrivers(ctx context.Context) ([]onlineDrivers, erro
 	return cities, err
 }
 
-// listSummaryRows returns the rows by city id. Orders after lastDate, in a city that is past midnight, count towards lastDate.
-func (s *Service) listSummaryRows(ctx context.Context, firstDate, lastDate time.Time) (map[string][]summaryRow, error) {
-	var rows []summaryRow
-	err := s.DB.WithContext(ctx).Raw(`
-		SELECT city_id, date, first_offer_s, sum(order_count) AS order_count, sum(matched_count) AS matched_count
-		FROM (
-			SELECT city_id, least(date, @lastDate) AS date, first_offer_s, order_count, matched_count
-			FROM (SELECT * FROM order_summaries UNION ALL SELECT * FROM live_order_summaries) AS summaries
-			WHERE date >= @firstDate
-		) AS period
-		GROUP BY GROUPING SETS ((city_id, date), (city_id, first_offer_s))`,
-		sql.Named("firstDate", firstDate), sql.Named("lastDate", lastDate)).Find(&rows).Error
-	rowsByCityID := map[string][]summaryRow{}
-	for _, row := range rows {
-		rowsByCityID[row.CityID] = append(rowsByCityID[row.CityID], row)
+// loadSummaries returns the summaries from firstDate on, by city id.
+func (s *Service) loadSummaries(ctx context.Context, firstDate time.Time) (map[string][]orderSummary, error) {
+	var summaries []orderSummary
+	err := s.DB.WithContext(ctx).
+		Table("(SELECT * FROM order_summaries UNION ALL SELECT * FROM live_order_summaries) AS summaries").
+		Find(&summaries, "date >= ?", firstDate).Error
+	summariesByCityID := map[string][]orderSummary{}
+	for _, summary := range summaries {
+		summariesByCityID[summary.CityID] = append(summariesByCityID[summary.CityID], summary)
 	}
-	return rowsByCityID, err
+	return summariesByCityID, err
 }
 
-func calculateFigures(rows []summaryRow, onlineDriverCount int) api.OverviewFigures {
-	figures := api.OverviewFigures{OnlineDriverCount: onlineDriverCount}
-	orderCountsByFirstOfferS := map[int]int{}
-	for _, row := range rows {
-		if row.Date != nil {
-			figures.OrderCount += row.OrderCount
-			figures.MatchedCount += row.MatchedCount
-		} else if *row.FirstOfferS >= 0 {
-			orderCountsByFirstOfferS[*row.FirstOfferS] += row.OrderCount
+func calculateFigures(summaries []orderSummary, onlineDriverCount int) api.OverviewFigures {
+	figures, histogram := api.OverviewFigures{OnlineDriverCount: onlineDriverCount}, map[int]int{}
+	for _, summary := range summaries {
+		figures.OrderCount += summary.OrderCount
+		figures.MatchedCount += summary.MatchedCount
+		for firstOfferS, orderCount := range summary.FirstOfferHistogram {
+			histogram[firstOfferS] += orderCount
 		}
 	}
-	figures.MedianFirstOfferS = calculateMedian(orderCountsByFirstOfferS)
+	figures.MedianFirstOfferS = calculateMedian(histogram)
 	return figures
 }
 
@@ -144,13 +135,13 @@ func calculateMedian(countsByValue map[int]int) *float64 {
 	return nil
 }
 
-func addToDays(days []api.DailyOrders, rows []summaryRow) {
-	for _, row := range rows {
-		if row.Date != nil {
-			day := &days[row.Date.Sub(days[0].Date.Time)/(24*time.Hour)]
-			day.OrderCount += row.OrderCount
-			day.MatchedCount += row.MatchedCount
-		}
+// addToDays counts the new day of a city that is already past midnight towards the last of days.
+func addToDays(days []api.DailyOrders, summaries []orderSummary) {
+	for _, summary := range summaries {
+		dayIndex := int(summary.Date.Sub(days[0].Date.Time) / (24 * time.Hour))
+		day := &days[min(dayIndex, len(days)-1)]
+		day.OrderCount += summary.OrderCount
+		day.MatchedCount += summary.MatchedCount
 	}
 }
 
@@ -160,6 +151,6 @@ func (s *Service) summarizeOrders(ctx context.Context) error {
 		INSERT INTO order_summaries
 		SELECT live_order_summaries.* FROM live_order_summaries JOIN cities ON cities.id = city_id
 		WHERE date < (CAST(? AS timestamptz) AT TIME ZONE time_zone)::date
-		ORDER BY city_id, date, first_offer_s
+		ORDER BY city_id, date
 		ON CONFLICT DO NOTHING`, s.Clock.Now().Add(-summaryDelay)).Error
 }

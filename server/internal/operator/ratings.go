@@ -28,13 +28,13 @@ func (s *Service) ListRatings(ctx context.Context, params api.ListOperatorRating
 		return api.OperatorRatingPage{}, err
 	}
 	query := s.DB.WithContext(ctx).Table("ratings").
-		Select("ratings.*, number AS order_number, orders.city_id, drivers.name AS driver_name, passengers.name AS passenger_name").
+		Select("ratings.*, number AS order_number, drivers.name AS driver_name, passengers.name AS passenger_name").
 		Joins("JOIN orders ON orders.id = order_id").
 		Joins("JOIN users AS drivers ON drivers.id = ratings.driver_id").
 		Joins("JOIN users AS passengers ON passengers.id = passenger_id").
 		Order("ratings.id DESC").Limit(request.GetQueryLimit())
 	if params.CityID != nil {
-		query = query.Where("orders.city_id = ?", *params.CityID)
+		query = query.Where("ratings.city_id = ?", *params.CityID)
 	}
 	if params.Stars != nil {
 		query = query.Where("stars = ?", *params.Stars)

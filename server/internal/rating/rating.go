@@ -35,7 +35,7 @@ func (s *Service) RateOrder(ctx context.Context, passengerID, orderID uuid.UUID,
 		if err != nil {
 			return err
 		}
-		rating.DriverID = *rated.DriverID
+		rating.DriverID, rating.CityID = *rated.DriverID, rated.CityID
 		if err := tx.Create(&rating).Error; err != nil {
 			return err
 		}
