@@ -51,3 +51,12 @@ func listAuditEntries(db *gorm.DB, subjectID uuid.UUID) ([]api.AuditEntry, error
 		Find(&entries, "subject_id = ?", subjectID.String()).Error
 	return entries, err
 }
+
+// WipeAuditReasons removes the reasons of the actions on a deleted user and on that user's orders, because
+// a reason is free text that may name the user. The action, its author and its amount stay.
+func WipeAuditReasons(tx *gorm.DB, userID uuid.UUID) error {
+	return tx.Exec(`
+		UPDATE audit_entries SET reason = NULL
+		WHERE subject_id IN (SELECT ?::text UNION ALL SELECT id::text FROM orders WHERE ? IN (passenger_id, driver_id))`,
+		userID.String(), userID).Error
+}

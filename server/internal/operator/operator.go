@@ -15,7 +15,8 @@ import (
 	"porukam/server/internal/order"
 )
 
-// Service is the entry point of the package. Managing accounts needs only DB, Clock and AuthConfig.BcryptCost.
+// Service signs operators in, runs their audited actions and builds the console's reports.
+// Managing accounts needs only DB, Clock and AuthConfig.BcryptCost.
 type Service struct {
 	DB         *database.DB
 	Clock      clockwork.Clock
