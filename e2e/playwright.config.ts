@@ -14,7 +14,8 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
+    // Hinting rounds glyph positions, which makes word spacing uneven in screenshots.
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'Europe/Moscow',
