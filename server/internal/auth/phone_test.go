@@ -1,7 +1,6 @@
 package auth_test
 
 import (
-	"flag"
 	"strings"
 	"testing"
 
@@ -10,6 +9,7 @@ import (
 	"pgregory.net/rapid"
 
 	"porukam/server/api"
+	"porukam/server/dev/property"
 	"porukam/server/internal/apperror"
 	"porukam/server/internal/auth"
 )
@@ -61,8 +61,7 @@ func TestNormalizePhoneNamesTheCauseOfARefusal(t *testing.T) {
 }
 
 func TestNormalizePhoneIgnoresPrefixAndSeparators(t *testing.T) {
-	require.NoError(t, flag.Set("rapid.seed", "1"))
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, 100, func(t *rapid.T) {
 		digits := rapid.StringMatching(`9[0-9]{9}`).Draw(t, "digits")
 		var input strings.Builder
 		input.WriteString(rapid.SampledFrom([]string{"", "8", "7", "+7", " +7"}).Draw(t, "prefix"))

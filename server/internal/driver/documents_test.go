@@ -1,7 +1,6 @@
 package driver_test
 
 import (
-	"flag"
 	"strings"
 	"testing"
 	"unicode"
@@ -11,6 +10,7 @@ import (
 	"pgregory.net/rapid"
 
 	"porukam/server/api"
+	"porukam/server/dev/property"
 	"porukam/server/internal/apperror"
 	"porukam/server/internal/driver"
 )
@@ -71,12 +71,11 @@ func TestNormalizeLicenceNoRefusesOtherForms(t *testing.T) {
 }
 
 func TestNormalizePlateIgnoresAlphabetCaseAndSeparators(t *testing.T) {
-	require.NoError(t, flag.Set("rapid.seed", "1"))
 	latinByCyrillic := map[rune]rune{}
 	for index, letter := range []rune(cyrillicPlateLetters) {
 		latinByCyrillic[letter] = rune(latinPlateLetters[index])
 	}
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, 100, func(t *rapid.T) {
 		expected := rapid.StringMatching(platePattern).Draw(t, "plate")
 		var input strings.Builder
 		for _, character := range expected {

@@ -8,12 +8,14 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
+
+	"porukam/server/dev/property"
 )
 
 const notifyPayloadLimit = 8000
 
 func TestChunksFitNotifyAndJoinToTheBatch(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, 100, func(t *rapid.T) {
 		expected := strings.Repeat(rapid.StringN(1, 20, -1).Draw(t, "text"), rapid.IntRange(1, 5000).Draw(t, "repeatCount"))
 
 		var joiner chunkJoiner

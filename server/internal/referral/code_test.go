@@ -1,21 +1,14 @@
 package referral_test
 
 import (
-	"errors"
-	"flag"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"pgregory.net/rapid"
 
+	"porukam/server/dev/property"
 	"porukam/server/internal/referral"
 )
-
-func init() {
-	if err := errors.Join(flag.Set("rapid.seed", "1"), flag.Set("rapid.nofailfile", "true")); err != nil {
-		panic(err)
-	}
-}
 
 func TestCodeAsPeopleTypeItIsTheSameCode(t *testing.T) {
 	t.Parallel()
@@ -51,7 +44,7 @@ func TestGeneratedCodeHasNoConfusableCharacterAndSpellsNoWord(t *testing.T) {
 
 func TestNormalizingTwiceChangesNothing(t *testing.T) {
 	t.Parallel()
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, 100, func(t *rapid.T) {
 		normalized := referral.NormalizeCode(rapid.String().Draw(t, "input"))
 
 		assert.Equal(t, normalized, referral.NormalizeCode(normalized))

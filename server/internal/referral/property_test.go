@@ -12,13 +12,14 @@ import (
 
 	"porukam/server/api"
 	"porukam/server/dev/fakebank"
+	"porukam/server/dev/property"
 	"porukam/server/dev/testserver"
 	"porukam/server/internal/referral"
 )
 
 func TestSplitAddsUpAndRespectsEveryLimit(t *testing.T) {
 	t.Parallel()
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, 100, func(t *rapid.T) {
 		finalPrice := rapid.IntRange(1, 5000).Draw(t, "finalPrice")
 		credit := referral.Credit{
 			AvailableDiscount: rapid.SampledFrom([]int{0, 50}).Draw(t, "discount"),

@@ -1,22 +1,15 @@
 package contraction
 
 import (
-	"flag"
-	"os"
 	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
-)
 
-func TestMain(m *testing.M) {
-	if err := flag.Set("rapid.seed", "1"); err != nil {
-		panic(err)
-	}
-	os.Exit(m.Run())
-}
+	"porukam/server/dev/property"
+)
 
 type problem struct {
 	vertexCount      int
@@ -79,7 +72,7 @@ func findWeightByDijkstra(p problem) int32 {
 }
 
 func TestPathWeightEqualsDijkstra(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, 100, func(t *rapid.T) {
 		p := drawProblem(t)
 		expectedWeight := findWeightByDijkstra(p)
 
@@ -93,7 +86,7 @@ func TestPathWeightEqualsDijkstra(t *testing.T) {
 }
 
 func TestPathConsistsOfInputArcsThatSumToItsWeight(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, 100, func(t *rapid.T) {
 		p := drawProblem(t)
 		path, isFound := NewSearcher(Build(p.vertexCount, p.arcs)).FindPath(p.sources, p.targets)
 		if !isFound {

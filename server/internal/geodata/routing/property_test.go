@@ -1,11 +1,8 @@
 package routing
 
 import (
-	"errors"
-	"flag"
 	"math"
 	"math/rand/v2"
-	"os"
 	"slices"
 	"sync"
 	"testing"
@@ -15,15 +12,9 @@ import (
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
+	"porukam/server/dev/property"
 	"porukam/server/internal/geo"
 )
-
-func TestMain(m *testing.M) {
-	if err := errors.Join(flag.Set("rapid.seed", "1"), flag.Set("rapid.checks", "40")); err != nil {
-		panic(err)
-	}
-	os.Exit(m.Run())
-}
 
 const (
 	gridSize     = 5
@@ -143,7 +134,7 @@ func calculatePathWeight(graph *Graph, p *path, policy servicePolicy) int32 {
 }
 
 func TestBestPathWeighsTheSameAsDijkstra(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, 40, func(t *rapid.T) {
 		random := drawRandom(t)
 		router := NewRouter(BuildGraph(generateNetwork(random)))
 		for range queryCount {
@@ -158,7 +149,7 @@ func TestBestPathWeighsTheSameAsDijkstra(t *testing.T) {
 }
 
 func TestPathContainsNoProhibitedManoeuvre(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, 40, func(t *rapid.T) {
 		random := drawRandom(t)
 		network := generateNetwork(random)
 		router := NewRouter(BuildGraph(network))
@@ -180,7 +171,7 @@ func TestPathContainsNoProhibitedManoeuvre(t *testing.T) {
 }
 
 func TestGeometryIsAsLongAsTheReportedDistance(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, 40, func(t *rapid.T) {
 		random := drawRandom(t)
 		router := NewRouter(BuildGraph(generateNetwork(random)))
 		for range queryCount {

@@ -1,7 +1,6 @@
 package search_test
 
 import (
-	"flag"
 	"fmt"
 	"strconv"
 	"strings"
@@ -11,22 +10,16 @@ import (
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
+	"porukam/server/dev/property"
 	"porukam/server/internal/geodata/search"
 )
-
-func checkProperty(t *testing.T, property func(*rapid.T)) {
-	t.Helper()
-	require.NoError(t, flag.Set("rapid.seed", "1"))
-	require.NoError(t, flag.Set("rapid.checks", "500"))
-	rapid.Check(t, property)
-}
 
 func drawOneOf(t *rapid.T, label string, values ...string) string {
 	return rapid.SampledFrom(values).Draw(t, label)
 }
 
 func TestEverySpellingOfAddressFindsItsBuilding(t *testing.T) {
-	checkProperty(t, func(t *rapid.T) {
+	property.Check(t, 500, func(t *rapid.T) {
 		number := strconv.Itoa(rapid.IntRange(1, 200).Draw(t, "number"))
 		letter := drawOneOf(t, "letter", "", "А", "Б", "В", "Д", "Е")
 		part := drawOneOf(t, "part", "", "1", "2")
@@ -53,7 +46,7 @@ func TestEverySpellingOfAddressFindsItsBuilding(t *testing.T) {
 }
 
 func TestFirstResultIsNeverAnotherHouse(t *testing.T) {
-	checkProperty(t, func(t *rapid.T) {
+	property.Check(t, 500, func(t *rapid.T) {
 		houseGenerator := rapid.StringMatching(`[1-9][0-2]?[АБ]?( с[12])?`)
 		houses := rapid.SliceOfN(houseGenerator, 0, 30).Draw(t, "houses")
 		requested := houseGenerator.Draw(t, "requested")
