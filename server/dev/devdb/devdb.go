@@ -47,16 +47,22 @@ func checkExists(ctx context.Context, connection *pgx.Conn, name string) (exists
 
 // connectToServer calls run with a connection to the maintenance database and the name of url's database.
 func connectToServer(ctx context.Context, url string, run func(connection *pgx.Conn, name string) error) error {
-	config, err := database.ParseURL(url)
+	connection, name, err := openMaintenanceConnection(ctx, url)
 	if err != nil {
 		return err
 	}
-	name := config.Database
-	config.Database = "postgres"
-	connection, err := pgx.ConnectConfig(ctx, config)
-	if err != nil {
-		return database.DescribeConnectError(config, err)
-	}
 	defer connection.Close(ctx)
 	return run(connection, name)
+}
+
+func openMaintenanceConnection(ctx context.Context, url string) (connection *pgx.Conn, name string, err error) {
+	config, err := database.ParseURL(url)
+	if err != nil {
+		return nil, "", err
+	}
+	name, config.Database = config.Database, "postgres"
+	if connection, err = pgx.ConnectConfig(ctx, config); err != nil {
+		return nil, "", database.DescribeConnectError(config, err)
+	}
+	return connection, name, nil
 }

@@ -48,8 +48,7 @@ func newDeployment(t *testing.T) *deployment {
 	t.Cleanup(smsGateway.Close)
 
 	d.environment = []string{
-		// The test database does not wait for the disk by default; a fault test needs durable commits.
-		"DATABASE_URL=" + strings.Replace(databaseURL, "synchronous_commit=off", "synchronous_commit=on", 1),
+		"DATABASE_URL=" + databaseURL,
 		"DATABASE_POOL_SIZE=3", "HTTP_ADDR=127.0.0.1:0",
 		"GEODATA_DIR=" + filepath.Dir(binaryPath), "UPLOAD_DIR=" + t.TempDir(), "CONSOLE_DIR=" + t.TempDir(),
 		"SESSION_SECRET=" + strings.Repeat("s", 32), "PHONE_HASH_SECRET=" + strings.Repeat("p", 32),

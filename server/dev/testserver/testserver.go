@@ -60,7 +60,7 @@ type Server struct {
 // Start starts a server that stops with the test. customize changes its options, such as an adapter.
 func Start(t testing.TB, customize ...func(*app.Options)) *Server {
 	t.Helper()
-	return start(t, CreateDatabase(t), clockwork.NewFakeClockAt(StartTime), t.TempDir(), customize)
+	return start(t, leaseDatabase(t), clockwork.NewFakeClockAt(StartTime), t.TempDir(), customize)
 }
 
 // StartPeer starts a second server on the same database, clock and upload directory.

@@ -42,8 +42,9 @@ func TestMalformedValuesGetAClientError(t *testing.T) {
 func TestExtremeValuesCauseNoServerError(t *testing.T) {
 	t.Parallel()
 	extreme := replacements{
-		fields:     []any{" ", specialCharacters, -1, 0.5, math.MaxInt32 + 1, math.MaxInt64},
-		parameters: []string{" ", specialCharacters, "-1", "NaN", "9223372036854775807", "MWU0MDA", "bnVsbA"},
+		fields:     []any{" ", specialCharacters, -1, 0, 0.5, 90, -180, math.MaxInt32 + 1, math.MaxInt64},
+		parameters: []string{" ", specialCharacters, "-1", "90", "-180", "NaN", "9223372036854775807", "MWU0MDA", "bnVsbA"},
+		bodies:     []string{"", "null", "{}"},
 	}
 
 	sendVariants(t, extreme, func(actualStatus int) bool { return actualStatus < http.StatusInternalServerError })
