@@ -9,7 +9,7 @@ import (
 	"porukam/server/internal/push"
 )
 
-// Service is the entry point of the package.
+// Service stores applications and licence photos, and applies operators' decisions to them.
 type Service struct {
 	DB              *database.DB
 	Clock           clockwork.Clock

@@ -1,14 +1,10 @@
 package driver
 
 import (
-	"bytes"
 	"context"
 	"crypto/rand"
 	"errors"
 	"fmt"
-	"image"
-	_ "image/jpeg" // Registers the format with image.DecodeConfig.
-	_ "image/png"  // Registers the format with image.DecodeConfig.
 	"io"
 	"mime"
 	"mime/multipart"
@@ -68,13 +64,13 @@ func describeFormError(err error) error {
 
 // SaveLicencePhoto stores a JPEG or PNG in place of the previous photo and submits the application.
 func (s *Service) SaveLicencePhoto(ctx context.Context, driverID uuid.UUID, content []byte) (api.DriverProfile, error) {
-	_, format, err := image.DecodeConfig(bytes.NewReader(content))
-	if err != nil || format != "jpeg" && format != "png" {
-		return api.DriverProfile{}, apperror.NewInvalidField(photoField, api.FieldErrorCodeNotAnImage, "photo must be a JPEG or PNG image", nil)
+	format, isComplete := detectImageFormat(content)
+	if !isComplete {
+		return api.DriverProfile{}, apperror.NewInvalidField(photoField, api.FieldErrorCodeNotAnImage, "photo must be a complete JPEG or PNG image", nil)
 	}
 	fileName := driverID.String() + photoNameSeparator + rand.Text() + "." + format
 
-	err = s.DB.Transact(ctx, func(tx *gorm.DB) error {
+	err := s.DB.Transact(ctx, func(tx *gorm.DB) error {
 		user, err := auth.LockUser(tx, driverID)
 		if err != nil {
 			return err

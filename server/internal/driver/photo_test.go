@@ -2,12 +2,14 @@ package driver_test
 
 import (
 	"bytes"
+	"encoding/binary"
 	"image"
 	"image/gif"
 	"image/jpeg"
 	"image/png"
 	"io"
 	"net/http"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -31,6 +33,13 @@ func encodeJPEG(t *testing.T) []byte {
 	var encoded bytes.Buffer
 	require.NoError(t, jpeg.Encode(&encoded, picture, nil))
 	return encoded.Bytes()
+}
+
+// encodeCameraJPEG embeds a thumbnail, which is a complete JPEG, in an APP1 segment.
+func encodeCameraJPEG(t *testing.T) []byte {
+	content := encodeJPEG(t)
+	segmentHeader := binary.BigEndian.AppendUint16([]byte{0xFF, 0xE1}, uint16(2+len(content)))
+	return slices.Concat(content[:2], segmentHeader, content, content[2:])
 }
 
 func readStoredPhoto(server *testserver.Server, driver *testserver.Client) (contentType string, content []byte) {
@@ -91,6 +100,22 @@ func TestFileOfAnotherTypeIsRefused(t *testing.T) {
 	}
 
 	assert.Empty(t, server.ListUploads())
+}
+
+func TestTruncatedImageIsRefused(t *testing.T) {
+	t.Parallel()
+	driver := testserver.Start(t).CreatePendingDriver()
+
+	for _, content := range [][]byte{encodePNG(t), encodeJPEG(t), encodeCameraJPEG(t)} {
+		driver.UploadLicencePhoto(content[:len(content)-2]).RequireFieldError("photo", api.FieldErrorCodeNotAnImage)
+	}
+}
+
+func TestJPEGWithAThumbnailAndATrailerIsAccepted(t *testing.T) {
+	t.Parallel()
+	driver := testserver.Start(t).CreatePendingDriver()
+
+	driver.UploadLicencePhoto(append(encodeCameraJPEG(t), "motion photo"...)).RequireSuccess()
 }
 
 func TestPhotoMayHaveAtMostFiveMegabytes(t *testing.T) {
