@@ -16,6 +16,7 @@ import (
 
 const (
 	uniqueViolationCode       = "23505"
+	tooManyConnectionsCode    = "53300"
 	operatorInterventionClass = "57"
 )
 
@@ -25,10 +26,10 @@ func IsUniqueViolation(err error, constraint string) bool {
 	return ok && pgError.Code == uniqueViolationCode && pgError.ConstraintName == constraint
 }
 
-// IsUnavailable reports whether err means that the database is down, restarting or too slow.
+// IsUnavailable reports whether err means that the database is down, restarting, out of connections or too slow.
 func IsUnavailable(err error) bool {
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok {
-		return strings.HasPrefix(pgError.Code, operatorInterventionClass)
+		return strings.HasPrefix(pgError.Code, operatorInterventionClass) || pgError.Code == tooManyConnectionsCode
 	}
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
 	_, isNetworkError := errors.AsType[*net.OpError](err)
