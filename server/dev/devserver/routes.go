@@ -39,11 +39,16 @@ func (s *Server) AdvanceClock(ctx context.Context, duration time.Duration) error
 	return job.RunOnce(ctx, s.Jobs)
 }
 
+// respondWithJSON answers 204 when handle returns no body.
 func respondWithJSON(handle func(c *gin.Context) (any, error)) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		body, err := handle(c)
 		if err != nil {
 			httpapi.AbortWithError(c, err)
+			return
+		}
+		if body == nil {
+			c.Status(http.StatusNoContent)
 			return
 		}
 		c.JSON(http.StatusOK, body)
@@ -59,10 +64,14 @@ func (s *Server) getLastSMS(c *gin.Context) (any, error) {
 		}
 	}
 	message, exists := s.SMS.FindLastSMS(phone)
-	if !exists {
+	switch {
+	case exists:
+		return message, nil
+	case phone == "":
+		return nil, nil // The preview polls this route, and a browser logs every 404.
+	default:
 		return nil, apperror.NewNotFound("message")
 	}
-	return message, nil
 }
 
 func listLogins(*gin.Context) (any, error) {
