@@ -38,12 +38,12 @@ type Service struct {
 // ListJobs returns the background jobs.
 func (s *Service) ListJobs() []job.Job {
 	// This job also runs without a provider, for card orders that were placed while there was one.
-	jobs := []job.Job{{Name: "charge-orders", Interval: time.Second, Run: s.chargeOrders}}
+	jobs := []job.Job{{Name: "charge_orders", Interval: time.Second, Run: s.chargeOrders}}
 	if s.Gateway == nil {
 		return jobs
 	}
 	return append(jobs,
-		job.Job{Name: "remove-cards-at-provider", Interval: 2 * time.Second, Run: s.removeAtProvider},
-		job.Job{Name: "delete-old-card-sessions", Interval: time.Hour, Run: s.deleteOldCardSessions},
+		job.Job{Name: "remove_cards_at_provider", Interval: 2 * time.Second, Run: s.removeAtProvider},
+		job.Job{Name: "delete_old_card_sessions", Interval: time.Hour, Run: s.deleteOldCardSessions},
 	)
 }
