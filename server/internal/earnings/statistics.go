@@ -57,6 +57,16 @@ func (s *Service) CountRides(tx *gorm.DB, driverID uuid.UUID) (int, error) {
 	return int(rideCount), err
 }
 
+// SumUnpaidEarnings returns what the service owes a user, plus the card fares that it has yet to charge.
+// It is one statement, because a charge moves a fare from the second sum to the first.
+func SumUnpaidEarnings(tx *gorm.DB, driverID uuid.UUID) (amount int, err error) {
+	err = tx.Raw(`
+		SELECT (SELECT coalesce(sum(owed_amount), 0) FROM driver_balances WHERE driver_id = ?)::bigint
+			+ (SELECT coalesce(sum(amount_due), 0) FROM orders WHERE driver_id = ? AND payment_status IN ('pending', 'due'))`,
+		driverID, driverID).Find(&amount).Error
+	return amount, err
+}
+
 // listMonthTotals returns monthDayCount days, oldest first and ending today.
 func (s *Service) listMonthTotals(db *gorm.DB, driver model.User) ([]dayTotals, error) {
 	driverCity, err := s.Cities.GetCity(db, driver.CityID)

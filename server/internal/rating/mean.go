@@ -20,14 +20,24 @@ const (
 	minAcceptableRating  = 4.0
 )
 
+type lockedDriver struct {
+	profile   model.DriverProfile
+	isDeleted bool
+}
+
+// lockDriver waits for other ratings of the driver and for a deletion, which all lock the profile.
+func lockDriver(tx *gorm.DB, driverID uuid.UUID) (driver lockedDriver, err error) {
+	if err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&driver.profile, driverID).Error; err != nil {
+		return driver, err
+	}
+	err = tx.Model(&model.User{}).Where("id = ?", driverID).Pluck("deleted", &driver.isDeleted).Error
+	return driver, err
+}
+
 // updateDriverRating recomputes the mean after tx has inserted a rating. The operators get one mail
 // when the driver falls below minAcceptableRating, and the flag clears when the mean recovers.
-func (s *Service) updateDriverRating(tx *gorm.DB, driverID uuid.UUID) error {
-	// With the profile locked first, the mean includes every rating that committed earlier.
-	var profile model.DriverProfile
-	if err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&profile, driverID).Error; err != nil {
-		return err
-	}
+func (s *Service) updateDriverRating(tx *gorm.DB, driver lockedDriver) error {
+	profile, driverID := driver.profile, driver.profile.UserID
 	err := tx.Raw(`
 		SELECT round(avg(stars), 2)::float8
 		FROM (SELECT stars FROM ratings WHERE driver_id = ? ORDER BY id DESC LIMIT ?) AS latest`,
@@ -38,7 +48,7 @@ func (s *Service) updateDriverRating(tx *gorm.DB, driverID uuid.UUID) error {
 
 	wasFlagged := profile.IsFlagged
 	profile.RatingCount++
-	profile.IsFlagged = profile.RatingCount >= minRatingCountToFlag && profile.Rating < minAcceptableRating
+	profile.IsFlagged = !driver.isDeleted && profile.RatingCount >= minRatingCountToFlag && profile.Rating < minAcceptableRating
 	if err := tx.Select("rating", "rating_count", "is_flagged").Updates(&profile).Error; err != nil {
 		return err
 	}

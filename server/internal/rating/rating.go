@@ -11,6 +11,7 @@ import (
 
 	"porukam/server/api"
 	"porukam/server/internal/apperror"
+	"porukam/server/internal/auth"
 	"porukam/server/internal/database"
 	"porukam/server/internal/model"
 	"porukam/server/internal/order"
@@ -36,10 +37,17 @@ func (s *Service) RateOrder(ctx context.Context, passengerID, orderID uuid.UUID,
 			return err
 		}
 		rating.DriverID, rating.CityID = *rated.DriverID, rated.CityID
+		driver, err := lockDriver(tx, rating.DriverID)
+		if err != nil {
+			return err
+		}
+		if driver.isDeleted {
+			rating.Comment = nil // Deletion has wiped the other comments about this driver.
+		}
 		if err := tx.Create(&rating).Error; err != nil {
 			return err
 		}
-		if err := s.updateDriverRating(tx, rating.DriverID); err != nil {
+		if err := s.updateDriverRating(tx, driver); err != nil {
 			return err
 		}
 		return s.Orders.SaveOrder(tx, rated, model.TimelineEntry{Kind: api.TimelineKindRated, Actor: api.ActorPassenger, Amount: &rating.Stars})
@@ -50,6 +58,9 @@ func (s *Service) RateOrder(ctx context.Context, passengerID, orderID uuid.UUID,
 }
 
 func (s *Service) lockRateableOrder(tx *gorm.DB, passengerID, orderID uuid.UUID) (*model.Order, error) {
+	if _, err := auth.LockUser(tx, passengerID); err != nil {
+		return nil, err
+	}
 	locked, err := order.LockOrder(tx, orderID)
 	if err != nil {
 		return nil, err

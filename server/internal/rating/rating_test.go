@@ -12,6 +12,7 @@ import (
 
 	"porukam/server/api"
 	"porukam/server/dev/testserver"
+	"porukam/server/internal/apperror"
 	"porukam/server/internal/model"
 )
 
@@ -199,4 +200,35 @@ func TestFlagClearsWhenTheMeanReturnsToFour(t *testing.T) {
 	f.rate(5).RequireSuccess()
 
 	assert.False(t, f.isFlagged())
+}
+
+func TestDeletedDriverIsNotFlagged(t *testing.T) {
+	t.Parallel()
+	f := startWithRide(t)
+	f.rateNewOrders(19, 3)
+	f.driver.Delete("/me").RequireSuccess()
+
+	f.rate(3).RequireSuccess()
+
+	assert.False(t, f.isFlagged())
+}
+
+func TestCommentAboutADeletedDriverIsNotStored(t *testing.T) {
+	t.Parallel()
+	f := startWithRide(t)
+	f.driver.Delete("/me").RequireSuccess()
+
+	f.passenger.RateOrder(f.order, api.RatingRequest{Stars: 5, Comment: new("Спасибо, Сергей")}).RequireSuccess()
+
+	assert.Nil(t, f.passenger.GetOrder(f.order.ID).Rating.Comment)
+}
+
+func TestRequestAuthenticatedBeforeDeletionStoresNoRating(t *testing.T) {
+	t.Parallel()
+	f := startWithRide(t)
+	f.passenger.Delete("/me").RequireSuccess()
+
+	_, err := f.server.Ratings.RateOrder(t.Context(), f.passenger.User.ID, f.order.ID, api.RatingRequest{Stars: 5, Comment: new("Это Ольга")})
+
+	assert.True(t, apperror.HasCode(err, api.ErrorCodeUnauthorized), "%v", err)
 }

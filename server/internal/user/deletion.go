@@ -8,8 +8,10 @@ import (
 
 	"porukam/server/api"
 	"porukam/server/internal/auth"
+	"porukam/server/internal/earnings"
 	"porukam/server/internal/idempotency"
 	"porukam/server/internal/model"
+	"porukam/server/internal/operator"
 	"porukam/server/internal/rating"
 )
 
@@ -19,8 +21,8 @@ func (s *Service) PreviewDeletion(ctx context.Context, userID uuid.UUID) (api.De
 	if err != nil {
 		return api.DeletionPreview{}, err
 	}
-	owedAmount, err := s.Earnings.GetOwedAmount(s.DB.WithContext(ctx), userID)
-	return api.DeletionPreview{BonusBalance: credit.BonusBalance, UnpaidEarnings: owedAmount}, err
+	unpaidEarnings, err := earnings.SumUnpaidEarnings(s.DB.WithContext(ctx), userID)
+	return api.DeletionPreview{BonusBalance: credit.BonusBalance, UnpaidEarnings: unpaidEarnings}, err
 }
 
 // DeleteUser wipes the user's personal data in one transaction. The anonymous row, with the keyed
@@ -37,6 +39,7 @@ func (s *Service) DeleteUser(ctx context.Context, userID uuid.UUID) error {
 			s.Drivers.AnonymizeProfile,
 			s.Payments.RemoveUserCards,
 			rating.WipeComments,
+			operator.WipeAuditReasons,
 			deleteSavedPlaces,
 			anonymizeUserRow,
 		}

@@ -29,6 +29,19 @@ func TestPreviewNamesTheBonusAndTheUnpaidEarnings(t *testing.T) {
 	assert.Equal(t, api.DeletionPreview{UnpaidEarnings: 50}, previewDeletion(driver))
 }
 
+func TestPreviewIncludesACardFareThatIsNotChargedYet(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	passenger, driver := server.CreatePassenger(), server.CreateApprovedDriver()
+	passenger.LinkCard(fakebank.DeclineToken)
+
+	server.CompleteRide(passenger, driver, testserver.NewCardOrderRequest(300))
+
+	assert.Equal(t, 300, previewDeletion(driver).UnpaidEarnings, "pending")
+	server.RunJobs()
+	assert.Equal(t, 300, previewDeletion(driver).UnpaidEarnings, "due")
+}
+
 func TestDeletionRefusesEveryTokenAndSocket(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)

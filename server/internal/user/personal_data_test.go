@@ -64,11 +64,15 @@ func startAfterRide(t *testing.T) (server *testserver.Server, passengerData, dri
 	passenger := signUpBySMS(server, messages, "+79205553344", signUp)
 	passenger.Put("/places/saved/home", api.Place{Label: "Дачная улица, 7", Lat: 54.61234, Lon: 39.71234}).RequireSuccess()
 	passenger.LinkCard(fakebank.ApproveToken)
+	operator := server.CreateOperator()
+	stuckOrder := server.AssignOrder(passenger, driver, testserver.NewOrderRequest(300))
+	operator.Post("/operator/orders/"+stuckOrder.ID.String()+"/close", api.ReasonRequest{Reason: "Евграф и Аграфена не отвечают"}).RequireSuccess()
 
 	request := testserver.NewCardOrderRequest(300)
 	request.Comment, request.EntranceNumber = new("Домофон сломан"), new("7-й")
 	order := server.CompleteRide(passenger, driver, request)
 	passenger.RateOrder(order, api.RatingRequest{Stars: 5, Comment: new("Довёз до калитки")}).RequireSuccess()
+	operator.Post("/operator/drivers/"+driver.User.ID.String()+"/suspend", api.ReasonRequest{Reason: "Номер Х987ХХ62 не читается"}).RequireSuccess()
 	server.RunJobs()
 
 	passengerTexts := []string{
