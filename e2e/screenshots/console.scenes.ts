@@ -20,8 +20,9 @@ const TEXTS = { en, ru };
 scene.use({ sizes: [[DESKTOP_SIZE, { width: 820, height: 1100 }], { scope: 'test' }] });
 
 async function openPage(page: Page, path: string) {
-  await page.goto(`/console/${path}`, { waitUntil: 'networkidle' });
+  await page.goto(`/console/${path}`);
   await page.getByRole('heading', { level: 1 }).waitFor();
+  await expect(page.locator('[role=status][aria-label]')).toHaveCount(0);
 }
 
 scene('sign-in and list states', async ({ backend, page, capture, language }) => {
@@ -52,7 +53,10 @@ scene('sign-in and list states', async ({ backend, page, capture, language }) =>
 
 scene('pages', async ({ backend, page, capture, language }) => {
   const { common, drivers, orders, payouts, cities } = TEXTS[language];
-  const { flaggedDriver, disputedOrder, activeOrder } = await createConsoleData(backend);
+  const { flaggedDriver, disputedOrder, activeOrder } = await createConsoleData(
+    backend,
+    page.request,
+  );
   await openConsole(page, backend);
   for (const section of ['', 'drivers/', 'ratings/', 'orders/', 'approvals/']) {
     await openPage(page, section);

@@ -1,8 +1,10 @@
-import { expect } from '@playwright/test';
+import { expect, type APIRequestContext } from '@playwright/test';
+import type { OperatorDriverPage } from '@porukam/api';
 
 import { readBody } from './api-client';
 import type { Actor, Backend } from './backend';
 import { linkCard } from './cards';
+import { getOperatorCredentials } from './console-steps';
 import {
   acceptOffer,
   advanceTrip,
@@ -109,11 +111,27 @@ async function createDisputedRide(backend: Backend, inviter: Actor, otherDriver:
   return order;
 }
 
+/** Returns the drawn licence of the seeded applicant. The default test photo is one pixel. */
+async function fetchSamplePhoto(backend: Backend, request: APIRequestContext) {
+  await request.post('/operator/session', { data: await getOperatorCredentials(backend) });
+  const response = await request.get('/operator/drivers?filter=application');
+  const { items }: OperatorDriverPage = await response.json();
+  const photo = await request.get(`/operator/drivers/${items[0]?.profile.userId}/licence-photo`);
+  return new Blob([new Uint8Array(await photo.body())]);
+}
+
 /** Fills every page of the console. */
-export async function createConsoleData(backend: Backend) {
+export async function createConsoleData(backend: Backend, request: APIRequestContext) {
+  const form = new FormData();
+  form.append('photo', await fetchSamplePhoto(backend, request), 'licence.png');
+  const upload = { body: { photo: '' }, bodySerializer: () => form };
   const drivers: Actor[] = [];
   for (const options of DRIVERS) {
-    drivers.push(await backend.createDriver(options));
+    const driver = await backend.createDriver({ ...options, stage: 'pending' });
+    await readBody(driver.api.PUT('/driver/profile/licence-photo', upload));
+    await backend.approveDriver(driver);
+    await backend.setOnline(driver);
+    drivers.push(driver);
   }
   const [flaggedDriver, secondDriver, thirdDriver] = drivers as [Actor, Actor, Actor];
   await createWeekOfRides(backend, drivers);

@@ -33,15 +33,15 @@ CREATE TABLE order_summaries (
     date                  date NOT NULL,
     order_count           integer NOT NULL,
     matched_count         integer NOT NULL,
-    -- Order counts by the whole seconds until the first offer, from which the median of any period follows.
-    first_offer_histogram json,
+    -- Pairs of whole seconds until the first offer and an order count, from which the median of any period follows.
+    first_offer_histogram integer[][],
     PRIMARY KEY (city_id, date)
 );
 
 -- The same rows, computed for the days after each city's last stored day.
 CREATE VIEW live_order_summaries AS
 SELECT cities.id AS city_id, date, sum(order_count)::integer AS order_count, sum(matched_count)::integer AS matched_count,
-    json_object_agg(first_offer_s, order_count) FILTER (WHERE first_offer_s IS NOT NULL) AS first_offer_histogram
+    array_agg(ARRAY[first_offer_s, order_count::integer]) FILTER (WHERE first_offer_s IS NOT NULL) AS first_offer_histogram
 FROM cities, LATERAL (
     SELECT (created_at AT TIME ZONE cities.time_zone)::date AS date,
         round(date_part('epoch', first_offer_at - created_at))::integer AS first_offer_s,
@@ -54,10 +54,16 @@ FROM cities, LATERAL (
 ) AS buckets
 GROUP BY cities.id, date;
 
--- The driver search and the payout report read every driver's user, which this index answers without the table.
-CREATE INDEX users_contacts ON users (id) INCLUDE (name, phone, city_id, deleted);
+-- Every user who is or was a driver. The driver search and the payout report read all of them, and this view
+-- spares them a scan of the passengers. OFFSET makes PostgreSQL read the index once instead of once per driver.
+CREATE INDEX users_drivers ON users (id) INCLUDE (name, phone, city_id, deleted) WHERE role = 'driver';
+CREATE VIEW driver_users AS
+(SELECT id, name, phone, city_id, deleted FROM users WHERE role = 'driver' OFFSET 0)
+UNION ALL
+SELECT id, name, phone, city_id, deleted FROM users
+WHERE id = ANY (ARRAY(SELECT user_id FROM driver_profiles EXCEPT SELECT id FROM users WHERE role = 'driver'));
+
 CREATE INDEX users_phone ON users (phone);
-CREATE INDEX driver_profiles_submitted_at ON driver_profiles (submitted_at, user_id);
 CREATE INDEX orders_by_city ON orders (city_id, created_at, number);
 CREATE INDEX orders_by_status ON orders (status, created_at, number);
 CREATE INDEX orders_created_at ON orders (created_at, number);
@@ -65,5 +71,4 @@ CREATE INDEX orders_reported ON orders (non_payment_reported_at) WHERE non_payme
 CREATE INDEX orders_discounted ON orders (passenger_id, driver_id) INCLUDE (id) WHERE discount > 0;
 CREATE INDEX ratings_by_stars ON ratings (stars, id);
 CREATE INDEX ratings_by_city ON ratings (city_id, id);
-CREATE INDEX driver_balances_owed_amount ON driver_balances (owed_amount, driver_id);
 CREATE INDEX ratings_by_city_and_stars ON ratings (city_id, stars, id);

@@ -104,8 +104,7 @@ func (s *Service) ListAllBalances(ctx context.Context, cityID *string) ([]api.Dr
 // queryBalances selects the drivers to be paid. Deleting an account forfeits its balance.
 func (s *Service) queryBalances(ctx context.Context, cityID *string) *gorm.DB {
 	query := s.DB.WithContext(ctx).Table("driver_balances").
-		// LIMIT makes PostgreSQL look each driver up in the index users_contacts, instead of scanning every passenger too.
-		Joins("CROSS JOIN LATERAL (SELECT name, phone, city_id, deleted FROM users WHERE id = driver_id LIMIT 1) AS users").
+		Joins("JOIN driver_users AS users ON users.id = driver_id").
 		Where("owed_amount > 0 AND NOT users.deleted")
 	if cityID != nil {
 		query = query.Where("city_id = ?", *cityID)

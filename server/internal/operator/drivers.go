@@ -104,8 +104,7 @@ func (s *Service) GetDriver(ctx context.Context, driverID uuid.UUID) (api.Operat
 func (s *Service) queryDrivers(ctx context.Context) *gorm.DB {
 	return s.DB.WithContext(ctx).Table("driver_profiles").
 		Select("driver_profiles.*, name, phone, users.city_id, deleted, last_seen_at, coalesce("+onlineCondition+", false) AS is_online", s.Orders.GetStalenessCutoff()).
-		// LIMIT makes PostgreSQL look each driver up in the index users_contacts, without reading the users table.
-		Joins("CROSS JOIN LATERAL (SELECT name, phone, city_id, deleted FROM users WHERE id = user_id LIMIT 1) AS users").
+		Joins("JOIN driver_users AS users ON users.id = user_id").
 		Joins("LEFT JOIN driver_presences ON driver_id = user_id")
 }
 

@@ -109,6 +109,16 @@ func TestDeletedDriverIsUnlistedAndStillHasAPage(t *testing.T) {
 	assert.True(t, c.getDriver(driver).Driver.Deleted)
 }
 
+func TestFormerDriverIsStillListed(t *testing.T) {
+	t.Parallel()
+	c := startConsole(t)
+	driver := c.CreateApprovedDriver()
+
+	driver.Patch("/me", api.UserUpdate{Role: new(api.RolePassenger)}).RequireSuccess()
+
+	assert.Equal(t, listUserIDs(driver), c.listDriverIDs(""))
+}
+
 func TestLicencePhotoIsServedAsAnImage(t *testing.T) {
 	t.Parallel()
 	c := startConsole(t)

@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"context"
 	"encoding/csv"
-	"fmt"
 	"strconv"
 	"strings"
 	"time"
@@ -88,5 +87,5 @@ func escapeFormula(text string) string {
 
 // formatNationalPhone turns +79000000001, which a spreadsheet would show as 7,9E+10, into 8 (900) 000-00-01.
 func formatNationalPhone(phone string) string {
-	return fmt.Sprintf("8 (%s) %s-%s-%s", phone[2:5], phone[5:8], phone[8:10], phone[10:])
+	return "8 (" + phone[2:5] + ") " + phone[5:8] + "-" + phone[8:10] + "-" + phone[10:]
 }

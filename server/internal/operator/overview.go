@@ -2,8 +2,6 @@ package operator
 
 import (
 	"context"
-	"maps"
-	"slices"
 	"time"
 
 	"github.com/oapi-codegen/runtime/types"
@@ -24,7 +22,7 @@ type orderSummary struct {
 	Date                time.Time
 	OrderCount          int
 	MatchedCount        int
-	FirstOfferHistogram map[int]int `gorm:"serializer:json"`
+	FirstOfferHistogram histogram
 }
 
 // GetOverview returns the figures of the last dayCount days, today included. A nil cityID means all cities.
@@ -109,30 +107,15 @@ func (s *Service) loadSummaries(ctx context.Context, firstDate time.Time) (map[s
 }
 
 func calculateFigures(summaries []orderSummary, onlineDriverCount int) api.OverviewFigures {
-	figures, histogram := api.OverviewFigures{OnlineDriverCount: onlineDriverCount}, map[int]int{}
+	figures := api.OverviewFigures{OnlineDriverCount: onlineDriverCount}
+	var histograms []histogram
 	for _, summary := range summaries {
 		figures.OrderCount += summary.OrderCount
 		figures.MatchedCount += summary.MatchedCount
-		for firstOfferS, orderCount := range summary.FirstOfferHistogram {
-			histogram[firstOfferS] += orderCount
-		}
+		histograms = append(histograms, summary.FirstOfferHistogram)
 	}
-	figures.MedianFirstOfferS = calculateMedian(histogram)
+	figures.MedianFirstOfferS = calculateMedian(histograms)
 	return figures
-}
-
-// calculateMedian returns the lower median of a histogram, or nil for an empty one.
-func calculateMedian(countsByValue map[int]int) *float64 {
-	var totalCount, runningCount int
-	for _, count := range countsByValue {
-		totalCount += count
-	}
-	for _, value := range slices.Sorted(maps.Keys(countsByValue)) {
-		if runningCount += countsByValue[value]; 2*runningCount >= totalCount {
-			return new(float64(value))
-		}
-	}
-	return nil
 }
 
 // addToDays counts the new day of a city that is already past midnight towards the last of days.

@@ -63,7 +63,6 @@
 @layer base {
   html {
     color-scheme: light dark;
-    scrollbar-gutter: stable;
     @apply bg-page;
   }
   body {

@@ -52,7 +52,7 @@ export function SegmentedFilter({ name, label, value = '', options }: FilterProp
           type="button"
           aria-pressed={option.value === value}
           onClick={() => setFilter(name, String(option.value))}
-          className="flex h-8 items-center gap-1 rounded-[7px] px-3 font-medium whitespace-nowrap text-secondary transition-colors hover:text-text focus-visible:outline-offset-0 aria-pressed:bg-surface aria-pressed:text-text aria-pressed:shadow-xs"
+          className="flex h-8 items-center gap-1 rounded-[7px] px-3 font-medium whitespace-nowrap text-secondary transition-colors hover:text-text focus-visible:outline-offset-0 aria-pressed:bg-surface aria-pressed:text-text aria-pressed:shadow-xs dark:aria-pressed:bg-secondary/25"
         >
           {option.label}
         </button>

@@ -24,9 +24,9 @@ type PersonProps = { name: string; phone?: string; href?: string; hasAvatar?: bo
 export function Person({ name, phone, href, hasAvatar }: PersonProps) {
   const displayedName = useFormatters().formatPersonName(name);
   return (
-    <div className="flex min-w-0 items-center gap-3">
+    <div className="flex items-center gap-3">
       {hasAvatar && <Avatar name={name} />}
-      <div className="grid max-w-56 justify-items-start *:max-w-full *:truncate">
+      <div className="grid w-max max-w-44 justify-items-start *:max-w-full *:truncate">
         {href ? (
           <Link href={href} prefetch={false} title={displayedName} className="link">
             {displayedName}

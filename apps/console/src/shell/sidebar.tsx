@@ -60,11 +60,11 @@ export function Sidebar({ operator }: { operator: Operator }) {
       </nav>
       <div className="flex gap-2 lg:flex-col">
         <LanguageSwitch className={ITEM_CLASSES} />
-        <div className="flex items-center gap-3 border-on-sidebar/15 lg:border-t lg:pt-3 lg:pl-2">
+        <div className="flex items-center border-on-sidebar/15 lg:border-t lg:pt-3 lg:pl-2">
           <div className="flex min-w-0 grow items-center gap-3 max-lg:hidden">
             <Avatar name={operator.name} />
             <div className="min-w-0">
-              <p className="truncate font-semibold">{operator.name}</p>
+              <p className="line-clamp-2 text-caption font-semibold">{operator.name}</p>
               <p className="truncate text-xs text-on-sidebar/70">{operator.login}</p>
             </div>
           </div>

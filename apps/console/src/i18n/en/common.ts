@@ -65,7 +65,7 @@ export const common = {
 export const signIn = {
   title: 'Sign in',
   subtitle: 'Use the account that your administrator created.',
-  tagline: 'Passengers name the price. You keep the rides safe.',
+  tagline: 'Passengers name the price. You\u00A0keep the rides safe.',
   login: 'Login',
   password: 'Password',
   submit: 'Sign in',

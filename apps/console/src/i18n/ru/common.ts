@@ -66,7 +66,7 @@ export const common: typeof en.common = {
 export const signIn: typeof en.signIn = {
   title: 'Вход',
   subtitle: 'Войдите с учётной записью, которую выдал администратор.',
-  tagline: 'Пассажир называет цену. Вы следите за порядком.',
+  tagline: 'Пассажир называет цену. Вы\u00A0следите за порядком.',
   login: 'Логин',
   password: 'Пароль',
   submit: 'Войти',

@@ -58,7 +58,7 @@ export function DriverRatings({
               >
                 {stars}
                 <StarIcon />
-                <ShareBar part={count} total={ratingCount} colorClass="bg-star" />
+                <ShareBar part={count} total={Math.max(...starCounts)} colorClass="bg-star" />
                 <span className="w-9 text-right text-secondary">{formatNumber(count)}</span>
               </Link>
             );

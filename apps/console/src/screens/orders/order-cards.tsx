@@ -36,7 +36,7 @@ export function RouteCard({ order }: { order: Order }) {
   );
 }
 
-export function PartiesCard({
+export function PartyCards({
   summary,
   driver,
 }: {
@@ -88,7 +88,8 @@ export function PaymentCard({ order }: { order: Order }) {
   const { formatPrice } = useFormatters();
   const { paymentMethod, paymentStatus, payment, discount, bonusSpent, finalPrice, amountDue } =
     order;
-  const statusBadge = paymentStatus && (
+  // The switch to cash marks an order as paid, which a non-payment report disputes.
+  const statusBadge = paymentStatus && !order.isNonPaymentReported && (
     <Badge tone={PAYMENT_TONES[paymentStatus]}>
       {t(`orders.paymentStatuses.${paymentStatus}`)}
     </Badge>

@@ -14,7 +14,7 @@ import { useUrlState } from '../../lib/use-url-state';
 import { closeOrder } from '../../queries/actions';
 import { useCityLookup } from '../../queries/cities';
 import { useOrder } from '../../queries/reports';
-import { PartiesCard, PaymentCard, RouteCard } from './order-cards';
+import { PartyCards, PaymentCard, RouteCard } from './order-cards';
 import { OrderStatusBadge } from './order-cells';
 import { OrderTimeline } from './order-timeline';
 
@@ -59,7 +59,7 @@ function OrderDetail({ summary, order, timeline, auditLog }: OperatorOrderDetail
         aside={
           <>
             <RouteCard order={order} />
-            <PartiesCard summary={summary} driver={order.driver} />
+            <PartyCards summary={summary} driver={order.driver} />
             <PaymentCard order={order} />
           </>
         }

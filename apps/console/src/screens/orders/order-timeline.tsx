@@ -82,8 +82,8 @@ function TimelineItem({
     : KIND_MARKS[kind];
   const date = formatDate(createdAt, timeZone);
   const notes = [
-    t(`orders.actors.${actor}`),
-    driverName !== undefined && formatPersonName(driverName),
+    (actor !== 'driver' || driverName === undefined) && t(`orders.actors.${actor}`),
+    driverName !== undefined && `${t('common.driver')}: ${formatPersonName(driverName)}`,
     status === 'cancelled' && order.cancelReason && t(`orders.cancelReasons.${order.cancelReason}`),
   ];
 

@@ -90,7 +90,7 @@ function RatingTable({ ratings }: { ratings: OperatorRating[] }) {
       renderCell({ rating, driverName }) {
         const label = t('ratings.driverRatings', { name: formatPersonName(driverName) });
         return (
-          <div className="flex w-max items-center gap-1">
+          <div className="flex items-center justify-between gap-1">
             <Person name={driverName} href={getDriverRoute(rating.driverId)} />
             <Button
               variant="quiet"
