@@ -1407,7 +1407,6 @@ components:
         - phone_already_used
         - invalid_plate
         - invalid_licence_no
-        - plate_taken
         - not_an_image
         - file_too_large
         - off_road

@@ -72,7 +72,6 @@ export const errors = {
     phone_already_used: 'This number has had an account before, so it gets no discount',
     invalid_plate: 'Enter the plate as А123ВС62 or АВ12362',
     invalid_licence_no: 'Enter the 10 characters of the licence number',
-    plate_taken: 'Another driver has registered this plate',
     not_an_image: 'Choose a JPEG or PNG photo',
     file_too_large: 'The photo is too large. The limit is {{maxMb}}\u00A0MB.',
     off_road: 'There is no road near this point. Move it closer to one.',

@@ -75,7 +75,6 @@ export const errors: Translation<typeof english> = {
     phone_already_used: 'На этот номер уже был аккаунт, поэтому скидка недоступна',
     invalid_plate: 'Введите номер в виде А123ВС62 или АВ12362',
     invalid_licence_no: 'Введите 10 знаков номера удостоверения',
-    plate_taken: 'Этот номер указал другой водитель',
     not_an_image: 'Выберите фото в формате JPEG или PNG',
     file_too_large: 'Фото слишком большое. Максимум — {{maxMb}}\u00A0МБ.',
     off_road: 'Рядом с этой точкой нет дороги. Передвиньте её ближе.',
