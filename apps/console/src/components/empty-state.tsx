@@ -19,7 +19,7 @@ export function EmptyState({
         <Icon size={26} />
       </span>
       <p className="mt-4 text-base font-semibold">{title}</p>
-      <p className="mt-1 max-w-sm text-secondary">{hint}</p>
+      <p className="mt-1 max-w-sm text-balance text-secondary">{hint}</p>
       {children && <div className="mt-5">{children}</div>}
     </div>
   );

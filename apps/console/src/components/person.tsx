@@ -26,7 +26,7 @@ export function Person({ name, phone, href, hasAvatar }: PersonProps) {
   return (
     <div className="flex items-center gap-3">
       {hasAvatar && <Avatar name={name} />}
-      <div className="grid w-max max-w-44 justify-items-start *:max-w-full *:truncate">
+      <div className="grid w-max max-w-36 justify-items-start xl:max-w-44 *:max-w-full *:truncate">
         {href ? (
           <Link href={href} prefetch={false} title={displayedName} className="link">
             {displayedName}

@@ -19,9 +19,9 @@ type TableProps<Row> = {
 export function Table<Row>({ label, columns, rows, getKey }: TableProps<Row>) {
   const getCellClasses = ({ isRightAligned, isFlexible }: Column<Row>) =>
     clsx(
-      'px-3 first:pl-5 last:pr-5',
+      'px-2 first:pl-5 last:pr-5 xl:px-3',
       isRightAligned ? 'text-right tabular-nums' : 'text-left',
-      isFlexible ? 'w-full max-w-0 min-w-48' : 'whitespace-nowrap',
+      isFlexible ? 'w-full max-w-0 min-w-40' : 'whitespace-nowrap',
     );
 
   return (

@@ -105,7 +105,7 @@ function SectionLink({ name, icon: Icon, counter }: Section) {
         'aria-[current]:bg-on-sidebar/14 aria-[current]:text-on-sidebar',
       )}
     >
-      <Icon size={18} className={clsx(isCurrent && 'text-highlight')} />
+      <Icon size={18} className={clsx('max-lg:hidden', isCurrent && 'text-highlight')} />
       <span className="grow">{t(`${name}.title`)}</span>
       {counter && Boolean(count) && (
         <span
