@@ -7,8 +7,10 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"porukam/server/api"
+	"porukam/server/dev/apiclient"
 	"porukam/server/dev/testserver"
 	"porukam/server/internal/app"
 	"porukam/server/internal/auth"
@@ -93,6 +95,23 @@ func TestIPAddressGetsALimitedNumberOfVerifications(t *testing.T) {
 	actual := countOutcomes(151, func() testserver.Response { return verifyCode(server, phone, "000000") })
 
 	assert.Equal(t, map[string]int{"code_expired": 150, "Too Many Requests": 1}, actual)
+}
+
+func TestForwardedAddressCountsOnlyFromATrustedProxy(t *testing.T) {
+	t.Parallel()
+	const forwardedIP = "192.0.2.1"
+
+	for expectedSubject, trustedProxies := range map[string][]string{"127.0.0.1": nil, forwardedIP: {"127.0.0.1"}} {
+		server := testserver.Start(t, enableIPLimit, func(options *app.Options) { options.HTTP.TrustedProxies = trustedProxies })
+
+		server.NewClient("").Send(apiclient.Request{
+			Method: http.MethodPost, Path: "/auth/code", Body: api.SignInCodeRequest{Phone: phone}, Header: http.Header{"X-Forwarded-For": {forwardedIP}},
+		}).RequireSuccess()
+
+		var actualSubject string
+		require.NoError(t, server.DB.Pool.QueryRow("SELECT subject FROM attempt_counters WHERE limit_name = 'code_ip'").Scan(&actualSubject))
+		assert.Equal(t, expectedSubject, actualSubject)
+	}
 }
 
 func TestSMSFailureUsesNoLimitOfThePhone(t *testing.T) {
