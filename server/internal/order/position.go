@@ -49,7 +49,7 @@ func (b *positionBuffer) takeReports() []positionReport {
 }
 
 // RecordPosition buffers a position from any user's socket. It is stored only for a driver who is online or on a trip.
-func (s *Service) RecordPosition(_ context.Context, driverID uuid.UUID, position api.Position) {
+func (s *Service) RecordPosition(driverID uuid.UUID, position api.Position) {
 	s.positions.addReport(positionReport{driverID, position, s.getTime()})
 }
 

@@ -48,7 +48,7 @@ func TestPositionOfAnOfflineDriverIsNotStored(t *testing.T) {
 func TestPingOfAPassengerIsIgnored(t *testing.T) {
 	f := startFixture(t)
 
-	f.Orders.RecordPosition(t.Context(), f.passenger.User.ID, api.Position{Lat: testserver.Pickup.Lat, Lon: testserver.Pickup.Lon})
+	f.Orders.RecordPosition(f.passenger.User.ID, api.Position{Lat: testserver.Pickup.Lat, Lon: testserver.Pickup.Lon})
 	f.RunJobs()
 
 	assert.Equal(t, 1, listNearbyDrivers(f).DriverCount)
@@ -56,7 +56,7 @@ func TestPingOfAPassengerIsIgnored(t *testing.T) {
 
 func TestBufferedPingDoesNotReplaceANewerPosition(t *testing.T) {
 	f := startFixture(t)
-	f.Orders.RecordPosition(t.Context(), f.driver.User.ID, api.Position{Lat: 50, Lon: 40})
+	f.Orders.RecordPosition(f.driver.User.ID, api.Position{Lat: 50, Lon: 40})
 	f.Clock.Advance(time.Second)
 	reportPosition(f.driver, testserver.Dropoff)
 

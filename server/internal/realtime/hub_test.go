@@ -126,6 +126,7 @@ func TestMalformedEventDisconnects(t *testing.T) {
 		"missing longitude":     {"driver:ping", map[string]any{"lat": 54}},
 		"latitude is text":      {"driver:ping", map[string]any{"lat": "54", "lon": 39}},
 		"latitude out of range": {"driver:ping", api.Position{Lat: 91}},
+		"negative heading":      {"driver:ping", api.Position{Lat: 54, Lon: 39, Heading: new(-1.0)}},
 		"oversized payload":     {"driver:ping", map[string]any{"lat": 54, "lon": 39, "padding": strings.Repeat("x", 3000)}},
 	}
 	for name, arguments := range cases {

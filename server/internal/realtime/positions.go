@@ -1,8 +1,6 @@
 package realtime
 
 import (
-	"context"
-
 	"github.com/google/uuid"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"golang.org/x/time/rate"
@@ -26,22 +24,30 @@ func (h *Hub) receivePositions(client *socket.Socket, userID uuid.UUID) {
 			client.Disconnect(true)
 			return
 		}
-		h.orders.RecordPosition(context.Background(), userID, position)
+		h.orders.RecordPosition(userID, position)
 	})
 }
 
-// parsePing takes an event's name and arguments.
+// parsePing takes an event's name and arguments. It reads the ranges from the Position schema itself,
+// because the generic validator costs more than the rest of a ping.
 func parsePing(args []any) (api.Position, bool) {
 	if len(args) < 2 || args[0] != pingEventName {
 		return api.Position{}, false
 	}
-	payload, isObject := args[1].(map[string]any)
-	if !isObject || api.GetSchema("Position").VisitJSON(payload) != nil {
-		return api.Position{}, false
+	payload, _ := args[1].(map[string]any)
+	lat, isLatValid := readCoordinate(payload, "lat")
+	lon, isLonValid := readCoordinate(payload, "lon")
+	position := api.Position{Lat: lat, Lon: lon}
+	if _, hasHeading := payload["heading"]; !hasHeading {
+		return position, isLatValid && isLonValid
 	}
-	position := api.Position{Lat: payload["lat"].(float64), Lon: payload["lon"].(float64)}
-	if heading, hasHeading := payload["heading"].(float64); hasHeading {
-		position.Heading = &heading
-	}
-	return position, true
+	heading, isHeadingValid := readCoordinate(payload, "heading")
+	position.Heading = &heading
+	return position, isLatValid && isLonValid && isHeadingValid
+}
+
+func readCoordinate(payload map[string]any, name string) (value float64, isValid bool) {
+	schema := api.GetSchema("Position").Properties[name].Value
+	value, isNumber := payload[name].(float64)
+	return value, isNumber && value >= *schema.Min && value <= *schema.Max
 }
