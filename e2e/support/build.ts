@@ -16,7 +16,7 @@ type Build = { name: string; command: string; inputs: string[]; output: string }
 const BUILDS: Build[] = [
   {
     name: 'server',
-    command: `go -C server build -race=false -o "${SERVER_BINARY}" ./dev`,
+    command: `go -C server build -o "${SERVER_BINARY}" ./dev`,
     inputs: ['server'],
     output: SERVER_BINARY,
   },
