@@ -53,6 +53,24 @@ test('an expired session returns to the sign-in form', async ({ backend, page })
   await expect(page.getByLabel('Password')).toBeVisible();
 });
 
+test('signing out outlasts a reload', async ({ backend, page }) => {
+  await openConsole(page, backend, 'cities/');
+
+  await pressButton(page, 'Sign out');
+  await expect(page.getByLabel('Password')).toBeVisible();
+  await page.reload();
+
+  await expect(page.getByLabel('Password')).toBeVisible();
+});
+
+test('a detail link with a missing or cut id says to check the link', async ({ backend, page }) => {
+  for (const path of ['drivers/detail/', 'orders/detail/?id=0194']) {
+    await openConsole(page, backend, path);
+
+    await expect(page.getByRole('main').getByRole('alert')).toContainText('link');
+  }
+});
+
 test('a driver applies, the operator approves, and the app moves on without a restart', async ({
   backend,
   openApp,

@@ -1,6 +1,7 @@
 import { useSearchParams } from 'next/navigation';
 
 const CURSOR_PARAM = 'cursor';
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
 /** Next.js updates `useSearchParams` on a change of the browser's history. */
 function updateUrl(
@@ -43,6 +44,8 @@ export function useUrlState() {
   return {
     cursors,
     cursor: cursors.at(-1),
+    /** The record of a detail page. A link without one asks for a record that does not exist. */
+    id: params.get('id') || NIL_UUID,
     hasFilters: params.size > 0,
     getText: (name: string) => params.get(name) || undefined,
     /** Ignores a value that is not one of `choices`. */

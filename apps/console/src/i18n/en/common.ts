@@ -36,6 +36,7 @@ export const common = {
     internal_error: 'Something went wrong. Try again in a minute.',
     service_unavailable: 'The service is temporarily unavailable. Try again in a minute.',
     validation_failed: 'The server did not accept a value. Check the link or what you typed.',
+    malformed_request: 'The link is damaged. Check that it was copied whole.',
     not_found: 'There is no such record. Check the link.',
     invalid_credentials: 'Wrong login or password',
     rate_limited: 'Too many attempts. Try again in {{retryAfterMin}} min.',

@@ -23,7 +23,7 @@ import { DriverRatings } from './driver-ratings';
 import { DriverStateBadge } from './driver-state';
 
 export function DriverScreen() {
-  const driverQuery = useDriver(useUrlState().getText('id') ?? '');
+  const driverQuery = useDriver(useUrlState().id);
   return (
     <DetailPage section="drivers" query={driverQuery}>
       {(detail) => <DriverDetail {...detail} />}

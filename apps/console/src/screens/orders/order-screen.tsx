@@ -19,7 +19,7 @@ import { OrderStatusBadge } from './order-cells';
 import { OrderTimeline } from './order-timeline';
 
 export function OrderScreen() {
-  const orderQuery = useOrder(useUrlState().getText('id') ?? '');
+  const orderQuery = useOrder(useUrlState().id);
   return (
     <DetailPage section="orders" query={orderQuery}>
       {(detail) => <OrderDetail {...detail} />}
