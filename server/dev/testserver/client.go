@@ -24,6 +24,8 @@ type Client struct {
 	// User is set for a client that has signed up.
 	User api.User
 	t    testing.TB
+	// server is nil for a client of another process.
+	server *Server
 }
 
 // Response is an answer that matched the OpenAPI file.
@@ -34,7 +36,9 @@ type Response struct {
 
 // NewClient returns a client with a session token, or an anonymous one for an empty token.
 func (s *Server) NewClient(token string) *Client {
-	return NewClient(s.T, s.URL, token, s.transport)
+	client := NewClient(s.T, s.URL, token, s.transport)
+	client.server = s
+	return client
 }
 
 // NewClient returns a client of the server at baseURL.

@@ -7,6 +7,7 @@ import (
 	"sync/atomic"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
 	"porukam/server/api"
@@ -27,11 +28,15 @@ type Socket struct {
 	unread []event.Event
 }
 
-// OpenSocket connects a socket that closes with the test.
+// OpenSocket connects a socket that closes with the test. A slow relay can deliver an earlier event to a new socket,
+// so for a client that has signed up, those events count as read.
 func (c *Client) OpenSocket() *Socket {
 	c.t.Helper()
 	socket, err := c.TryOpenSocket()
 	require.NoError(c.t, err)
+	if c.server != nil && c.User.ID != uuid.Nil {
+		c.server.TakeEventNames(socket)
+	}
 	return socket
 }
 

@@ -30,8 +30,9 @@ const (
 	// WaitTimeout bounds every wait for something that is expected to happen.
 	WaitTimeout = 20 * time.Second
 
-	pollInterval = time.Millisecond
-	poolSize     = 5
+	minPollInterval = time.Millisecond
+	maxPollInterval = 50 * time.Millisecond
+	poolSize        = 5
 )
 
 // StartTime is what the clock of a new server shows: a Wednesday, noon in Ryazan.
@@ -122,13 +123,15 @@ func (s *Server) RunJobs() {
 	s.AdvanceClock(0)
 }
 
-// WaitUntil polls isMet and fails the test after WaitTimeout.
+// WaitUntil polls isMet, at a growing interval, and fails the test after WaitTimeout.
 func WaitUntil(t testing.TB, condition string, isMet func() bool) {
 	t.Helper()
-	for deadline := time.Now().Add(WaitTimeout); !isMet(); time.Sleep(pollInterval) {
+	deadline := time.Now().Add(WaitTimeout)
+	for interval := minPollInterval; !isMet(); interval = min(2*interval, maxPollInterval) {
 		if time.Now().After(deadline) {
 			t.Fatalf("timeout while waiting until %s", condition)
 		}
+		time.Sleep(interval)
 	}
 }
 

@@ -37,7 +37,6 @@ func TestEachDecisionReachesTheDriverLive(t *testing.T) {
 	server := testserver.Start(t)
 	driver := server.CreatePendingDriver()
 	socket := driver.OpenSocket()
-	server.TakeEventNames(socket)
 
 	for _, step := range []struct {
 		decide           func(*testserver.Server, *testserver.Client) error

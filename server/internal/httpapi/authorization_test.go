@@ -12,24 +12,23 @@ import (
 	"porukam/server/dev/testserver"
 )
 
-// createCallers returns a signed-in client for each value of x-roles.
-func createCallers(server *testserver.Server) map[string]*testserver.Client {
-	return map[string]*testserver.Client{
-		"public":    server.NewClient(""),
-		"guest":     server.SignIn(testserver.NewPhone()),
-		"passenger": server.CreatePassenger(),
-		"driver":    server.CreateOnlineDriver(),
-		"operator":  server.CreateOperator(),
-	}
+// callerFactories create a client for each value of x-roles.
+var callerFactories = map[string]func(*testserver.Server) *testserver.Client{
+	"public":    func(server *testserver.Server) *testserver.Client { return server.NewClient("") },
+	"guest":     func(server *testserver.Server) *testserver.Client { return server.SignIn(testserver.NewPhone()) },
+	"passenger": (*testserver.Server).CreatePassenger,
+	"driver":    (*testserver.Server).CreateOnlineDriver,
+	"operator":  (*testserver.Server).CreateOperator,
 }
 
 func TestEveryOperationRefusesEachRoleThatMayNotCallIt(t *testing.T) {
 	t.Parallel()
-	callers := createCallers(testserver.Start(t))
+	server := testserver.Start(t)
 
-	for _, operation := range listOperations() {
-		allowedRoles := operation.listRoles()
-		for role, caller := range callers {
+	for role, createCaller := range callerFactories {
+		caller := createCaller(server)
+		for _, operation := range listOperations() {
+			allowedRoles := operation.listRoles()
 			if slices.Contains(allowedRoles, "public") || slices.Contains(allowedRoles, role) {
 				continue
 			}

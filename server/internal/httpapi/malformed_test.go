@@ -13,6 +13,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/stretchr/testify/assert"
 
+	"porukam/server/api"
 	"porukam/server/dev/apiclient"
 	"porukam/server/dev/testserver"
 )
@@ -57,15 +58,8 @@ func sendVariants(t *testing.T, replacements replacements, isExpected func(actua
 		if len(operation.Parameters) == 0 && operation.RequestBody == nil {
 			continue
 		}
-		// A searching order lets a request reach the domain code instead of ending with 404.
-		callers, id := createCallers(server), unknownID
-		if strings.HasPrefix(operation.pathPattern, "/operator/drivers/") {
-			id = callers["driver"].User.ID.String()
-		} else if strings.Contains(operation.pathPattern, "/orders/{id}") {
-			id = callers["passenger"].CreateOrder(testserver.NewOrderRequest(200)).ID.String()
-		}
-
-		caller := callers[operation.listRoles()[0]]
+		caller := callerFactories[operation.listRoles()[0]](server)
+		id := createSubject(server, operation, caller)
 		for _, request := range listVariants(operation, id, replacements) {
 			response := caller.Send(request)
 			if response.Status == http.StatusTooManyRequests {
@@ -74,6 +68,22 @@ func sendVariants(t *testing.T, replacements replacements, isExpected func(actua
 			}
 			assert.True(t, isExpected(response.Status), "%s %.200s %.300s: %d", request.Method, request.Path, request.Body, response.Status)
 		}
+	}
+}
+
+// createSubject returns the id of a driver or a searching order, so that a request reaches the domain code instead of ending with 404.
+func createSubject(server *testserver.Server, operation specOperation, caller *testserver.Client) string {
+	switch {
+	case strings.HasPrefix(operation.pathPattern, "/operator/drivers/"):
+		return server.CreateOnlineDriver().User.ID.String()
+	case strings.Contains(operation.pathPattern, "/orders/{id}"):
+		passenger := caller
+		if caller.User.Role != api.RolePassenger {
+			passenger = server.CreatePassenger()
+		}
+		return passenger.CreateOrder(testserver.NewOrderRequest(200)).ID.String()
+	default:
+		return unknownID
 	}
 }
 

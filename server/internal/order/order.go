@@ -32,7 +32,7 @@ const (
 	RatingWindow = 24 * time.Hour
 )
 
-// Service is the entry point of the package.
+// Service changes orders, offers and presences. Its only state outside PostgreSQL is the last second of positions.
 type Service struct {
 	DB        *database.DB
 	Clock     clockwork.Clock

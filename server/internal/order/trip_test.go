@@ -20,9 +20,6 @@ func TestBothPartiesReceiveEveryStatusInOrder(t *testing.T) {
 	f := startFixture(t)
 	order := f.assignOrder()
 	sockets := []*testserver.Socket{f.passenger.OpenSocket(), f.driver.OpenSocket()}
-	for _, socket := range sockets {
-		f.TakeEventNames(socket)
-	}
 
 	f.driver.AdvanceTrip(order, api.TripStatusCompleted)
 

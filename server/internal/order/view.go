@@ -6,6 +6,7 @@ import (
 
 	"porukam/server/api"
 	"porukam/server/internal/model"
+	"porukam/server/internal/usertext"
 )
 
 // orderViews is an order as each party sees it.
@@ -110,7 +111,7 @@ func (r relatedRows) buildViews(order model.Order) orderViews {
 	driver, passenger := r.partiesByID[*order.DriverID], r.partiesByID[order.PassengerID]
 	driverSummary, passengerSummary := driver.toDriverSummary(), api.PassengerSummary{Name: passenger.Name}
 	if arePhonesVisible(order) {
-		driverSummary.Phone, passengerSummary.Phone = trimOptionalText(&driver.Phone), &passenger.Phone
+		driverSummary.Phone, passengerSummary.Phone = usertext.TrimOptional(&driver.Phone), &passenger.Phone
 	}
 	views.passenger.Driver, views.driver.Driver, views.driver.Passenger = &driverSummary, &driverSummary, &passengerSummary
 

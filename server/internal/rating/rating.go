@@ -3,7 +3,6 @@ package rating
 
 import (
 	"context"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jonboulle/clockwork"
@@ -15,6 +14,7 @@ import (
 	"porukam/server/internal/database"
 	"porukam/server/internal/model"
 	"porukam/server/internal/order"
+	"porukam/server/internal/usertext"
 )
 
 // Service records ratings.
@@ -26,10 +26,7 @@ type Service struct {
 
 // RateOrder stores a passenger's one rating of a completed order and updates the driver's mean.
 func (s *Service) RateOrder(ctx context.Context, passengerID, orderID uuid.UUID, request api.RatingRequest) (api.Rating, error) {
-	rating := model.Rating{ID: model.NewID(), OrderID: orderID, Stars: request.Stars, CreatedAt: s.Clock.Now()}
-	if request.Comment != nil && strings.TrimSpace(*request.Comment) != "" {
-		rating.Comment = new(strings.TrimSpace(*request.Comment))
-	}
+	rating := model.Rating{ID: model.NewID(), OrderID: orderID, Stars: request.Stars, Comment: usertext.TrimOptional(request.Comment), CreatedAt: s.Clock.Now()}
 
 	err := s.DB.Transact(ctx, func(tx *gorm.DB) error {
 		rated, err := s.lockRateableOrder(tx, passengerID, orderID)

@@ -4,7 +4,6 @@ package referral
 import (
 	"context"
 	"errors"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -17,6 +16,7 @@ import (
 	"porukam/server/internal/event"
 	"porukam/server/internal/model"
 	"porukam/server/internal/push"
+	"porukam/server/internal/usertext"
 )
 
 const (
@@ -57,7 +57,7 @@ func (s *Service) ValidateCode(ctx context.Context, authID, input string) (api.R
 // Register records who invited a user that tx has just inserted. It does nothing for a missing or
 // blank referralCode, and returns a field error for a code that this user may not use.
 func (s *Service) Register(tx *gorm.DB, invitee model.User, referralCode *string) error {
-	if referralCode == nil || strings.TrimSpace(*referralCode) == "" {
+	if usertext.TrimOptional(referralCode) == nil {
 		return nil
 	}
 	code := NormalizeCode(*referralCode)

@@ -85,7 +85,6 @@ func TestInviterLearnsOfTheRewardLive(t *testing.T) {
 	t.Parallel()
 	invitation := startWithInvitation(t)
 	socket := invitation.inviter.OpenSocket()
-	invitation.server.TakeEventNames(socket)
 
 	invitation.completeInviteeRide()
 

@@ -18,6 +18,14 @@ func CleanLine(field, value string) (string, error) {
 	return line, nil
 }
 
+// TrimOptional returns text without surrounding spaces, or nil when it is missing or blank.
+func TrimOptional(text *string) *string {
+	if text == nil || strings.TrimSpace(*text) == "" {
+		return nil
+	}
+	return new(strings.TrimSpace(*text))
+}
+
 // RemoveSeparators removes the spaces, dashes and invisible formatting characters from a code or a number.
 func RemoveSeparators(value string) string {
 	return strings.Map(func(character rune) rune {
