@@ -2,7 +2,6 @@ package order
 
 import (
 	"context"
-	"strings"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -103,19 +102,12 @@ func lockUser(tx *gorm.DB, userID uuid.UUID, role api.Role) (model.User, error) 
 }
 
 func cleanTexts(request *api.OrderRequest) (err error) {
-	request.Comment, request.EntranceNumber = trimOptionalText(request.Comment), trimOptionalText(request.EntranceNumber)
+	request.Comment, request.EntranceNumber = usertext.TrimOptional(request.Comment), usertext.TrimOptional(request.EntranceNumber)
 	if request.Pickup.Label, err = usertext.CleanLine("pickup.label", request.Pickup.Label); err != nil {
 		return err
 	}
 	request.Dropoff.Label, err = usertext.CleanLine("dropoff.label", request.Dropoff.Label)
 	return err
-}
-
-func trimOptionalText(text *string) *string {
-	if text == nil || strings.TrimSpace(*text) == "" {
-		return nil
-	}
-	return new(strings.TrimSpace(*text))
 }
 
 func isTrue(flag *bool) bool {
