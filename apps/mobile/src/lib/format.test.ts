@@ -79,10 +79,12 @@ it.each([
   expect(replaceNoBreakSpaces(english.formatDuration(durationS))).toBe(expected);
 });
 
-it('formatDateTime uses the given time zone', () => {
-  const actual = english.formatDateTime('2020-01-05T21:30:00Z', 'Asia/Yekaterinburg');
-
-  expect(actual).toBe('6 Jan 2020, 02:30');
+it.each([
+  ['Asia/Yekaterinburg', '6 Jan 2020, 02:30'],
+  ['Europe/Moscow', '6 Jan 2020, 00:30'],
+  ['UTC', '5 Jan 2020, 21:30'],
+])('formatDateTime in %s gives "%s"', (timeZone, expected) => {
+  expect(english.formatDateTime('2020-01-05T21:30:00Z', timeZone)).toBe(expected);
 });
 
 describe('formatCar', () => {

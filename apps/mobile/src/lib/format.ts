@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import type { CardBrand, City, DriverSummary, Language, Route } from '@porukam/api';
 import { format, isSameYear } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
@@ -38,6 +37,25 @@ export function formatPhone(phone: string): string {
   return phone.replace(/^\+7(\d{3})(\d{3})(\d{2})(\d{2})$/, '+7 $1 $2-$3-$4');
 }
 
+/**
+ * Returns a date whose local fields show `timestamp` in `timeZone`. It avoids `@date-fns/tz`,
+ * which needs polyfills of `Intl` on Hermes.
+ */
+function convertToWallClock(timestamp: string, timeZone: string): Date {
+  const text = new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hour12: false,
+  }).format(new Date(timestamp));
+  const [month = 1, day, year = 0, hour = 0, minute] = text.split(/\D+/).map(Number);
+  // Some engines write midnight as hour 24.
+  return new Date(year, month - 1, day, hour % 24, minute);
+}
+
 /** Creates the formatters whose output depends on `language`. */
 export function createFormatters(t: TFunction, language: Language) {
   function formatDecimal(value: number, fractionDigitCount: number): string {
@@ -67,7 +85,7 @@ export function createFormatters(t: TFunction, language: Language) {
   }
 
   function formatTimestamp(timestamp: string, pattern: string, timeZone?: string): string {
-    const date = timeZone ? new TZDate(timestamp, timeZone) : new Date(timestamp);
+    const date = timeZone ? convertToWallClock(timestamp, timeZone) : new Date(timestamp);
     return format(date, pattern, { locale: DATE_LOCALES[language] });
   }
 
