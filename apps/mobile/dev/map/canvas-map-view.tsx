@@ -6,12 +6,12 @@ import { CAMERA_ANIMATION_MS, type MapViewProps } from '../../src/platform/map';
 import { MapFrame } from '../../src/platform/map-frame';
 import type { Size, Viewport } from '../../src/platform/map-viewport';
 import { useMapCamera } from '../../src/platform/use-map-camera';
+import { interpolateNumber, useTween } from '../../src/platform/use-tween';
 import { useTheme } from '../../src/theme';
 import { drawMap } from './draw-map';
 import { MapOverlays } from './map-overlays';
 import { useMapGestures } from './use-map-gestures';
 import { useMapLayers } from './use-map-layers';
-import { interpolateNumber, useTween } from './use-tween';
 
 const easeOut = Easing.out(Easing.cubic);
 

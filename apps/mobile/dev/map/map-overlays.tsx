@@ -2,7 +2,6 @@ import type { CSSProperties } from 'react';
 
 import { CarDrawing } from '../../src/components';
 import {
-  CAR_GLIDE_MS,
   ROUTE_WIDTH,
   Z_INDEXES,
   type Coordinate,
@@ -16,24 +15,10 @@ import {
   type Viewport,
 } from '../../src/platform/map-viewport';
 import { PulseRings } from '../../src/platform/pulse-rings';
-import { useCarHeading } from '../../src/platform/use-car-heading';
+import { useCarPose } from '../../src/platform/use-car-pose';
 import { useTheme } from '../../src/theme';
-import { interpolateNumber, useTween } from './use-tween';
 
-type Pose = Coordinate & { heading: number };
 type ToPoint = (coordinate: Coordinate) => Point;
-
-/** A car completes its turn in this fraction of a glide. */
-const TURN_FRACTION = 0.2;
-
-function interpolatePose(from: Pose, to: Pose, progress: number): Pose {
-  const shortestTurn = ((((to.heading - from.heading) % 360) + 540) % 360) - 180;
-  return {
-    lat: interpolateNumber(from.lat, to.lat, progress),
-    lon: interpolateNumber(from.lon, to.lon, progress),
-    heading: from.heading + shortestTurn * Math.min(1, progress / TURN_FRACTION),
-  };
-}
 
 function getPlacementStyle({ x, y }: Point, transform: string, zIndex: number): CSSProperties {
   return {
@@ -46,11 +31,7 @@ function getPlacementStyle({ x, y }: Point, transform: string, zIndex: number): 
 }
 
 function GlidingCar({ car, toPoint }: { car: MapCar; toPoint: ToPoint }) {
-  const target = { lat: car.lat, lon: car.lon, heading: useCarHeading(car) };
-  const [pose = target] = useTween(target, {
-    durationMs: CAR_GLIDE_MS,
-    interpolate: interpolatePose,
-  });
+  const pose = useCarPose(car);
   const transform = `translate(-50%, -50%) rotate(${pose.heading}deg)`;
 
   return (

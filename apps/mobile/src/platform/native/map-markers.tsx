@@ -1,11 +1,10 @@
-import { memo, useEffect, useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Marker, type LatLng, type MapMarker as NativeMarker } from 'react-native-maps';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { CarDrawing } from '../../components';
-import { CAR_GLIDE_MS, Z_INDEXES, type Coordinate, type MapCar, type MapMarker } from '../map';
-import { useCarHeading } from '../use-car-heading';
+import { Z_INDEXES, type Coordinate, type MapCar, type MapMarker } from '../map';
+import { useCarPose } from '../use-car-pose';
 
 const ANCHORS = { center: { x: 0.5, y: 0.5 }, bottom: { x: 0.5, y: 1 } };
 
@@ -13,6 +12,11 @@ export const convertToLatLng = ({ lat, lon }: Coordinate): LatLng => ({
   latitude: lat,
   longitude: lon,
 });
+
+/** React Native sorts children by `zIndex`, which on Android would undo `useAppendOrder`. */
+function getZIndex(layer: keyof typeof Z_INDEXES) {
+  return Platform.OS === 'android' ? undefined : Z_INDEXES[layer];
+}
 
 // With `tracksViewChanges`, Google Maps rasterizes every marker on every frame. Without it, a
 // marker must be redrawn once its content has been laid out.
@@ -29,7 +33,7 @@ export function ContentMarker({ coordinate, anchor = 'center', content }: MapMar
       // Apple Maps ignores `anchor`.
       centerOffset={{ x: 0, y: (0.5 - ANCHORS[anchor].y) * height }}
       tracksViewChanges={false}
-      zIndex={Z_INDEXES[anchor]}
+      zIndex={getZIndex(anchor)}
     >
       <View
         collapsable={false}
@@ -44,36 +48,35 @@ export function ContentMarker({ coordinate, anchor = 'center', content }: MapMar
   );
 }
 
-export const CarMarker = memo(function CarMarker(car: MapCar) {
-  const { lat, lon } = car;
-  const markerRef = useRef<NativeMarker>(null);
-  const heading = useCarHeading(car);
-  const isMotionReduced = useReducedMotion();
-  // A changed `coordinate` prop would move the marker at once, so later positions are animated.
-  const [initialCoordinate] = useState(() => convertToLatLng(car));
+const MemoizedCarDrawing = memo(CarDrawing);
 
-  useEffect(() => {
-    const durationMs = isMotionReduced ? 0 : CAR_GLIDE_MS;
-    markerRef.current?.animateMarkerToCoordinate(convertToLatLng({ lat, lon }), durationMs);
-  }, [lat, lon, isMotionReduced]);
+// `animateMarkerToCoordinate` would lose positions: Apple Maps ignores it during an earlier glide.
+function GlidingMarker(car: MapCar) {
+  const markerRef = useRef<NativeMarker>(null);
+  const pose = useCarPose(car);
 
   return (
     <Marker
       ref={markerRef}
-      coordinate={initialCoordinate}
+      coordinate={convertToLatLng(pose)}
       anchor={ANCHORS.center}
-      rotation={heading}
+      rotation={pose.heading}
       tracksViewChanges={false}
-      zIndex={Z_INDEXES.car}
+      zIndex={getZIndex('car')}
     >
       <View collapsable={false} style={styles.car} onLayout={() => markerRef.current?.redraw()}>
         {/* Apple Maps ignores `rotation`, and shows the marker's live view. */}
-        <View style={Platform.OS === 'ios' && { transform: [{ rotate: `${heading}deg` }] }}>
-          <CarDrawing />
+        <View style={Platform.OS === 'ios' && { transform: [{ rotate: `${pose.heading}deg` }] }}>
+          <MemoizedCarDrawing />
         </View>
       </View>
     </Marker>
   );
+}
+
+// A separate component, since React 19.2 never updates `useEffectEvent` directly inside `memo`.
+export const CarMarker = memo(function CarMarker(car: MapCar) {
+  return <GlidingMarker {...car} />;
 });
 
 const styles = StyleSheet.create({

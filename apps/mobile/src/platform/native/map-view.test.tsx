@@ -1,15 +1,17 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactNode, Ref } from 'react';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 
 import { lightColors, ThemeProvider } from '../../theme';
 import { CAR_GLIDE_MS, type MapViewProps } from '../map';
 import { NativeMapView } from './map-view';
 
 const mockMap = { animateToRegion: jest.fn(), getCamera: jest.fn() };
-const mockMarker = { animateMarkerToCoordinate: jest.fn(), redraw: jest.fn() };
+const mockMarker = { redraw: jest.fn() };
 const mockOnRender = jest.fn();
+const mockIsFocused = jest.fn(() => true);
 
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => mockIsFocused() }));
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
@@ -27,11 +29,15 @@ jest.mock('react-native-maps', () => {
   };
 });
 
+jest.useFakeTimers();
+
 const CITY_CENTER = { lat: 54.62, lon: 39.73 };
 const GPS_POSITION = { lat: 54.65, lon: 39.7 };
 const CAR = { id: 'car-1', ...CITY_CENTER, heading: 90 };
 
 const getMap = () => screen.getByTestId('native-map');
+const getMarkerProps = () => screen.getByTestId('marker').props;
+const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTime(durationMs));
 
 /** Returns a function that renders the map again with other props. */
 function renderMap(props: Partial<MapViewProps> = {}) {
@@ -83,6 +89,25 @@ test('a new cameraKey returns a moved map to its camera', () => {
   expect(mockMap.animateToRegion).toHaveBeenCalledTimes(1);
 });
 
+test('the map of a covered screen is unmounted on Android only', () => {
+  const updateMap = renderMap();
+  mockIsFocused.mockReturnValueOnce(false);
+
+  updateMap({});
+
+  const expectedMapCount = Platform.OS === 'android' ? 0 : 1;
+  expect(screen.queryAllByTestId('native-map')).toHaveLength(expectedMapCount);
+});
+
+test('a route that arrives after a marker is appended to the children of the map', () => {
+  const updateMap = renderMap({ cars: [CAR] });
+
+  updateMap({ route: [CITY_CENTER, GPS_POSITION] });
+
+  const actualOrder = screen.getAllByTestId(/marker|polyline/).map(({ props }) => props.testID);
+  expect(actualOrder).toEqual(['marker', 'polyline']);
+});
+
 test("only the user's own move reports a centre", async () => {
   const onUserMoveEnd = jest.fn();
   renderMap({ onUserMoveEnd });
@@ -129,17 +154,36 @@ test('a car glides to its new position', () => {
   const updateMap = renderMap({ cars: [CAR] });
 
   updateMap({ cars: [{ ...CAR, ...GPS_POSITION }] });
+  advanceTime(CAR_GLIDE_MS / 2);
 
-  expect(mockMarker.animateMarkerToCoordinate).toHaveBeenCalledWith(
-    { latitude: GPS_POSITION.lat, longitude: GPS_POSITION.lon },
-    CAR_GLIDE_MS,
-  );
+  expect(getMarkerProps().coordinate.latitude).toBeCloseTo((CAR.lat + GPS_POSITION.lat) / 2, 3);
+});
+
+test('a car reaches a position that arrives during a glide', () => {
+  const updateMap = renderMap({ cars: [CAR] });
+  updateMap({ cars: [{ ...CAR, ...GPS_POSITION }] });
+  advanceTime(CAR_GLIDE_MS / 2);
+
+  updateMap({ cars: [{ ...CAR, lat: 54.7, lon: 39.8 }] });
+  advanceTime(2 * CAR_GLIDE_MS);
+
+  expect(getMarkerProps().coordinate).toEqual({ latitude: 54.7, longitude: 39.8 });
+});
+
+test('a car turns gradually, by the smaller angle', () => {
+  const updateMap = renderMap({ cars: [{ ...CAR, heading: 350 }] });
+
+  updateMap({ cars: [{ ...CAR, heading: 30 }] });
+  advanceTime(CAR_GLIDE_MS / 10);
+
+  expect(getMarkerProps().rotation).toBeCloseTo(370, -1);
 });
 
 test('a car that stops keeps its heading', () => {
   const updateMap = renderMap({ cars: [CAR] });
 
   updateMap({ cars: [{ ...CAR, heading: undefined }] });
+  advanceTime(CAR_GLIDE_MS);
 
-  expect(screen.getByTestId('marker').props.rotation).toBe(CAR.heading);
+  expect(getMarkerProps().rotation).toBe(CAR.heading);
 });

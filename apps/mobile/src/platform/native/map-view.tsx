@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import NativeMap, { Polyline, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -23,6 +24,7 @@ import { PulseRings } from '../pulse-rings';
 import { useMapCamera } from '../use-map-camera';
 import { CarMarker, ContentMarker, convertToLatLng } from './map-markers';
 import { buildMapStyle } from './map-style';
+import { useAppendOrder } from './use-append-order';
 
 function convertToRegion(viewport: Viewport, area: Size): Region {
   const northEast = getCoordinateAt(viewport, { x: area.width / 2, y: -area.height / 2 });
@@ -42,7 +44,14 @@ function RouteLine({ route }: { route: Coordinate[] }) {
 }
 
 function SizedMap({ size, ...props }: MapViewProps & { size: Size }) {
-  const { insets = NO_INSETS, isInteractive = true, route, markers, cars, pulse } = props;
+  const {
+    insets = NO_INSETS,
+    isInteractive = true,
+    route = [],
+    markers = [],
+    cars = [],
+    pulse,
+  } = props;
   const { colors, dark } = useTheme();
   const isMotionReduced = useReducedMotion();
   const mapRef = useRef<NativeMap>(null);
@@ -76,6 +85,11 @@ function SizedMap({ size, ...props }: MapViewProps & { size: Size }) {
     props.onUserMoveEnd?.({ lat: center.latitude, lon: center.longitude });
   }
 
+  const features = useAppendOrder([
+    ...(route.length > 1 ? [<RouteLine key="route" route={route} />] : []),
+    ...cars.map((car) => <CarMarker key={`car:${car.id}`} {...car} />),
+    ...markers.map((marker) => <ContentMarker key={`marker:${marker.id}:${dark}`} {...marker} />),
+  ]);
   const pulseOffset = pulse && target && getOffset(target, pulse.center);
   return (
     <>
@@ -100,13 +114,7 @@ function SizedMap({ size, ...props }: MapViewProps & { size: Size }) {
         onPanDrag={isInteractive ? startUserMove : undefined}
         onRegionChangeComplete={() => void endUserMove()}
       >
-        {route && route.length > 1 && <RouteLine route={route} />}
-        {cars?.map((car) => (
-          <CarMarker key={car.id} {...car} />
-        ))}
-        {markers?.map((marker) => (
-          <ContentMarker key={`${marker.id}:${dark}`} {...marker} />
-        ))}
+        {features}
       </NativeMap>
       {/* The rings lie over the map, so they show only while their position on screen is known. */}
       {pulseOffset && (
@@ -120,5 +128,7 @@ function SizedMap({ size, ...props }: MapViewProps & { size: Size }) {
 }
 
 export function NativeMapView(props: MapViewProps) {
-  return <MapFrame renderMap={(size) => <SizedMap {...props} size={size} />} />;
+  // Android detaches a covered screen, and a detached map misses changes of its markers and camera.
+  const isMounted = useIsFocused() || Platform.OS !== 'android';
+  return <MapFrame renderMap={(size) => isMounted && <SizedMap {...props} size={size} />} />;
 }

@@ -3,6 +3,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 type Options<Value> = {
   durationMs: number;
+  /** The shortest time between two renders. Defaults to every frame. */
+  minStepMs?: number;
   /** `progress` runs from 0 to 1. */
   interpolate: (from: Value, to: Value, progress: number) => Value;
 };
@@ -11,26 +13,33 @@ export const interpolateNumber = (from: number, to: number, progress: number) =>
   from + (to - from) * progress;
 
 /** State that animates to each new `target`, compared by value. It rests while `target` is undefined. */
-export function useTween<Value>(target: Value | undefined, options: Options<Value>) {
+export function useTween<Value>(
+  target: Value | undefined,
+  { durationMs, minStepMs = 0, interpolate }: Options<Value>,
+) {
   const [value, setValue] = useState(target);
   const isMotionReduced = useReducedMotion();
+  const targetKey = JSON.stringify(target);
 
   const startAnimation = useEffectEvent(() => {
-    if (target === undefined) return undefined;
+    if (target === undefined || JSON.stringify(value) === targetKey) return undefined;
     const startTime = performance.now();
+    let lastStepMs = 0;
     let frameId = requestAnimationFrame(function renderFrame() {
-      const progress = (performance.now() - startTime) / options.durationMs;
-      if (value === undefined || isMotionReduced || progress >= 1) {
+      const elapsedMs = performance.now() - startTime;
+      if (value === undefined || isMotionReduced || elapsedMs >= durationMs) {
         setValue(target);
         return;
       }
-      setValue(options.interpolate(value, target, progress));
+      if (elapsedMs - lastStepMs >= minStepMs) {
+        lastStepMs = elapsedMs;
+        setValue(interpolate(value, target, elapsedMs / durationMs));
+      }
       frameId = requestAnimationFrame(renderFrame);
     });
     return () => cancelAnimationFrame(frameId);
   });
 
-  const targetKey = JSON.stringify(target);
   useEffect(() => startAnimation(), [targetKey]);
 
   return [value, setValue] as const;
