@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { createThemedStyles, GUTTER, radii, type Tone } from '../theme';
 import { Button } from './button';
 import { IconCircle, type IconName } from './icon';
+import { KeyboardAvoidingArea } from './keyboard-avoiding-area';
 import { Notice } from './notice';
 import { Text } from './text';
 import { useBottomPadding } from './use-bottom-padding';
@@ -44,11 +45,7 @@ export function Dialog({
 
   return (
     <Portal>
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
-        style={StyleSheet.absoluteFill}
-      >
+      <KeyboardAvoidingArea pointerEvents="box-none" style={StyleSheet.absoluteFill}>
         <View pointerEvents="box-none" style={styles.fill}>
           <Modal
             visible={visible}
@@ -92,7 +89,7 @@ export function Dialog({
             </View>
           </Modal>
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardAvoidingArea>
     </Portal>
   );
 }

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './icon';
 import { MAP_BUTTON_SIZE } from './icon-button';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
 
 const BAR_MARGIN = 10;
 export const MAP_TOP_BAR_HEIGHT = MAP_BUTTON_SIZE + 2 * BAR_MARGIN;
@@ -49,6 +50,7 @@ interface StatusPillProps {
 
 export function StatusPill({ label, icon, iconColor = 'accent', onPress }: StatusPillProps) {
   const styles = useStyles();
+  useAnnouncement(onPress ? undefined : label);
   const content = (
     <>
       {icon && <Icon name={icon} size={18} color={iconColor} />}
@@ -64,7 +66,7 @@ export function StatusPill({ label, icon, iconColor = 'accent', onPress }: Statu
           {content}
         </Touchable>
       ) : (
-        <View role="status" aria-live="polite" style={styles.pill}>
+        <View role="status" style={styles.pill}>
           {content}
         </View>
       )}

@@ -4,6 +4,7 @@ import { MIN_TOUCH_SIZE, radii, tones, useTheme, type Tone } from '../theme';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
 
 interface NoticeProps {
   message: string;
@@ -18,11 +19,12 @@ export function Notice({ message, title, tone = 'neutral', icon, action }: Notic
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   const textColor = tone === 'neutral' ? 'text' : foreground;
+  useAnnouncement(tone === 'error' ? message : undefined);
 
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
+      aria-live={tone === 'error' ? undefined : 'polite'}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
       {icon && <Icon name={icon} size={18} color={foreground} />}

@@ -1,16 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, GUTTER } from '../theme';
 import { IconButton } from './icon-button';
+import { KeyboardAvoidingArea } from './keyboard-avoiding-area';
 import { Text } from './text';
 import { useBottomPadding } from './use-bottom-padding';
 
@@ -44,7 +39,7 @@ export function Screen({
   const paddingBottom = useBottomPadding();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingArea style={[styles.screen, { paddingTop: insets.top }]}>
       {(title !== undefined || onBack) && (
         <View style={styles.header}>
           {onBack && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
@@ -70,7 +65,7 @@ export function Screen({
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
       {footer ? <View style={[styles.footer, { paddingBottom }]}>{footer}</View> : null}
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingArea>
   );
 }
 

@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { BUTTON_HEIGHT, createThemedStyles, fontFamilies, radii, useTheme } from '../theme';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -85,9 +86,10 @@ interface FieldMessageProps {
 
 /** The line under a field: `error` as an alert, otherwise `hint`. */
 export function FieldMessage({ error, hint, align }: FieldMessageProps) {
+  useAnnouncement(error);
   if (error) {
     return (
-      <Text role="alert" aria-live="polite" variant="caption" color="error" align={align}>
+      <Text role="alert" variant="caption" color="error" align={align}>
         {error}
       </Text>
     );

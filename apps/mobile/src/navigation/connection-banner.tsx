@@ -1,10 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, Text } from '../components';
+import { Icon, ScreenOffsetContext, Text, useAnnouncement } from '../components';
 import { useIsOnline } from '../stores/connection-store';
 import { createThemedStyles, useTheme } from '../theme';
 
@@ -14,6 +14,7 @@ export function ConnectionBanner({ children }: { children: ReactNode }) {
   const { dark } = useTheme();
   const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
+  const [contentTop, setContentTop] = useState(0);
   const contentInsets = useMemo(
     () => (isOnline ? insets : { ...insets, top: 0 }),
     [insets, isOnline],
@@ -25,7 +26,12 @@ export function ConnectionBanner({ children }: { children: ReactNode }) {
       <StatusBar style={isTopDark ? 'light' : 'dark'} />
       {!isOnline && <Banner topInset={insets.top} />}
       <SafeAreaInsetsContext value={contentInsets}>
-        <View style={styles.fill}>{children}</View>
+        <View
+          style={styles.fill}
+          onLayout={({ nativeEvent }) => setContentTop(nativeEvent.layout.y)}
+        >
+          <ScreenOffsetContext value={contentTop}>{children}</ScreenOffsetContext>
+        </View>
       </SafeAreaInsetsContext>
     </View>
   );
@@ -35,8 +41,7 @@ function Banner({ topInset }: { topInset: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const message = t('errors.offline');
-
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <View role="alert" style={[styles.banner, { paddingTop: topInset + 8 }]}>

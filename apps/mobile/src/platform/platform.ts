@@ -14,7 +14,7 @@ export type NotificationContent = { title: string; body: string };
 export type LocationService = {
   getPermission(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
-  /** Rejects without permission or when location services are off. */
+  /** Rejects without permission or location services. Android first offers to turn them on. */
   getCurrentPosition(): Promise<Position>;
   /** Reports positions while the app is in the foreground. Requires permission. */
   watchPosition(listener: (position: Position) => void): Unsubscribe;

@@ -63,6 +63,16 @@ test('removes a watch that is stopped before it has started', async () => {
   await expect(removal).resolves.toBeUndefined();
 });
 
+test('a watch starts while location services are off, with no dialog', () => {
+  jest.mocked(Location.watchPositionAsync).mockResolvedValue({ remove: jest.fn() });
+
+  location.watchPosition(jest.fn());
+
+  expect(jest.mocked(Location.watchPositionAsync).mock.lastCall?.[0]).toMatchObject({
+    mayShowUserSettingsDialog: false,
+  });
+});
+
 test('background updates continue while the car is parked', async () => {
   await location.startBackgroundUpdates({ title: 'Online', body: 'Waiting for orders' });
 

@@ -51,6 +51,8 @@ export const location: LocationService = {
         accuracy: Location.Accuracy.High,
         timeInterval: UPDATE_INTERVAL_MS,
         distanceInterval: WATCH_DISTANCE_M,
+        // If the user declined Android's dialog, the watch would not start once GPS is turned on.
+        mayShowUserSettingsDialog: false,
       },
       (update) => listener(convertToPosition(update)),
     ).catch(crashReporter.captureError);

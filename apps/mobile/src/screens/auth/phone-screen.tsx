@@ -2,10 +2,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BrandMark, Button, Notice, Text, TextField, useBottomPadding } from '../../components';
+import {
+  BrandMark,
+  Button,
+  KeyboardAvoidingArea,
+  Notice,
+  Text,
+  TextField,
+  useBottomPadding,
+} from '../../components';
 import { hasErrorCode } from '../../lib/api-error';
 import { getErrorMessage } from '../../lib/error-messages';
 import type { AuthRoutes } from '../../navigation/routes';
@@ -56,7 +64,7 @@ export function PhoneScreen({ navigation }: NativeStackScreenProps<AuthRoutes, '
   });
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingArea style={styles.screen}>
       <ScrollView
         bounces={false}
         keyboardShouldPersistTaps="handled"
@@ -107,7 +115,7 @@ export function PhoneScreen({ navigation }: NativeStackScreenProps<AuthRoutes, '
           onPress={() => void submit()}
         />
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingArea>
   );
 }
 

@@ -1,17 +1,11 @@
 import type { City } from '@porukam/api';
-import { getDistance } from 'geolib';
 import { useEffect, useState } from 'react';
 
+import { findOpenCity } from '../../lib/city-zone';
 import { usePlatform, type Coordinate, type LocationService } from '../../platform';
 
 export type CityDetection =
   { status: 'locating' | 'unavailable' | 'out_of_zone' } | { status: 'found'; cityId: string };
-
-function isInZone(position: Coordinate, city: City) {
-  return (
-    getDistance(position, { lat: city.centerLat, lon: city.centerLon }) <= city.radiusKm * 1000
-  );
-}
 
 async function requestPosition(location: LocationService) {
   const permission = await location.requestPermission();
@@ -30,6 +24,6 @@ export function useDetectedCity(cities: City[]): CityDetection {
   if (!position) {
     return { status: position === undefined ? 'locating' : 'unavailable' };
   }
-  const city = cities.find((candidate) => candidate.isOpen && isInZone(position, candidate));
+  const city = findOpenCity(cities, position);
   return city ? { status: 'found', cityId: city.id } : { status: 'out_of_zone' };
 }

@@ -1,6 +1,7 @@
 import { getGreatCircleBearing } from 'geolib';
 
 import { MapScene, type MapSceneProps } from '../../components';
+import { getCityCenter } from '../../lib/city-zone';
 import { useDevicePosition, type Coordinate, type MapViewProps } from '../../platform';
 import { useCity } from '../../queries/account';
 
@@ -32,7 +33,7 @@ export function DriverMapScene({
   function getCamera() {
     if (focus.length > 0) return { fit: [...cars, ...focus] };
     if (position) return { center: position, zoom: DRIVER_ZOOM };
-    return { center: { lat: city.centerLat, lon: city.centerLon }, zoom: CITY_ZOOM };
+    return { center: getCityCenter(city), zoom: CITY_ZOOM };
   }
 
   return (

@@ -43,7 +43,19 @@ test('a parked driver sends the position every four seconds', async () => {
 test('the socket sends no position in the background', async () => {
   await renderShift();
 
-  setAppState('background');
+  await act(async () => setAppState('background'));
+  await act(() => jest.advanceTimersByTimeAsync(PING_INTERVAL_MS));
+
+  expect(getSocket().emit).not.toHaveBeenCalled();
+});
+
+test('a position from before a background period is not sent after it', async () => {
+  const { location } = await renderShift();
+  await act(async () => setAppState('background'));
+  // The device has not found its new position yet.
+  jest.spyOn(location, 'watchPosition').mockReturnValue(jest.fn());
+
+  await act(async () => setAppState('active'));
   await act(() => jest.advanceTimersByTimeAsync(PING_INTERVAL_MS));
 
   expect(getSocket().emit).not.toHaveBeenCalled();
@@ -88,7 +100,7 @@ test('a revoked permission takes the driver offline', async () => {
 
 test('a new order in the background raises a notification', async () => {
   const { notifications } = await renderShift();
-  setAppState('background');
+  await act(async () => setAppState('background'));
 
   await emitServerEvent('order:new', buildFeedItem());
 

@@ -4,31 +4,32 @@ import { AccessibilityInfo, AppState } from 'react-native';
 
 import { isActiveOrder } from '../../lib/order-status';
 import { sendDriverPing, useServerEvent } from '../../lib/socket';
-import { useLocationPermission, usePlatform } from '../../platform';
+import { useIsForeground, useLocationPermission, usePlatform } from '../../platform';
 import { useDriverProfile, useSetPresence } from '../../queries/driver';
 import { useCurrentOrder } from '../../queries/orders';
 import { describeNewOrder, describeShift } from './shift/notification-texts';
 
 export const PING_INTERVAL_MS = 4000;
 
+/** The watch restarts in the foreground, so no position from before a background period is sent. */
 function usePositionPings(isEnabled: boolean) {
   const { location } = usePlatform();
+  const isForeground = useIsForeground();
 
   useEffect(() => {
-    if (!isEnabled) return undefined;
+    if (!isEnabled || !isForeground) return undefined;
     let position: Position | undefined;
     const stopWatching = location.watchPosition((nextPosition) => {
       position = nextPosition;
     });
     const timer = setInterval(() => {
-      // In the background, `position` goes stale and the background task reports instead.
-      if (position && AppState.currentState === 'active') sendDriverPing(position);
+      if (position) sendDriverPing(position);
     }, PING_INTERVAL_MS);
     return () => {
       stopWatching();
       clearInterval(timer);
     };
-  }, [isEnabled, location]);
+  }, [isEnabled, isForeground, location]);
 }
 
 function useBackgroundUpdates(isEnabled: boolean) {

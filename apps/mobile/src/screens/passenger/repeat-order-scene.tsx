@@ -10,9 +10,9 @@ import {
   showErrorToast,
   useRouteMap,
 } from '../../components';
+import { useBackButton } from '../../navigation/use-back-button';
 import { dismissCurrentOrder, useCreateOrder } from '../../queries/orders';
 import { useIsOnline } from '../../stores/connection-store';
-import { useBackButton } from './use-back-button';
 
 interface RepeatOrderSceneProps {
   /** An order that ended without a ride. */

@@ -6,7 +6,7 @@ export const account: Translation<typeof english> = {
     closeMenu: 'Закрыть меню',
     savedPlaces: 'Мои адреса',
     statistics: 'Статистика',
-    car: 'Мой автомобиль',
+    car: 'Моя машина',
     inviteHint: '{{reward}} за каждого друга',
     bonusBalance: 'Ваши бонусы: {{balance}}',
   },

@@ -28,7 +28,7 @@ export const common: Translation<typeof english> = {
   safety: {
     title: 'Безопасность',
     share: 'Поделиться поездкой',
-    shareHint: 'Отправьте близким машину, госномер и маршрут',
+    shareHint: 'Сообщите близким марку машины, госномер и маршрут',
     shareRoute: 'Моя поездка в «По рукам»: {{pickup}} → {{dropoff}}.',
     shareCar: '{{car}}, госномер {{plate}}. Водитель: {{name}}.',
     shareFailed: 'Не удалось поделиться. Попробуйте ещё раз.',

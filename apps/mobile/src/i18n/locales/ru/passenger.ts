@@ -15,7 +15,7 @@ export const passenger: Translation<typeof english> = {
     noCarsNearby: 'Подача · нет машин ближе {{radius}}',
     discount: '{{amount}} на первую поездку',
     bonus: '{{amount}} бонусов',
-    locationOff: 'Геолокация выключена',
+    locationOff: 'Нет доступа к геопозиции',
     locationOffHint: 'Введите адрес подачи или сдвиньте карту.',
     enterAddress: 'Ввести адрес',
     notAvailable: 'Здесь сервис недоступен',

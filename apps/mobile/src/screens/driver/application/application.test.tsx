@@ -121,7 +121,7 @@ describe('My car', () => {
   });
 
   test('stays open when the server refuses the plate', async () => {
-    server.onPut(PROFILE_URL).reply(422, buildFieldErrorBody('plate', 'plate_taken'));
+    server.onPut(PROFILE_URL).reply(422, buildFieldErrorBody('plate', 'invalid_plate'));
     const { getRoute } = await renderChangedForm();
 
     await pressButton('Save');

@@ -1,14 +1,13 @@
 import type { FeedItem } from '@porukam/api';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
   EmptyState,
   FieldMessage,
-  IconButton,
+  MapBackButton,
   MapScene,
   MapTopBar,
   OptionButton,
@@ -18,6 +17,7 @@ import {
 } from '../../../components';
 import { getErrorMessage } from '../../../lib/error-messages';
 import { formatPrice } from '../../../lib/format';
+import { useBackButton } from '../../../navigation/use-back-button';
 import { useFeed, useFeedItemRoute } from '../../../queries/driver';
 import { useCreateOffer } from '../../../queries/offers';
 import { useIsOnline } from '../../../stores/connection-store';
@@ -55,23 +55,9 @@ export function CounterofferScene({ initialItem, onClose }: Props) {
   const [etaMin, setEtaMin] = useState(item.etaMin);
   const priceError = usePriceError(item, price);
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useBackButton(onClose);
 
-  const topBar = (
-    <MapTopBar
-      left={
-        <IconButton variant="map" icon="chevron-back" label={t('common.back')} onPress={onClose} />
-      }
-    />
-  );
+  const topBar = <MapTopBar left={<MapBackButton onPress={onClose} />} />;
 
   if (!liveItem) {
     return (

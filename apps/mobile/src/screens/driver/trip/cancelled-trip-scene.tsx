@@ -2,7 +2,8 @@ import type { Order } from '@porukam/api';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, MapScene, useRouteMap } from '../../../components';
+import { Button, EmptyState, MapScene, useAnnouncement, useRouteMap } from '../../../components';
+import { useBackButton } from '../../../navigation/use-back-button';
 import { usePlatform } from '../../../platform';
 import { dismissCurrentOrder } from '../../../queries/orders';
 
@@ -20,6 +21,8 @@ export function CancelledTripScene({ order }: { order: Order }) {
   const map = useRouteMap({ pickup, dropoff, polyline });
 
   useEffect(() => playHaptic('warning'), [playHaptic]);
+  useAnnouncement(t(TITLE_KEYS[cancelledBy]));
+  useBackButton(dismissCurrentOrder);
 
   const reason =
     cancelReason &&

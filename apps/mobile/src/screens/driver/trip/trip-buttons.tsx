@@ -1,13 +1,11 @@
 import type { CancelReason, Order } from '@porukam/api';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, CancelOrderDialog } from '../../../components';
 import { usePlatform } from '../../../platform';
 import { submitTripAction, useQueuedTripActions } from '../../../queries/trip-actions';
-
-/** A status applies at once, so without this pause a double tap would advance the trip twice. */
-export const DOUBLE_TAP_GUARD_MS = 700;
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
 const CANCEL_REASONS: CancelReason[] = ['passenger_asked', 'wrong_address', 'car_problem', 'other'];
 
@@ -20,19 +18,13 @@ function getNextStep({ status }: Order) {
 export function TripButtons({ order }: { order: Order }) {
   const { t } = useTranslation();
   const { playHaptic } = usePlatform();
-  const [isGuarded, setIsGuarded] = useState(false);
+  const { isGuarded, startGuard } = useDoubleTapGuard();
   const [isCancelDialogOpen, setIsCancelDialogOpen] = useState(false);
   const isCancelling = useQueuedTripActions(order.id).some(({ type }) => type === 'cancel');
   const nextStep = getNextStep(order);
 
-  useEffect(() => {
-    if (!isGuarded) return undefined;
-    const timer = setTimeout(() => setIsGuarded(false), DOUBLE_TAP_GUARD_MS);
-    return () => clearTimeout(timer);
-  }, [isGuarded]);
-
   function advanceTrip() {
-    setIsGuarded(true);
+    startGuard();
     playHaptic('success');
     submitTripAction({ orderId: order.id, type: 'advance', status: nextStep.status });
   }

@@ -14,10 +14,12 @@ import {
   useDialPhone,
 } from '../../../components';
 import { formatPrice, useFormatters } from '../../../lib/format';
+import { useBackButton } from '../../../navigation/use-back-button';
 import { dismissCurrentOrder } from '../../../queries/orders';
 import { splitFare } from './fare';
 import { NonPaymentReport } from './non-payment-report';
 import { QueuedActionsNotice } from './queued-actions-notice';
+import { useDoubleTapGuard } from './use-double-tap-guard';
 
 function PaymentNotice({ order }: { order: Order }) {
   const { t } = useTranslation();
@@ -58,6 +60,8 @@ function PaymentNotice({ order }: { order: Order }) {
 export function TripSummaryScreen({ order }: { order: Order }) {
   const { t } = useTranslation();
   const { formatRouteLength } = useFormatters();
+  const { isGuarded } = useDoubleTapGuard({ isInitiallyGuarded: true });
+  useBackButton(dismissCurrentOrder);
   const { earnings, subsidy, passengerAmount } = splitFare(order);
   const collectsCash = order.paymentMethod === 'cash' && passengerAmount > 0;
   const cashlessKey =
@@ -71,7 +75,11 @@ export function TripSummaryScreen({ order }: { order: Order }) {
     <Screen
       footer={
         <>
-          <Button label={t('driver.summary.done')} onPress={dismissCurrentOrder} />
+          <Button
+            label={t('driver.summary.done')}
+            loading={isGuarded}
+            onPress={dismissCurrentOrder}
+          />
           {order.isSwitchedToCash && !order.isNonPaymentReported && (
             <NonPaymentReport order={order} />
           )}

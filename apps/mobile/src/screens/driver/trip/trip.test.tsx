@@ -65,6 +65,16 @@ describe('the active trip', () => {
     await advanceTime();
   });
 
+  test('a double tap on "Complete" leaves the amount to collect on screen', async () => {
+    await renderTrip({ status: 'on_trip' });
+
+    fireEvent.press(getButton('Complete'));
+    fireEvent.press(getButton('Next order'));
+    await advanceTime();
+
+    expect(screen.getByText('Trip completed')).toBeOnTheScreen();
+  });
+
   test('keeps the screen awake', async () => {
     const { platform } = await renderTrip();
 

@@ -12,6 +12,7 @@ import {
   Text,
   Touchable,
 } from '../../../components';
+import { getCityCenter } from '../../../lib/city-zone';
 import { useFormatters } from '../../../lib/format';
 import { usePassengerNavigation } from '../../../navigation/passenger-routes';
 import { usePlatform, type Coordinate } from '../../../platform';
@@ -28,13 +29,13 @@ import { DestinationChips, RecentDestinations } from './destination-shortcuts';
 import { LocationNotice } from './location-notice';
 import { PickupPin } from './pickup-pin';
 import { SavingsPill } from './savings-pill';
-import { getCityCenter, usePassengerLocation } from './use-passenger-location';
+import { usePassengerLocation } from './use-passenger-location';
 
 export function MapHomeScene() {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const styles = useStyles();
-  const { links } = usePlatform();
+  const platform = usePlatform();
   const navigation = usePassengerNavigation();
   const isFocused = useIsFocused();
   const city = useCity();
@@ -45,6 +46,8 @@ export function MapHomeScene() {
   const [isMapMoving, setIsMapMoving] = useState(false);
 
   useGpsPickup(location.status === 'inside' ? location.position : undefined);
+  // A map that another screen covers during a move may never report the end of that move.
+  useFocusEffect(useCallback(() => setIsMapMoving(false), []));
 
   function searchPickup() {
     navigation.navigate('RouteSearch', { point: 'pickup' });
@@ -64,9 +67,11 @@ export function MapHomeScene() {
     if (location.position) {
       setDraftRoute({ pickup: { ...location.position, isFromGps: true } });
     } else if (location.status === 'denied') {
-      void links.openSettings();
+      void platform.links.openSettings();
     } else {
       showToast(t('passenger.home.noPosition'));
+      // Makes Android offer to turn on location services. The watch then reports the position.
+      platform.location.getCurrentPosition().catch(() => undefined);
     }
   }
 

@@ -2,6 +2,7 @@ import type { City } from '@porukam/api';
 import { getDistance } from 'geolib';
 import { useEffect, useState } from 'react';
 
+import { findOpenCity, isInCityZone } from '../../../lib/city-zone';
 import { useLocationPermission, usePlatform, type Coordinate } from '../../../platform';
 import { useCities, useCity } from '../../../queries/account';
 
@@ -13,19 +14,11 @@ export type PassengerLocation =
   | { status: 'inside' | 'outside'; position: Coordinate }
   | { status: 'other_city'; position: Coordinate; city: City };
 
-export function getCityCenter(city: City): Coordinate {
-  return { lat: city.centerLat, lon: city.centerLon };
-}
-
-function isInCityZone(position: Coordinate, city: City) {
-  return getDistance(position, getCityCenter(city)) <= city.radiusKm * 1000;
-}
-
 /** Asks for location permission once, and relates the device's position to the city zones. */
 export function usePassengerLocation(): PassengerLocation {
   const { location } = usePlatform();
   const city = useCity();
-  const { data: cities } = useCities();
+  const { data: cities = [] } = useCities();
   const { permission, requestPermission } = useLocationPermission();
   const [hasPrompted, setHasPrompted] = useState(false);
   const [position, setPosition] = useState<Coordinate>();
@@ -54,7 +47,7 @@ export function usePassengerLocation(): PassengerLocation {
   if (isInCityZone(position, city)) {
     return { status: 'inside', position };
   }
-  const otherCity = cities?.find((other) => other.isOpen && isInCityZone(position, other));
+  const otherCity = findOpenCity(cities, position);
   return otherCity
     ? { status: 'other_city', position, city: otherCity }
     : { status: 'outside', position };

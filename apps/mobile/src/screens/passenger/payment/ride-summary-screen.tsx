@@ -17,8 +17,8 @@ import {
   Text,
 } from '../../../components';
 import { hasErrorCode } from '../../../lib/api-error';
+import { useBackButton } from '../../../navigation/use-back-button';
 import { dismissCurrentOrder, useRateOrder } from '../../../queries/orders';
-import { useBackButton } from '../use-back-button';
 import { DuePaymentActions } from './due-payment-actions';
 import { PaymentResult } from './payment-result';
 

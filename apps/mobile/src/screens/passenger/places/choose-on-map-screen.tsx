@@ -7,18 +7,18 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import {
   Button,
   DropoffPin,
-  IconButton,
   ListRow,
+  MapBackButton,
   MapScreen,
   MapTopBar,
   PickupDot,
   Text,
 } from '../../../components';
+import { getCityCenter } from '../../../lib/city-zone';
 import type { PassengerRoutes } from '../../../navigation/passenger-routes';
 import type { Coordinate } from '../../../platform';
 import { useCity } from '../../../queries/account';
 import { useOrderDraftStore } from '../../../stores/order-draft-store';
-import { getCityCenter } from '../home/use-passenger-location';
 import { useLabelledPlace } from './use-labelled-place';
 import { useSelectRoutePoint, useSelectSavedPlace } from './use-select-place';
 
@@ -54,14 +54,6 @@ export function ChooseOnMapScreen({
     }
   }
 
-  const backButton = (
-    <IconButton
-      variant="map"
-      icon="chevron-back"
-      label={t('common.back')}
-      onPress={navigation.goBack}
-    />
-  );
   return (
     <MapScreen
       map={{
@@ -69,7 +61,7 @@ export function ChooseOnMapScreen({
         onUserMoveStart: () => setIsMapMoving(true),
         onUserMoveEnd: moveCenter,
       }}
-      topBar={<MapTopBar left={backButton} />}
+      topBar={<MapTopBar left={<MapBackButton onPress={navigation.goBack} />} />}
       overlay={
         <View pointerEvents="none" style={target === 'pickup' ? styles.center : styles.upperHalf}>
           {target === 'pickup' ? <PickupDot /> : <DropoffPin />}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import {
   Badge,
   Button,
-  IconButton,
+  MapBackButton,
   MapScene,
   MapTopBar,
   PriceStepper,
@@ -19,6 +19,7 @@ import {
 import { hasErrorCode } from '../../../lib/api-error';
 import { formatPrice, useFormatters } from '../../../lib/format';
 import { usePassengerNavigation } from '../../../navigation/passenger-routes';
+import { useBackButton } from '../../../navigation/use-back-button';
 import { useCity } from '../../../queries/account';
 import { useCreateOrder, useNearbyDrivers, useQuote } from '../../../queries/orders';
 import { extractPlace } from '../../../queries/places';
@@ -36,7 +37,6 @@ import {
 import { usePaymentChoice } from '../payment/use-payment-choice';
 import { useLabelledPlace } from '../places/use-labelled-place';
 import { getPriceError } from '../price-limits';
-import { useBackButton } from '../use-back-button';
 import { EntranceButton } from './entrance-button';
 import { OrderOptions } from './order-options';
 import { QuoteError, QuoteSkeleton } from './quote-states';
@@ -62,18 +62,10 @@ export function PriceOfferScene({ draftPickup, dropoff }: PriceOfferSceneProps) 
 
   useBackButton(closePriceOffer);
 
-  const backButton = (
-    <IconButton
-      variant="map"
-      icon="chevron-back"
-      label={t('common.back')}
-      onPress={closePriceOffer}
-    />
-  );
   return (
     <MapScene
       map={{ ...map, cameraKey: quote?.polyline }}
-      topBar={<MapTopBar left={backButton} />}
+      topBar={<MapTopBar left={<MapBackButton onPress={closePriceOffer} />} />}
       footer={
         !isRouteRefused && <FindDriverButton pickup={pickup} dropoff={dropoff} quote={quote} />
       }

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildTrip, getTimeFromNow } from '../../../../test/fixtures';
 import {
@@ -29,6 +30,17 @@ it('shows the waiting timer after the driver has arrived', async () => {
   await renderOrder(buildTrip({ status: 'driver_arrived', arrivedAt: getTimeFromNow(-120) }));
 
   expect(await screen.findByRole('timer')).toHaveTextContent(/^2:\d\d$/);
+});
+
+it("announces the driver's arrival to screen readers", async () => {
+  await renderOrder(buildTrip());
+  await screen.findByText(/Arrives in/);
+  const order = buildTrip({ status: 'driver_arrived', version: 4 });
+
+  await emitServerEvent('order:status', { orderId: order.id, ...order, order });
+
+  await screen.findByText('Driver has arrived');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Driver has arrived');
 });
 
 it('calls the driver', async () => {

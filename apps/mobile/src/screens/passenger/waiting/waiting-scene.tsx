@@ -1,5 +1,5 @@
 import type { Offer, Order } from '@porukam/api';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
@@ -14,9 +14,9 @@ import {
 } from '../../../components';
 import { formatPrice, useFormatters } from '../../../lib/format';
 import { useServerEvent } from '../../../lib/socket';
+import { useBackButton } from '../../../navigation/use-back-button';
 import { usePlatform } from '../../../platform';
 import { useOffers } from '../../../queries/offers';
-import { useBackButton } from '../use-back-button';
 import { CancelSearchDialog } from './cancel-search-dialog';
 import { OfferList } from './offer-list';
 import { SearchHeader } from './search-header';
@@ -38,7 +38,7 @@ export function WaitingScene({ order }: { order: Order }) {
   const openOfferCount = offers.filter((offer) => offer.status === 'open').length;
   const [isRaising, setIsRaising] = useState(false);
   const [isCancelling, setIsCancelling] = useState(false);
-  const stopRaising = useCallback(() => setIsRaising(false), []);
+  const stopRaising = () => setIsRaising(false);
   const { canRaise, stepperProps, buttonProps } = usePriceRaise(order, stopRaising);
   const isListShown = offers.length > 0 && !isRaising;
 
