@@ -7,7 +7,6 @@ import (
 	"porukam/server/api"
 	"porukam/server/internal/model"
 	"porukam/server/internal/usertext"
-	"porukam/server/internal/usertext"
 )
 
 // orderViews is an order as each party sees it.
