@@ -1,6 +1,7 @@
 import type { Order } from '@porukam/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { KeyboardAvoidingView } from 'react-native';
 
 import { createFakePlatform } from '../test/fake-platform';
 import {
@@ -57,6 +58,15 @@ describe('the "No connection" banner', () => {
     await renderApp({ user: PASSENGER, platform: createFakePlatform({ isConnected: false }) });
 
     expect(screen.getByText('No connection')).toBeOnTheScreen();
+  });
+
+  test('adds its height to the offset of the keyboard', async () => {
+    await renderApp({ platform: createFakePlatform({ isConnected: false }) });
+    const layout = { x: 0, y: 85, width: 390, height: 759 };
+
+    fireEvent(screen.getByTestId('below-banner'), 'layout', { nativeEvent: { layout } });
+
+    expect(screen.UNSAFE_getByType(KeyboardAvoidingView).props.keyboardVerticalOffset).toBe(85);
   });
 
   test('shows from a socket drop until the reconnection', async () => {

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { notifyManager } from '@tanstack/react-query';
-import { act, cleanup, configure, render } from '@testing-library/react-native';
+import { act, cleanup, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 
@@ -26,9 +26,6 @@ export { emitServerEvent, getSocket } from './fake-socket';
 export * from './mock-server';
 
 export const TEST_TOKEN = 'token-1';
-
-// The default of 1 s is too short for a render that first transforms a lazily required module.
-configure({ asyncUtilTimeout: 10_000 });
 
 // A garbage collection timer would keep Jest's process alive.
 const { queries, mutations } = queryClient.getDefaultOptions();

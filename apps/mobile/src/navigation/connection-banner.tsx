@@ -27,6 +27,7 @@ export function ConnectionBanner({ children }: { children: ReactNode }) {
       {!isOnline && <Banner topInset={insets.top} />}
       <SafeAreaInsetsContext value={contentInsets}>
         <View
+          testID="below-banner"
           style={styles.fill}
           onLayout={({ nativeEvent }) => setContentTop(nativeEvent.layout.y)}
         >

@@ -6,6 +6,8 @@ import { buildErrorBody } from '../../../test/fixtures';
 import { renderScreen, server } from '../../../test/render';
 import { StatisticsScreen } from './statistics-screen';
 
+jest.useFakeTimers();
+
 async function renderStatistics(overrides?: Partial<DriverStatistics>) {
   server.onGet('/driver/statistics').reply(200, buildStatistics(overrides));
   await renderScreen(<StatisticsScreen />, { user: DRIVER });

@@ -1,5 +1,6 @@
 import type { Order } from '@porukam/api';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { renderDriverFlow } from '../../../../test/driver';
 import {
@@ -187,6 +188,16 @@ describe('the trip summary', () => {
     await pressButton('Report');
 
     expect(await screen.findByText(/Non-payment reported/)).toBeOnTheScreen();
+  });
+
+  test('closes with the Android back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await renderSummary();
+    const pressBack = addListener.mock.lastCall?.[1] as () => void;
+
+    await act(async () => pressBack());
+
+    expect(await screen.findByText('Looking for orders')).toBeOnTheScreen();
   });
 
   test('returns to the feed', async () => {

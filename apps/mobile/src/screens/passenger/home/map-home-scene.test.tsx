@@ -11,6 +11,8 @@ import {
 } from '../../../../test/passenger';
 import { getRequestBodies, server } from '../../../../test/render';
 
+jest.useFakeTimers();
+
 const MOSCOW = { lat: 55.75, lon: 37.62 };
 const PIN = { lat: 54.635, lon: 39.74 };
 

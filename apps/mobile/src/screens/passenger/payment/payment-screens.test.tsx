@@ -11,6 +11,8 @@ import {
 } from '../../../../test/passenger';
 import { emitServerEvent, getRequestBodies, server } from '../../../../test/render';
 
+jest.useFakeTimers();
+
 const PAYMENT: Payment = {
   id: 'payment-1',
   orderId: 'order-1',

@@ -12,6 +12,8 @@ import {
 import { getRequestBodies, getRequests, renderScreen, server } from '../../../../test/render';
 import { SavedPlacesFlow } from '../../../navigation/passenger-flow';
 
+jest.useFakeTimers();
+
 beforeEach(() => {
   server.onGet('/places/search').reply(200, { items: [buildPlaceResult(TEST_DROPOFF)] });
 });

@@ -16,6 +16,8 @@ import {
 import { getRequestBodies, server } from '../../../../test/render';
 import { setDraftRoute } from '../../../stores/order-draft-store';
 
+jest.useFakeTimers();
+
 function getFindDriverButton() {
   return screen.getByRole('button', { name: 'Find driver' });
 }

@@ -10,6 +10,8 @@ import {
 } from '../../../../test/passenger';
 import { emitServerEvent, getRequestBodies, server } from '../../../../test/render';
 
+jest.useFakeTimers();
+
 it("moves the car and updates the arrival time with the driver's position", async () => {
   await renderOrder(buildTrip({ etaMin: 4 }));
   await screen.findByText('Arrives in 4 min');

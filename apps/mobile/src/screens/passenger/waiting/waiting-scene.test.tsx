@@ -17,6 +17,8 @@ import {
 } from '../../../../test/passenger';
 import { emitServerEvent, getRequestBodies, getRequests, server } from '../../../../test/render';
 
+jest.useFakeTimers();
+
 const COUNTEROFFER = buildOffer({ price: 260 });
 const BEST_OFFER = buildOffer({
   id: 'offer-2',
