@@ -37,6 +37,7 @@ result.catch(() => process.exit(1));
 await waitOn({
   resources: [`${serverUrl}/healthz`, previewUrl, `${serverUrl}/console/`].map(toGetResource),
 });
+await buildPreviewBundle();
 console.log(`
   Porukam is running.
 
@@ -47,4 +48,11 @@ console.log(`
 
 function toGetResource(url) {
   return url.replace('http:', 'http-get:');
+}
+
+/** Metro builds on the first request, which would otherwise leave the browser blank for a while. */
+async function buildPreviewBundle() {
+  const page = await (await fetch(previewUrl)).text();
+  const [, bundlePath] = page.match(/<script src="([^"]+)"/);
+  await (await fetch(new URL(bundlePath, previewUrl))).arrayBuffer();
 }
