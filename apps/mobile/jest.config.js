@@ -27,6 +27,8 @@ const sharedConfig = {
 module.exports = {
   // The first test of a file includes the transformation of lazily required modules.
   testTimeout: 60_000,
+  // The default leaves one core unused, which halves the speed on a 2-core machine.
+  maxWorkers: '100%',
   projects: [
     { ...sharedConfig, preset: 'jest-expo/android', displayName: 'android' },
     {
