@@ -21,7 +21,6 @@ import (
 	"porukam/server/dev/seed"
 	"porukam/server/dev/simulator"
 	"porukam/server/internal/database"
-	"porukam/server/internal/geodata"
 	"porukam/server/migrations"
 )
 
@@ -101,7 +100,7 @@ func openDatabase(ctx context.Context, url string) (*database.DB, error) {
 }
 
 func newServer(db *database.DB, settings config) (*devserver.Server, error) {
-	datasets, err := loadDatasets(settings)
+	datasets, err := democity.LoadCatalog(filepath.Join(settings.DataDirectory, "demo-cities"), settings.GeodataDirectory)
 	if err != nil {
 		return nil, err
 	}
@@ -115,18 +114,6 @@ func newServer(db *database.DB, settings config) (*devserver.Server, error) {
 		ConsoleDirectory: settings.ConsoleDirectory,
 		PreviewDirectory: settings.PreviewDirectory,
 	})
-}
-
-// loadDatasets returns the imported cities and a demo city for each of the others.
-func loadDatasets(settings config) (geodata.Catalog, error) {
-	imported := geodata.Catalog{}
-	if settings.GeodataDirectory != "" {
-		var err error
-		if imported, err = geodata.LoadCatalog(settings.GeodataDirectory); err != nil {
-			return nil, err
-		}
-	}
-	return democity.LoadCatalog(filepath.Join(settings.DataDirectory, "demo-cities"), imported)
 }
 
 func printAddresses(url string) {

@@ -38,9 +38,17 @@ type cityFacts struct {
 	Landmarks       []landmark `json:"landmarks"`
 }
 
-// LoadCatalog returns realCatalog plus a demo dataset for each of cityIDs that it lacks, or for every such city when
-// cityIDs is empty. Demo datasets are cached in cacheDirectory, which several processes may share.
-func LoadCatalog(cacheDirectory string, realCatalog geodata.Catalog, cityIDs ...string) (geodata.Catalog, error) {
+// LoadCatalog returns the real datasets in geodataDirectory, which may be "", plus a demo dataset for each of cityIDs
+// that has none, or for every such city when cityIDs is empty. Demo datasets are cached in cacheDirectory, which
+// several processes may share.
+func LoadCatalog(cacheDirectory, geodataDirectory string, cityIDs ...string) (geodata.Catalog, error) {
+	var realCatalog geodata.Catalog
+	if geodataDirectory != "" {
+		var err error
+		if realCatalog, err = geodata.LoadCatalog(geodataDirectory); err != nil {
+			return nil, err
+		}
+	}
 	if len(cityIDs) == 0 {
 		for _, area := range geodata.ListAreas() {
 			cityIDs = append(cityIDs, area.CityID)

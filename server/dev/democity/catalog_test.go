@@ -14,6 +14,7 @@ import (
 
 	"porukam/server/internal/geo"
 	"porukam/server/internal/geodata"
+	"porukam/server/internal/geodata/importer"
 	"porukam/server/internal/geodata/search"
 )
 
@@ -24,13 +25,13 @@ func TestImportedDemoCities(t *testing.T) {
 	var group errgroup.Group
 	for _, cityID := range []string{"ryazan", "ryazan", "salekhard"} {
 		group.Go(func() error {
-			_, err := LoadCatalog(directory, nil, cityID)
+			_, err := LoadCatalog(directory, "", cityID)
 			return err
 		})
 	}
 	require.NoError(t, group.Wait(), "concurrent loads share the directory")
 	loadedAt := time.Now()
-	catalog, err := LoadCatalog(directory, nil, "ryazan", "salekhard")
+	catalog, err := LoadCatalog(directory, "", "ryazan", "salekhard")
 	require.NoError(t, err)
 	require.Len(t, catalog, 2)
 
@@ -153,17 +154,29 @@ func TestGeneratorIsDeterministic(t *testing.T) {
 
 func TestLoadCatalogKeepsRealDataset(t *testing.T) {
 	t.Parallel()
-	expected := geodata.Catalog{"obninsk": {CityID: "obninsk"}}
+	geodataDirectory := t.TempDir()
+	area, _, err := findCity("obninsk")
+	require.NoError(t, err)
+	oneStreet := &osm.OSM{
+		Nodes: osm.Nodes{{ID: 1, Lat: area.Center.Lat, Lon: area.Center.Lon}, {ID: 2, Lat: area.Center.Lat + 0.01, Lon: area.Center.Lon}},
+		Ways:  osm.Ways{{ID: 1, Nodes: osm.WayNodes{{ID: 1}, {ID: 2}}, Tags: osm.Tags{{Key: "highway", Value: classResidential}}}},
+	}
+	_, err = importer.Import(t.Context(), importer.Options{
+		Areas:           []geodata.Area{area},
+		Sources:         []importer.Source{importer.NewMemorySource("one street", oneStreet)},
+		OutputDirectory: geodataDirectory,
+	})
+	require.NoError(t, err)
 
-	actual, err := LoadCatalog(t.TempDir(), expected, "obninsk")
+	catalog, err := LoadCatalog(t.TempDir(), geodataDirectory, "obninsk")
 
 	require.NoError(t, err)
-	assert.Equal(t, expected, actual)
+	assert.False(t, catalog["obninsk"].IsDemo)
 }
 
 func TestLoadCatalogRefusesUnknownCity(t *testing.T) {
 	t.Parallel()
-	_, err := LoadCatalog(t.TempDir(), nil, "moscow")
+	_, err := LoadCatalog(t.TempDir(), "", "moscow")
 
 	assert.ErrorContains(t, err, `unknown city ID "moscow"`)
 }

@@ -45,7 +45,7 @@ func GetDemoDirectory() string {
 }
 
 var loadDatasets = sync.OnceValues(func() (geodata.Catalog, error) {
-	return democity.LoadCatalog(GetDemoDirectory(), geodata.Catalog{}, CityID)
+	return democity.LoadCatalog(GetDemoDirectory(), "", CityID)
 })
 
 // Server is a running server. Its jobs run only when the test calls RunJobs or AdvanceClock.
