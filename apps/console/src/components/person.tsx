@@ -1,8 +1,9 @@
+import { formatPhone } from '@porukam/api/format';
 import clsx from 'clsx';
 import { User } from 'lucide-react';
 import Link from 'next/link';
 
-import { formatPhone, useFormatters } from '../lib/format';
+import { useFormatters } from '../lib/format';
 
 export function Avatar({ name, isLarge }: { name: string; isLarge?: boolean }) {
   const [initial] = name.toUpperCase();

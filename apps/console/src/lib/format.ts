@@ -1,17 +1,10 @@
 import type { City, DriverProfile } from '@porukam/api';
+import { formatCarColor, formatCityName } from '@porukam/api/format';
 import { useTranslation } from 'react-i18next';
 
-import { common } from '../i18n/en/common';
-
 const LOCALES = { ru: 'ru-RU', en: 'en-GB' };
-const CAR_COLORS = Object.keys(common.carColors) as (keyof typeof common.carColors)[];
 
 export const MISSING_VALUE = '—';
-
-/** "+79000000001" → "+7 900 000-00-01". */
-export function formatPhone(phone: string) {
-  return phone.replace(/^\+7(\d{3})(\d{3})(\d\d)(\d\d)$/, '+7 $1 $2-$3-$4');
-}
 
 /** Returns the formatters that depend on the language. */
 export function useFormatters() {
@@ -30,11 +23,6 @@ export function useFormatters() {
     const isThisYear = new Date(timestamp).getFullYear() === new Date().getFullYear();
     const year = isThisYear ? undefined : 'numeric';
     return formatTimestamp(timestamp, { day: 'numeric', month: 'short', year, timeZone });
-  }
-
-  function formatCarColor(carColor: string) {
-    const knownColor = CAR_COLORS.find((color) => color === carColor);
-    return knownColor ? t(`common.carColors.${knownColor}`) : carColor;
   }
 
   return {
@@ -58,8 +46,8 @@ export function useFormatters() {
         maximumFractionDigits: 1,
       }),
     formatCar: (car: Pick<DriverProfile, 'carMake' | 'carModel' | 'carColor'>) =>
-      `${car.carMake} ${car.carModel}, ${formatCarColor(car.carColor)}`,
-    formatCityName: (city: City) => (language === 'ru' ? city.name : city.nameEn),
+      `${car.carMake} ${car.carModel}, ${formatCarColor(car.carColor, language).toLowerCase()}`,
+    formatCityName: (city: City) => formatCityName(city, language),
     /** The API sends an empty `name` after account deletion. */
     formatPersonName: (name?: string) => name || t('common.deletedUser'),
   };

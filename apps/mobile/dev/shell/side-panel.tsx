@@ -1,6 +1,6 @@
+import { formatPhone } from '@porukam/api/format';
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { formatPhone } from '../../src/lib/format';
 import { TOKEN_KEY } from '../../src/queries/session';
 import {
   apiUrl,

@@ -1,9 +1,9 @@
+import { splitPlate } from '@porukam/api/format';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderScreen } from '../../test/render';
 import { synchronizeClock } from '../lib/server-clock';
 import { Button } from './button';
-import { splitPlate } from './plate';
 import { parsePrice, PriceStepper } from './price-stepper';
 import { RatingLabel } from './rating';
 import { Countdown } from './timers';

@@ -1,17 +1,9 @@
+import { splitPlate } from '@porukam/api/format';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../theme';
 import { Text } from './text';
-
-/** "А123ВС62" → "А 123 ВС" and "62". The taxi series "АВ12362" → "АВ 123" and "62". */
-export function splitPlate(plate: string): { serial: string; region?: string } {
-  const match = /^(\D+)(\d{3})(\D*)(\d{2,3})$/.exec(plate);
-  if (!match) {
-    return { serial: plate };
-  }
-  return { serial: match.slice(1, 4).join(' ').trim(), region: match[4] };
-}
 
 interface PlateProps {
   plate: string;

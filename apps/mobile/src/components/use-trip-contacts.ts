@@ -1,7 +1,8 @@
 import type { Order } from '@porukam/api';
+import { formatPhone } from '@porukam/api/format';
 import { useTranslation } from 'react-i18next';
 
-import { formatPhone, useFormatters } from '../lib/format';
+import { useFormatters } from '../lib/format';
 import { usePlatform } from '../platform';
 import { showToast } from './toast';
 

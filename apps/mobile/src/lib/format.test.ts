@@ -1,13 +1,8 @@
+import { formatPhone } from '@porukam/api/format';
 import fc from 'fast-check';
 
 import { i18n } from '../i18n';
-import {
-  createFormatters,
-  formatPhone,
-  formatPrice,
-  formatPriceChange,
-  formatTimer,
-} from './format';
+import { createFormatters, formatPrice, formatPriceChange, formatTimer } from './format';
 
 const english = createFormatters(i18n.getFixedT('en'), 'en');
 const russian = createFormatters(i18n.getFixedT('ru'), 'ru');

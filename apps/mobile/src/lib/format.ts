@@ -1,4 +1,5 @@
 import type { CardBrand, City, DriverSummary, Language, Route } from '@porukam/api';
+import { formatCarColor, formatCityName } from '@porukam/api/format';
 import { format, isSameYear } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 import { ru } from 'date-fns/locale/ru';
@@ -6,14 +7,9 @@ import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { common } from '../i18n/locales/en/common';
-
 const NO_BREAK_SPACE = '\u00A0';
 const MINUS_SIGN = '\u2212';
 const DATE_LOCALES = { en: enUS, ru };
-
-export type CarColor = keyof typeof common.carColors;
-export const CAR_COLORS = Object.keys(common.carColors) as CarColor[];
 
 /** 1840 → "1 840 ₽". */
 export function formatPrice(amount: number): string {
@@ -30,11 +26,6 @@ export function formatPriceChange(amount: number): string {
 export function formatTimer(durationS: number): string {
   const wholeSeconds = Math.max(0, Math.floor(durationS));
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
-}
-
-/** "+79000000001" → "+7 900 000-00-01". Any other input is returned unchanged. */
-export function formatPhone(phone: string): string {
-  return phone.replace(/^\+7(\d{3})(\d{3})(\d{2})(\d{2})$/, '+7 $1 $2-$3-$4');
 }
 
 /**
@@ -98,16 +89,11 @@ export function createFormatters(t: TFunction, language: Language) {
     return formatTimestamp(timestamp, 'HH:mm', timeZone);
   }
 
-  function formatCarColor(carColor: string): string {
-    const knownColor = CAR_COLORS.find((color) => color === carColor);
-    return knownColor ? t(`common.carColors.${knownColor}`) : carColor;
-  }
-
   return {
     formatDistance,
     formatDuration,
     formatDate,
-    formatCarColor,
+    formatCarColor: (carColor: string) => formatCarColor(carColor, language),
     formatDateTime: (timestamp: string, timeZone?: string) =>
       `${formatDate(timestamp, timeZone)}, ${formatTime(timestamp, timeZone)}`,
     formatWeekday: (timestamp: string, timeZone?: string) =>
@@ -116,11 +102,10 @@ export function createFormatters(t: TFunction, language: Language) {
       `${formatDistance(route.distanceM)} · ${formatDuration(route.durationS)}`,
     formatRating: (rating: number) => formatDecimal(rating, 2),
     formatCar: (car: Pick<DriverSummary, 'carColor' | 'carMake' | 'carModel'>) =>
-      `${formatCarColor(car.carColor)} ${car.carMake} ${car.carModel}`,
+      `${formatCarColor(car.carColor, language)} ${car.carMake} ${car.carModel}`,
     formatCard: (brand: CardBrand, last4: string) =>
       [t(`common.cardBrands.${brand}`), '··', last4].join(NO_BREAK_SPACE),
-    formatCityName: (city: Pick<City, 'name' | 'nameEn'>) =>
-      language === 'ru' ? city.name : city.nameEn,
+    formatCityName: (city: Pick<City, 'name' | 'nameEn'>) => formatCityName(city, language),
     /** The API sends an empty `name` after account deletion. */
     formatPersonName: (name: string) => name || t('common.deletedUser'),
   };

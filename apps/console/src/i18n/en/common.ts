@@ -47,20 +47,6 @@ export const common = {
     balance_changed:
       'The balance has changed. Check on the driver’s page that this payout is not recorded yet, then open this window again.',
   },
-  carColors: {
-    white: 'white',
-    black: 'black',
-    grey: 'grey',
-    silver: 'silver',
-    blue: 'blue',
-    red: 'red',
-    green: 'green',
-    yellow: 'yellow',
-    orange: 'orange',
-    brown: 'brown',
-    beige: 'beige',
-    purple: 'purple',
-  },
 };
 
 export const signIn = {

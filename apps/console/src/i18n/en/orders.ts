@@ -1,3 +1,5 @@
+import { CANCEL_REASON_LABELS } from '@porukam/api/labels';
+
 export const orders = {
   title: 'Orders',
   subtitle: 'Newest first, in each city’s local time',
@@ -85,14 +87,5 @@ export const orders = {
     non_payment_reported: 'Non-payment reported',
     rated: 'Ride rated',
   },
-  cancelReasons: {
-    plans_changed: 'Plans changed',
-    wrong_address: 'Wrong address',
-    driver_too_far: 'Driver is too far',
-    driver_asked: 'Driver asked to cancel',
-    passenger_no_show: 'Passenger did not come',
-    passenger_asked: 'Passenger asked to cancel',
-    car_problem: 'Car problem',
-    other: 'Another reason',
-  },
+  cancelReasons: CANCEL_REASON_LABELS.en,
 };

@@ -48,20 +48,6 @@ export const common: typeof en.common = {
     balance_changed:
       'Баланс изменился. Проверьте на странице водителя, не записана ли уже эта выплата, и откройте окно заново.',
   },
-  carColors: {
-    white: 'белый',
-    black: 'чёрный',
-    grey: 'серый',
-    silver: 'серебристый',
-    blue: 'синий',
-    red: 'красный',
-    green: 'зелёный',
-    yellow: 'жёлтый',
-    orange: 'оранжевый',
-    brown: 'коричневый',
-    beige: 'бежевый',
-    purple: 'фиолетовый',
-  },
 };
 
 export const signIn: typeof en.signIn = {

@@ -1,3 +1,5 @@
+import { CANCEL_REASON_LABELS } from '@porukam/api/labels';
+
 import type * as en from '../en/orders';
 
 export const orders: typeof en.orders = {
@@ -87,14 +89,5 @@ export const orders: typeof en.orders = {
     non_payment_reported: 'Жалоба на неоплату',
     rated: 'Поездка оценена',
   },
-  cancelReasons: {
-    plans_changed: 'Изменились планы',
-    wrong_address: 'Ошибка в адресе',
-    driver_too_far: 'Водитель слишком далеко',
-    driver_asked: 'Водитель попросил отменить',
-    passenger_no_show: 'Пассажир не вышел',
-    passenger_asked: 'Пассажир попросил отменить',
-    car_problem: 'Проблема с машиной',
-    other: 'Другая причина',
-  },
+  cancelReasons: CANCEL_REASON_LABELS.ru,
 };

@@ -1,4 +1,5 @@
 import type { OperatorDriver } from '@porukam/api';
+import { formatPhone } from '@porukam/api/format';
 import { UserCheck } from 'lucide-react';
 import Link from 'next/link';
 import { useState } from 'react';
@@ -10,7 +11,7 @@ import { CityFilter } from '../../components/filters';
 import { PageHeader } from '../../components/page-header';
 import { PagedList } from '../../components/paged-list';
 import { Avatar } from '../../components/person';
-import { formatPhone, useFormatters } from '../../lib/format';
+import { useFormatters } from '../../lib/format';
 import { getDriverRoute } from '../../lib/routes';
 import { useUrlState } from '../../lib/use-url-state';
 import { useCityLookup } from '../../queries/cities';

@@ -1,4 +1,5 @@
 import type { OperatorDriverDetail } from '@porukam/api';
+import { formatPhone } from '@porukam/api/format';
 import { Route, Star, Wallet } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import { FigureTile } from '../../components/figure-tile';
 import { Notice } from '../../components/notice';
 import { PageHeader } from '../../components/page-header';
 import { Avatar } from '../../components/person';
-import { formatPhone, useFormatters } from '../../lib/format';
+import { useFormatters } from '../../lib/format';
 import { useUrlState } from '../../lib/use-url-state';
 import { useCityLookup } from '../../queries/cities';
 import { useDriver } from '../../queries/reports';

@@ -1,3 +1,4 @@
+import { formatPhone } from '@porukam/api/format';
 import { useDrawerStatus, type DrawerContentComponentProps } from '@react-navigation/drawer';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -14,7 +15,7 @@ import {
   useBottomPadding,
   type IconName,
 } from '../../components';
-import { formatPhone, formatPrice, useFormatters } from '../../lib/format';
+import { formatPrice, useFormatters } from '../../lib/format';
 import type { RootRoutes } from '../../navigation/routes';
 import { useOrderStatusChange } from '../../navigation/use-order-status-change';
 import { useCity, useServiceConfig, useUser } from '../../queries/account';

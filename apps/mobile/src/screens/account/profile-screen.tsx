@@ -1,4 +1,5 @@
 import type { Language, UserUpdate } from '@porukam/api';
+import { formatPhone } from '@porukam/api/format';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ import {
 } from '../../components';
 import { getLanguage } from '../../i18n';
 import { getErrorMessage } from '../../lib/error-messages';
-import { formatPhone, useFormatters } from '../../lib/format';
+import { useFormatters } from '../../lib/format';
 import { useCities, useCity, useUpdateUser, useUser } from '../../queries/account';
 import { useSignOut } from '../../queries/session';
 import { usePreferencesStore } from '../../stores/preferences-store';

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { formatPhone } from '@porukam/api/format';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -16,7 +17,7 @@ import {
 } from '../../components';
 import { hasErrorCode } from '../../lib/api-error';
 import { getErrorMessage } from '../../lib/error-messages';
-import { formatPhone, formatTimer } from '../../lib/format';
+import { formatTimer } from '../../lib/format';
 import { getServerTimeMs } from '../../lib/server-clock';
 import type { AuthRoutes } from '../../navigation/routes';
 import { usePlatform } from '../../platform';

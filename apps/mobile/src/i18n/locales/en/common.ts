@@ -1,3 +1,5 @@
+import { CANCEL_REASON_LABELS } from '@porukam/api/labels';
+
 export const common = {
   appName: 'Porukam',
   back: 'Back',
@@ -60,35 +62,12 @@ export const common = {
     confirm: 'Yes, cancel',
     keep: 'Keep the ride',
   },
-  cancelReasons: {
-    plans_changed: 'My plans changed',
-    wrong_address: 'Wrong address',
-    driver_too_far: 'The driver is too far',
-    driver_asked: 'The driver asked to cancel',
-    passenger_no_show: 'Passenger did not come',
-    passenger_asked: 'The passenger asked to cancel',
-    car_problem: 'Problem with the car',
-    other: 'Another reason',
-  },
+  cancelReasons: CANCEL_REASON_LABELS.en,
   cardBrands: {
     mir: 'Mir',
     visa: 'Visa',
     mastercard: 'Mastercard',
     unionpay: 'UnionPay',
     other: 'Card',
-  },
-  carColors: {
-    white: 'White',
-    black: 'Black',
-    grey: 'Grey',
-    silver: 'Silver',
-    blue: 'Blue',
-    red: 'Red',
-    green: 'Green',
-    yellow: 'Yellow',
-    orange: 'Orange',
-    brown: 'Brown',
-    beige: 'Beige',
-    purple: 'Purple',
   },
 } as const;

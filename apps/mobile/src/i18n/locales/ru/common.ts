@@ -1,3 +1,5 @@
+import { CANCEL_REASON_LABELS } from '@porukam/api/labels';
+
 import type { Translation } from '../../translation';
 import type { common as english } from '../en/common';
 
@@ -65,35 +67,12 @@ export const common: Translation<typeof english> = {
     confirm: 'Да, отменить',
     keep: 'Не отменять',
   },
-  cancelReasons: {
-    plans_changed: 'Изменились планы',
-    wrong_address: 'Ошибка в адресе',
-    driver_too_far: 'Водитель слишком далеко',
-    driver_asked: 'Водитель попросил отменить',
-    passenger_no_show: 'Пассажир не вышел',
-    passenger_asked: 'Пассажир попросил отменить',
-    car_problem: 'Проблема с машиной',
-    other: 'Другая причина',
-  },
+  cancelReasons: CANCEL_REASON_LABELS.ru,
   cardBrands: {
     mir: 'Мир',
     visa: 'Visa',
     mastercard: 'Mastercard',
     unionpay: 'UnionPay',
     other: 'Карта',
-  },
-  carColors: {
-    white: 'Белый',
-    black: 'Чёрный',
-    grey: 'Серый',
-    silver: 'Серебристый',
-    blue: 'Синий',
-    red: 'Красный',
-    green: 'Зелёный',
-    yellow: 'Жёлтый',
-    orange: 'Оранжевый',
-    brown: 'Коричневый',
-    beige: 'Бежевый',
-    purple: 'Фиолетовый',
   },
 };

@@ -1,9 +1,10 @@
+import { CAR_COLORS } from '@porukam/api/labels';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FieldMessage, Text, Touchable } from '../../../components';
-import { CAR_COLORS, useFormatters } from '../../../lib/format';
+import { useFormatters } from '../../../lib/format';
 import { carPaints, createThemedStyles, MIN_TOUCH_SIZE, radii } from '../../../theme';
 import type { ApplicationValues } from './use-application-form';
 
