@@ -1280,7 +1280,7 @@ paths:
     get:
       operationId: listOperatorCities
       tags: [operator]
-      summary: Cities with their dataset status
+      summary: Cities with their dataset status and fare changes
       x-roles: [operator]
       security:
         - operatorCookie: []
@@ -2498,10 +2498,13 @@ components:
         - update_city
     AuditEntry:
       type: object
-      required: [id, action, operatorName, createdAt]
+      required: [id, action, subjectId, operatorName, createdAt]
       properties:
         id: { type: string, format: uuid }
         action: { $ref: '#/components/schemas/AuditAction' }
+        subjectId:
+          description: The id of a driver, an order or a city.
+          type: string
         operatorName: { type: string }
         reason: { type: string }
         amount: { type: integer }
@@ -2690,11 +2693,15 @@ components:
         dataset: { $ref: '#/components/schemas/DatasetStatus' }
     OperatorCityList:
       type: object
-      required: [items]
+      required: [items, auditLog]
       properties:
         items:
           type: array
           items: { $ref: '#/components/schemas/OperatorCity' }
+        auditLog:
+          description: The latest fare changes of all cities, newest first.
+          type: array
+          items: { $ref: '#/components/schemas/AuditEntry' }
     CityUpdate:
       type: object
       required: [minFare]

@@ -79,5 +79,5 @@ func (h *Handlers) ExportDriverBalances(ctx context.Context, request ExportDrive
 
 func (h *Handlers) ListOperatorCities(ctx context.Context, _ ListOperatorCitiesRequestObject) (ListOperatorCitiesResponseObject, error) {
 	cities, err := h.Operators.ListCities(ctx)
-	return ListOperatorCities200JSONResponse{Items: cities}, err
+	return ListOperatorCities200JSONResponse(cities), err
 }

@@ -2,7 +2,6 @@ package operator
 
 import (
 	"context"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -11,6 +10,7 @@ import (
 	"porukam/server/api"
 	"porukam/server/internal/apperror"
 	"porukam/server/internal/driver"
+	"porukam/server/internal/usertext"
 )
 
 var errNotAwaitingReview = apperror.New(api.ErrorCodeDriverStatusConflict, "the driver has no application that awaits review")
@@ -62,9 +62,9 @@ func (s *Service) ReinstateDriver(ctx context.Context, operatorID, driverID uuid
 
 // RecordPayout records a bank transfer. Its note is optional.
 func (s *Service) RecordPayout(ctx context.Context, operatorID, driverID uuid.UUID, request api.PayoutRequest) error {
-	entry := auditEntry{OperatorID: operatorID, Action: api.AuditActionRecordPayout, SubjectID: driverID.String(), Amount: &request.Amount}
-	if request.Reason != nil && strings.TrimSpace(*request.Reason) != "" {
-		entry.Reason = request.Reason
+	entry := auditEntry{
+		OperatorID: operatorID, Action: api.AuditActionRecordPayout, SubjectID: driverID.String(),
+		Reason: usertext.TrimOptional(request.Reason), Amount: &request.Amount,
 	}
 	return s.runAudited(ctx, entry, func(tx *gorm.DB) error {
 		if _, err := driver.LockProfile(tx, driverID); err != nil {

@@ -42,13 +42,13 @@ func (s *Service) runAudited(ctx context.Context, entry auditEntry, action func(
 	})
 }
 
-// listAuditEntries returns the latest actions on a driver or an order, newest first.
-func listAuditEntries(db *gorm.DB, subjectID uuid.UUID) ([]api.AuditEntry, error) {
+// listAuditEntries returns the latest actions on the given drivers, orders or cities, newest first.
+func listAuditEntries(db *gorm.DB, subjectIDs ...string) ([]api.AuditEntry, error) {
 	var entries []api.AuditEntry
 	err := db.Select("audit_entries.*, operators.name AS operator_name").
 		Joins("JOIN operators ON operators.id = operator_id").
 		Order("audit_entries.id DESC").Limit(maxAuditEntryCount).
-		Find(&entries, "subject_id = ?", subjectID.String()).Error
+		Find(&entries, "subject_id IN ?", subjectIDs).Error
 	return entries, err
 }
 

@@ -6,16 +6,23 @@ import (
 	"porukam/server/api"
 )
 
-// ListCities returns every city with the status of the dataset that this process has loaded.
-func (s *Service) ListCities(ctx context.Context) ([]api.OperatorCity, error) {
+// ListCities returns every city with the status of the dataset that this process has loaded, and the latest fare changes.
+func (s *Service) ListCities(ctx context.Context) (api.OperatorCityList, error) {
 	cities, err := s.Cities.ListCities(ctx)
-	return mapRows(cities, func(city api.City) api.OperatorCity {
-		item := api.OperatorCity{City: city}
-		if dataset, isOpen := s.Cities.Datasets[city.ID]; isOpen {
-			item.Dataset = &api.DatasetStatus{
-				IsDemo: dataset.IsDemo, ImportedAt: dataset.ImportedAt, RoadCount: dataset.RoadCount, AddressCount: dataset.AddressCount,
-			}
+	if err != nil {
+		return api.OperatorCityList{}, err
+	}
+	cityIDs := mapSlice(cities, func(city api.City) string { return city.ID })
+	auditLog, err := listAuditEntries(s.DB.WithContext(ctx), cityIDs...)
+	return api.OperatorCityList{Items: mapSlice(cities, s.buildCityView), AuditLog: auditLog}, err
+}
+
+func (s *Service) buildCityView(city api.City) api.OperatorCity {
+	view := api.OperatorCity{City: city}
+	if dataset, isOpen := s.Cities.Datasets[city.ID]; isOpen {
+		view.Dataset = &api.DatasetStatus{
+			IsDemo: dataset.IsDemo, ImportedAt: dataset.ImportedAt, RoadCount: dataset.RoadCount, AddressCount: dataset.AddressCount,
 		}
-		return item
-	}), err
+	}
+	return view
 }

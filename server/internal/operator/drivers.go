@@ -76,7 +76,7 @@ func (s *Service) ListDrivers(ctx context.Context, params api.ListOperatorDriver
 	rows, nextCursor := pagination.CutPage(rows, request, func(row driverRow) driverKey {
 		return driverKey{SubmittedAt: row.Profile.SubmittedAt, DriverID: row.Profile.UserID}
 	})
-	return api.OperatorDriverPage{Items: mapRows(rows, driverRow.toAPI), NextCursor: nextCursor}, err
+	return api.OperatorDriverPage{Items: mapSlice(rows, driverRow.toAPI), NextCursor: nextCursor}, err
 }
 
 // GetDriver returns a driver's page. It also finds a deleted driver, to whom orders still refer.
@@ -97,7 +97,7 @@ func (s *Service) GetDriver(ctx context.Context, driverID uuid.UUID) (api.Operat
 	if detail.OwedAmount, err = s.Earnings.GetOwedAmount(db, driverID); err != nil {
 		return detail, err
 	}
-	detail.AuditLog, err = listAuditEntries(db, driverID)
+	detail.AuditLog, err = listAuditEntries(db, driverID.String())
 	return detail, err
 }
 
@@ -134,12 +134,4 @@ func countStars(db *gorm.DB, driverID uuid.UUID) ([]int, error) {
 		starCounts[row.Stars-1] = row.RatingCount
 	}
 	return starCounts, err
-}
-
-func mapRows[Row, Item any](rows []Row, convert func(Row) Item) []Item {
-	items := make([]Item, len(rows))
-	for index, row := range rows {
-		items[index] = convert(row)
-	}
-	return items
 }

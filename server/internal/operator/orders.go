@@ -89,7 +89,7 @@ func (s *Service) ListOrders(ctx context.Context, params api.ListOperatorOrdersP
 	rows, nextCursor := pagination.CutPage(rows, request, func(row orderRow) orderKey {
 		return orderKey{CreatedAt: row.Order.CreatedAt, Number: row.Order.Number}
 	})
-	return api.OperatorOrderPage{Items: mapRows(rows, orderRow.toAPI), NextCursor: nextCursor}, err
+	return api.OperatorOrderPage{Items: mapSlice(rows, orderRow.toAPI), NextCursor: nextCursor}, err
 }
 
 // GetOrder returns an order with its timeline, oldest entry first.
@@ -105,7 +105,7 @@ func (s *Service) GetOrder(ctx context.Context, orderID uuid.UUID) (api.Operator
 	if detail.Order, err = s.Orders.BuildView(db, row.Order, api.RolePassenger); err != nil {
 		return detail, err
 	}
-	if detail.AuditLog, err = listAuditEntries(db, orderID); err != nil {
+	if detail.AuditLog, err = listAuditEntries(db, orderID.String()); err != nil {
 		return detail, err
 	}
 	err = db.Select("timeline_entries.*, users.name AS driver_name").Joins("LEFT JOIN users ON users.id = driver_id").

@@ -49,5 +49,5 @@ func (s *Service) ListRatings(ctx context.Context, params api.ListOperatorRating
 	var rows []ratingRow
 	err = query.Find(&rows).Error
 	rows, nextCursor := pagination.CutPage(rows, request, func(row ratingRow) uuid.UUID { return row.Rating.ID })
-	return api.OperatorRatingPage{Items: mapRows(rows, ratingRow.toAPI), NextCursor: nextCursor}, err
+	return api.OperatorRatingPage{Items: mapSlice(rows, ratingRow.toAPI), NextCursor: nextCursor}, err
 }
