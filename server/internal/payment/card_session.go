@@ -23,6 +23,8 @@ const (
 	providerWaitTimeout = 7 * time.Second
 	// cardSessionRetention outlasts the month for which a provider repeats an undelivered webhook.
 	cardSessionRetention = 40 * 24 * time.Hour
+	// closedRefPrefix marks the ProviderRef of a session that accepts no further result.
+	closedRefPrefix = "closed:"
 )
 
 type cardSession struct {
@@ -110,12 +112,12 @@ func (s *Service) ApplyLinkResult(ctx context.Context, sessionRef string, result
 			return err
 		}
 		// A rejection is not final: the form may let the user try another card.
-		changed := tx.Model(&session).Where("status <> 'linked'").Update("status", result.Status)
+		changed := tx.Model(&session).Where("provider_ref = ? AND status <> 'linked'", sessionRef).Update("status", result.Status)
 		if changed.Error != nil || changed.RowsAffected == 0 {
 			return changed.Error
 		}
 		if result.Status == api.CardSessionStatusLinked {
-			if err := s.addCard(tx, session.UserID, result.Card); err != nil {
+			if err := s.addCard(tx, session, result.Card); err != nil {
 				return err
 			}
 		}
@@ -132,11 +134,17 @@ func (s *Service) discardLinkedCard(tx *gorm.DB, userID uuid.UUID, result LinkRe
 }
 
 // addCard stores a card that the provider has linked. A user's first card becomes the default.
-func (s *Service) addCard(tx *gorm.DB, userID uuid.UUID, card Card) error {
+// The caller holds the lock on the user's row.
+func (s *Service) addCard(tx *gorm.DB, session cardSession, card Card) error {
+	userID := session.UserID
 	var tokens []string
 	err := tx.Model(&model.PaymentCard{}).Where("user_id = ?", userID).Pluck("token", &tokens).Error
 	if err != nil || slices.Contains(tokens, card.Token) {
 		return err
+	}
+	// Other forms may have been submitted since this one opened.
+	if len(tokens) >= maxCardCount {
+		return s.rejectLinkedCard(tx, session, card)
 	}
 	// A card that is linked again must not be hit by its earlier, still queued removal.
 	if err := tx.Delete(&providerRemoval{}, "user_id = ? AND card_token = ?", userID, card.Token).Error; err != nil {
@@ -146,6 +154,15 @@ func (s *Service) addCard(tx *gorm.DB, userID uuid.UUID, card Card) error {
 		ID: model.NewID(), UserID: userID, Token: card.Token, Last4: card.Last4, Brand: card.Brand,
 		IsDefault: len(tokens) == 0, CreatedAt: s.Clock.Now(),
 	}).Error
+}
+
+// rejectLinkedCard removes card at the provider and closes session, so that a repeated result cannot store the removed token.
+func (s *Service) rejectLinkedCard(tx *gorm.DB, session cardSession, card Card) error {
+	closed := cardSession{Status: api.CardSessionStatusRejected, ProviderRef: closedRefPrefix + session.ProviderRef}
+	if err := tx.Model(&session).Updates(closed).Error; err != nil {
+		return err
+	}
+	return s.enqueueRemoval(tx, session.UserID, &card.Token)
 }
 
 func (s *Service) deleteOldCardSessions(ctx context.Context) error {

@@ -154,16 +154,69 @@ func TestAnotherUsersCardAndSessionAreNotFound(t *testing.T) {
 	other.Get("/card-sessions/"+owner.CreateCardSession().ID.String()).RequireError(http.StatusNotFound, api.ErrorCodeNotFound)
 }
 
-func TestSixthCardIsRefused(t *testing.T) {
-	t.Parallel()
-	server := testserver.Start(t)
+func createPassengerWithCards(server *testserver.Server, cardCount int) *testserver.Client {
 	passenger := server.CreatePassenger()
-	for index := range 5 {
+	for index := range cardCount {
 		card := model.PaymentCard{ID: model.NewID(), UserID: passenger.User.ID, Token: fmt.Sprint(index), Brand: api.CardBrandMir}
-		require.NoError(t, server.DB.WithContext(t.Context()).Create(&card).Error)
+		require.NoError(server.T, server.DB.WithContext(server.T.Context()).Create(&card).Error)
 	}
+	return passenger
+}
+
+// openFormBeyondTheLimit returns a form that a passenger opened before linking ApproveToken as the fifth card.
+func openFormBeyondTheLimit(server *testserver.Server) (*testserver.Client, api.CardSession) {
+	passenger := createPassengerWithCards(server, 4)
+	session := passenger.CreateCardSession()
+	passenger.LinkCard(fakebank.ApproveToken)
+	return passenger, session
+}
+
+func TestFormForASixthCardIsRefused(t *testing.T) {
+	t.Parallel()
+	passenger := createPassengerWithCards(testserver.Start(t), 5)
 
 	passenger.Post("/card-sessions", nil).RequireError(http.StatusConflict, api.ErrorCodeCardLimitReached)
+}
+
+func TestSixthCardFromAnOpenFormIsRejected(t *testing.T) {
+	t.Parallel()
+	passenger, session := openFormBeyondTheLimit(testserver.Start(t))
+
+	passenger.SubmitCardForm(session, fakebank.SecondApproveToken)
+
+	assert.Equal(t, api.CardSessionStatusRejected, passenger.GetCardSessionStatus(session))
+	assert.Len(t, passenger.ListCards(), 5)
+}
+
+func TestRejectedSixthCardIsRemovedAtTheProvider(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	passenger, session := openFormBeyondTheLimit(server)
+
+	passenger.SubmitCardForm(session, fakebank.SecondApproveToken)
+	server.RunJobs()
+
+	assert.Equal(t, []string{fakebank.SecondApproveToken}, server.Bank.ListRemovedTokens())
+}
+
+func TestRepeatedResultDoesNotLinkARejectedSixthCard(t *testing.T) {
+	t.Parallel()
+	passenger, session := openFormBeyondTheLimit(testserver.Start(t))
+	passenger.SubmitCardForm(session, fakebank.SecondApproveToken)
+	removeCard(passenger, passenger.ListCards()[0]).RequireSuccess()
+
+	passenger.SubmitCardForm(session, fakebank.SecondApproveToken)
+
+	assert.Len(t, passenger.ListCards(), 4)
+}
+
+func TestStoredCardIsNotCountedAsASixth(t *testing.T) {
+	t.Parallel()
+	passenger, session := openFormBeyondTheLimit(testserver.Start(t))
+
+	passenger.SubmitCardForm(session, fakebank.ApproveToken)
+
+	assert.Equal(t, api.CardSessionStatusLinked, passenger.GetCardSessionStatus(session))
 }
 
 func TestOldCardSessionIsDeleted(t *testing.T) {
