@@ -120,13 +120,12 @@ func findCity(cityID string) (geodata.Area, cityFacts, error) {
 	if err := json.Unmarshal(citiesJSON, &cities); err != nil {
 		return geodata.Area{}, cityFacts{}, fmt.Errorf("parse cities.json: %w", err)
 	}
-	areas := geodata.ListAreas()
-	areaIndex := slices.IndexFunc(areas, func(area geodata.Area) bool { return area.CityID == cityID })
+	area, isFound := geodata.FindArea(cityID)
 	factsIndex := slices.IndexFunc(cities, func(facts cityFacts) bool { return facts.ID == cityID })
-	if areaIndex < 0 || factsIndex < 0 {
+	if !isFound || factsIndex < 0 {
 		return geodata.Area{}, cityFacts{}, fmt.Errorf("unknown city ID %q", cityID)
 	}
-	return areas[areaIndex], cities[factsIndex], nil
+	return area, cities[factsIndex], nil
 }
 
 func computeCacheKey() (string, error) {

@@ -53,8 +53,8 @@ func (t *town) pickDistrictStyle(district polygon) districtStyle {
 func (t *town) addStreets(district polygon, style districtStyle) {
 	const rowsPerBand = 3.3
 	axis := district.findMainDirection()
-	for _, band := range t.slice(district, axis.turnLeft(), style.blockWidthM*rowsPerBand, classTertiary) {
-		rows := t.slice(band, axis.turnLeft(), style.blockWidthM, classResidential)
+	for _, band := range t.sliceRegion(district, axis.turnLeft(), style.blockWidthM*rowsPerBand, classTertiary) {
+		rows := t.sliceRegion(band, axis.turnLeft(), style.blockWidthM, classResidential)
 		t.addCrossStreets(band, rows, axis.rotate(t.pickBetween(-5, 5)), style)
 	}
 }
@@ -62,7 +62,7 @@ func (t *town) addStreets(district polygon, style districtStyle) {
 func (t *town) addCrossStreets(band polygon, rows []polygon, axis vector, style districtStyle) {
 	for _, offsetM := range t.pickCutOffsets(band, axis, style.blockLengthM) {
 		origin, direction := axis.scale(offsetM), axis.turnLeft()
-		t.split(band, origin, direction, classResidential)
+		t.splitRegion(band, origin, direction, classResidential)
 		street := t.roads[len(t.roads)-1]
 		for index, row := range rows {
 			block, _ := row.clip(origin, direction, street)
@@ -75,12 +75,12 @@ func (t *town) addCrossStreets(band polygon, rows []polygon, axis vector, style 
 	}
 }
 
-// slice cuts region into strips about spacingM wide along axis.
-func (t *town) slice(region polygon, axis vector, spacingM float64, class string) []polygon {
+// sliceRegion cuts region into strips about spacingM wide along axis.
+func (t *town) sliceRegion(region polygon, axis vector, spacingM float64, class string) []polygon {
 	var strips []polygon
 	for _, offsetM := range t.pickCutOffsets(region, axis, spacingM) {
 		var strip polygon
-		strip, region = t.split(region, axis.scale(offsetM), axis.turnLeft(), class)
+		strip, region = t.splitRegion(region, axis.scale(offsetM), axis.turnLeft(), class)
 		strips = append(strips, strip)
 	}
 	return append(strips, region)

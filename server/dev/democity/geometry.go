@@ -23,8 +23,11 @@ func (v vector) measureTo(other vector) float64 { return v.subtract(other).lengt
 func (v vector) directionTo(other vector) vector {
 	return other.subtract(v).scale(1 / v.measureTo(other))
 }
-func (v vector) turnLeft() vector                  { return vector{-v.y, v.x} }
-func (v vector) move(way vector, m float64) vector { return v.add(way.scale(m)) }
+func (v vector) turnLeft() vector { return vector{-v.y, v.x} }
+
+func (v vector) move(direction vector, distanceM float64) vector {
+	return v.add(direction.scale(distanceM))
+}
 
 func (v vector) rotate(angleDeg float64) vector {
 	turn := newDirection(angleDeg)

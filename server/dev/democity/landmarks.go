@@ -86,7 +86,7 @@ func (t *town) addFerry(from, destination vector) vector {
 // addVillage adds a few streets around center. The highway that ends at center crosses the outermost one.
 func (t *town) addVillage(name string, center vector) {
 	const cornerCount = 5
-	firstRoad := len(t.roads)
+	firstRoadIndex := len(t.roads)
 	rotationDeg := t.pickBetween(0, 360)
 	getCorner := func(index int) vector {
 		return center.move(newDirection(rotationDeg+float64(index)*360/cornerCount), villageRadiusM)
@@ -96,7 +96,7 @@ func (t *town) addVillage(name string, center vector) {
 		outline = append(outline, side{getCorner(index), t.addRoad(classResidential, "", getCorner(index), getCorner(index+1))})
 	}
 	t.addStreets(outline, villageStyle)
-	for index, street := range t.roads[firstRoad:] {
+	for index, street := range t.roads[firstRoadIndex:] {
 		street.settlement, street.name = name, streetAdjectives[index]+" улица"
 	}
 }

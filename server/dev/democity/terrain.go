@@ -4,15 +4,12 @@ import (
 	"math"
 	"math/rand/v2"
 
-	"github.com/paulmach/orb"
-
 	"porukam/server/internal/geo"
 )
 
 const (
 	riverHalfWidthM   = 85
 	embankmentOffsetM = 165
-	metresPerDegree   = orb.EarthRadius * math.Pi / 180
 )
 
 // The avenues meet a short way from the city's centre, so that the centre itself is beside a house.
@@ -65,20 +62,16 @@ func (t terrain) getBendFromCenter(position vector) vector {
 	return t.getBend(position).subtract(t.getBend(centerInPlane)).subtract(centerInPlane)
 }
 
-func (t terrain) getMetresPerLonDegree() float64 {
-	return metresPerDegree * math.Cos(t.center.Lat*math.Pi/180)
-}
-
 func (t terrain) toPoint(position vector) geo.Point {
 	offset := position.add(t.getBendFromCenter(position)).rotate(t.rotationDeg)
-	return geo.Point{Lat: t.center.Lat + offset.y/metresPerDegree, Lon: t.center.Lon + offset.x/t.getMetresPerLonDegree()}
+	return geo.NewPlane(t.center).ToPoint(offset.x, offset.y)
 }
 
 // toPosition inverts toPoint by fixed-point iteration.
 func (t terrain) toPosition(point geo.Point) vector {
 	const iterationCount = 12
-	offset := vector{(point.Lon - t.center.Lon) * t.getMetresPerLonDegree(), (point.Lat - t.center.Lat) * metresPerDegree}
-	bent := offset.rotate(-t.rotationDeg)
+	eastM, northM := geo.NewPlane(t.center).FromPoint(point)
+	bent := vector{eastM, northM}.rotate(-t.rotationDeg)
 	position := bent
 	for range iterationCount {
 		position = bent.subtract(t.getBendFromCenter(position))

@@ -73,8 +73,8 @@ func (t *town) addRoad(class, name string, line ...vector) *road {
 	return added
 }
 
-// split divides region with a new road along the line through origin.
-func (t *town) split(region polygon, origin, direction vector, class string) (left, right polygon) {
+// splitRegion divides region with a new road along the line through origin.
+func (t *town) splitRegion(region polygon, origin, direction vector, class string) (left, right polygon) {
 	cutRoad := t.addRoad(class, "")
 	left, cutRoad.line = region.clip(origin, direction, cutRoad)
 	right, _ = region.clip(origin, direction.scale(-1), cutRoad)
@@ -157,7 +157,7 @@ func (t *town) addDistricts(region polygon) {
 		axis = axis.turnLeft()
 	}
 	origin := region.findCenter().move(axis, t.pickBetween(-200, 200))
-	left, right := t.split(region, origin, axis.rotate(90+t.pickBetween(-24, 24)), classSecondary)
+	left, right := t.splitRegion(region, origin, axis.rotate(90+t.pickBetween(-24, 24)), classSecondary)
 	t.addDistricts(left)
 	t.addDistricts(right)
 }

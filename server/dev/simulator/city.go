@@ -11,12 +11,15 @@ import (
 	"porukam/server/api"
 	"porukam/server/internal/geo"
 	"porukam/server/internal/geodata"
+	"porukam/server/internal/place"
 )
 
 const (
 	passengerCount   = 2
 	maxSnapDistanceM = 200_000
 )
+
+var ratingComments = []string{"", "", "Спасибо, доехали быстро", "Чистая машина, вежливый водитель"}
 
 type participant interface {
 	step(ctx context.Context, demand demand) error
@@ -77,11 +80,24 @@ func (c *city) pickTrip(center geo.Point) api.QuoteRequest {
 }
 
 func (c *city) labelPoint(point geo.Point) api.Place {
-	place := api.Place{Label: "Точка на карте", Lat: point.Lat, Lon: point.Lon}
-	if nearest, isFound := c.dataset.Places.FindNearest(point); isFound {
-		place.Label = nearest.Label
+	return api.Place{Label: place.ReverseGeocode(c.dataset, point).Label, Lat: point.Lat, Lon: point.Lon}
+}
+
+// pickPrice returns a multiple of 10 a little above the suggested fare.
+func (c *city) pickPrice(quote api.Quote) int {
+	return (quote.SuggestedFare/10 + 1 + c.random.IntN(8)) * 10
+}
+
+// pickRating gives four stars to one ride in six, and five to the others.
+func (c *city) pickRating() api.RatingRequest {
+	if c.random.IntN(6) == 0 {
+		return api.RatingRequest{Stars: 4}
 	}
-	return place
+	rating := api.RatingRequest{Stars: 5}
+	if comment := ratingComments[c.random.IntN(len(ratingComments))]; comment != "" {
+		rating.Comment = &comment
+	}
+	return rating
 }
 
 func toPoint(place api.Place) geo.Point {

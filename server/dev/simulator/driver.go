@@ -7,6 +7,8 @@ import (
 	"slices"
 	"time"
 
+	"github.com/google/uuid"
+
 	"porukam/server/api"
 	"porukam/server/dev/apiclient"
 	"porukam/server/internal/geo"
@@ -39,8 +41,14 @@ type driver struct {
 	// reportedAt is zero until the first report.
 	reportedAt   time.Time
 	hasOpenOffer bool
-	// leg is the order and status that the car's path was planned for. It is empty while the car cruises.
-	leg string
+	// leg is nil while the car cruises.
+	leg *leg
+}
+
+// leg is the order and status that a car's path was planned for.
+type leg struct {
+	orderID uuid.UUID
+	status  api.OrderStatus
 }
 
 func (d *driver) step(ctx context.Context, demand demand) error {
@@ -49,11 +57,11 @@ func (d *driver) step(ctx context.Context, demand demand) error {
 			return err
 		}
 	}
-	if d.leg == "" {
+	if d.leg == nil {
 		d.cruise(demand)
 	}
 	d.car.move()
-	if d.leg == "" && len(demand.searchingOrders) == 0 && !d.hasOpenOffer && d.clock.Since(d.reportedAt) < idleReportInterval {
+	if d.leg == nil && len(demand.searchingOrders) == 0 && !d.hasOpenOffer && d.clock.Since(d.reportedAt) < idleReportInterval {
 		return nil
 	}
 
@@ -66,8 +74,8 @@ func (d *driver) step(ctx context.Context, demand demand) error {
 	if shift.CurrentOrder != nil {
 		return d.driveTrip(ctx, *shift.CurrentOrder)
 	}
-	if d.leg != "" {
-		d.leg, d.car.path = "", nil
+	if d.leg != nil {
+		d.leg, d.car.path = nil, nil
 	}
 	if !shift.Online {
 		return d.send(ctx, http.MethodPut, "/driver/presence", api.PresenceRequest{Online: true, Lat: &position.Lat, Lon: &position.Lon, Heading: position.Heading})
@@ -150,11 +158,11 @@ func (d *driver) driveTrip(ctx context.Context, order api.Order) error {
 
 // planLeg plans a path once for each status of an order.
 func (d *driver) planLeg(order api.Order) {
-	leg := order.ID.String() + string(order.Status)
-	if d.leg == leg {
+	current := leg{orderID: order.ID, status: order.Status}
+	if d.leg != nil && *d.leg == current {
 		return
 	}
-	d.leg = leg
+	d.leg = &current
 	if order.Status == api.OrderStatusOnTrip {
 		d.planPath(toPoint(order.Dropoff), tripLegDuration)
 	} else if order.Status != api.OrderStatusDriverArrived {

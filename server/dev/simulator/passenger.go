@@ -18,10 +18,7 @@ const (
 	maxAcceptedPriceFactor = 1.6
 )
 
-var (
-	orderComments  = []string{"", "", "Багаж", "Детское кресло", "Жду у шлагбаума"}
-	ratingComments = []string{"", "", "Спасибо, доехали быстро", "Чистая машина, вежливый водитель"}
-)
+var orderComments = []string{"", "", "Багаж", "Детское кресло", "Жду у шлагбаума"}
 
 // passenger orders near a real driver who is online and free.
 type passenger struct {
@@ -83,11 +80,6 @@ func (p *passenger) createOrder(ctx context.Context, demand demand) error {
 	})
 }
 
-// pickPrice returns a multiple of 10 a little above the suggested fare.
-func (c *city) pickPrice(quote api.Quote) int {
-	return (quote.SuggestedFare/10 + 1 + c.random.IntN(8)) * 10
-}
-
 // negotiate answers the oldest open offer. Without one, it raises the price once.
 func (p *passenger) negotiate(ctx context.Context, order api.Order) error {
 	orderPath := "/orders/" + order.ID.String()
@@ -121,16 +113,4 @@ func (p *passenger) rateLastRide(ctx context.Context) error {
 	}
 	rating := p.pickRating()
 	return p.send(ctx, http.MethodPost, "/orders/"+history.Items[0].ID.String()+"/rating", rating)
-}
-
-// pickRating gives four stars to one ride in six, and five to the others.
-func (c *city) pickRating() api.RatingRequest {
-	if c.random.IntN(6) == 0 {
-		return api.RatingRequest{Stars: 4}
-	}
-	rating := api.RatingRequest{Stars: 5}
-	if comment := ratingComments[c.random.IntN(len(ratingComments))]; comment != "" {
-		rating.Comment = &comment
-	}
-	return rating
 }

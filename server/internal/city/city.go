@@ -3,7 +3,6 @@ package city
 
 import (
 	"context"
-	"slices"
 
 	"gorm.io/gorm"
 
@@ -57,12 +56,11 @@ func (s *Service) GetDataset(cityID string) (*geodata.Dataset, error) {
 
 // FindArea returns the centre and radius of a city, or a field error for cityId.
 func FindArea(cityID string) (geodata.Area, error) {
-	areas := geodata.ListAreas()
-	index := slices.IndexFunc(areas, func(area geodata.Area) bool { return area.CityID == cityID })
-	if index < 0 {
+	area, isFound := geodata.FindArea(cityID)
+	if !isFound {
 		return geodata.Area{}, apperror.NewInvalidField("cityId", api.FieldErrorCodeUnknownCity, "cityId is not one of the served cities", nil)
 	}
-	return areas[index], nil
+	return area, nil
 }
 
 func (s *Service) fillDerivedFields(city *api.City) {

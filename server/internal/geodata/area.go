@@ -26,3 +26,13 @@ func ListAreas() []Area {
 		{CityID: "shadrinsk", Name: "Шадринск", Center: geo.Point{Lat: 56.08703, Lon: 63.62972}, RadiusM: 11_000},
 	}
 }
+
+// FindArea returns false for an unknown cityID.
+func FindArea(cityID string) (Area, bool) {
+	for _, area := range ListAreas() {
+		if area.CityID == cityID {
+			return area, true
+		}
+	}
+	return Area{}, false
+}

@@ -4,7 +4,6 @@ import (
 	"encoding/json"
 	"os"
 	"path/filepath"
-	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -35,8 +34,8 @@ func getTestDataPath(tb testing.TB, name string) string {
 }
 
 func getArea(cityID string) geodata.Area {
-	areas := geodata.ListAreas()
-	return areas[slices.IndexFunc(areas, func(area geodata.Area) bool { return area.CityID == cityID })]
+	area, _ := geodata.FindArea(cityID)
+	return area
 }
 
 // importSource returns the directory that holds the dataset.

@@ -7,6 +7,7 @@ import (
 
 	"github.com/paulmach/osm"
 
+	"porukam/server/internal/geodata/osmtag"
 	"porukam/server/internal/geodata/routing"
 )
 
@@ -38,7 +39,7 @@ var (
 
 func parseAccess(tags osm.Tags) access {
 	result := accessUnspecified
-	modeValue := findFirstValue(tags, taxiModes...)
+	modeValue := osmtag.FindFirstValue(tags, taxiModes...)
 	for value := range strings.SplitSeq(cmp.Or(modeValue, tags.Find("access")), ";") {
 		result = max(result, accessByValue[strings.TrimSpace(value)])
 	}
@@ -66,7 +67,7 @@ func parseControl(tags osm.Tags) routing.Control {
 // does not apply to a taxi at all times.
 func parseRestrictions(relation *osm.Relation) []routing.Restriction {
 	tags := relation.Tags
-	value := findFirstValue(tags, "restriction:taxi", "restriction:motorcar", "restriction:motor_vehicle", "restriction")
+	value := osmtag.FindFirstValue(tags, "restriction:taxi", "restriction:motorcar", "restriction:motor_vehicle", "restriction")
 	isMandatory := strings.HasPrefix(value, "only_")
 	if !isMandatory && !strings.HasPrefix(value, "no_") || strings.HasSuffix(value, "_on_red") {
 		return nil
@@ -101,13 +102,4 @@ func listMemberIDs(relation *osm.Relation, memberType osm.Type, role string) []i
 		}
 	}
 	return ids
-}
-
-func findFirstValue(tags osm.Tags, keys ...string) string {
-	for _, key := range keys {
-		if value := tags.Find(key); value != "" {
-			return value
-		}
-	}
-	return ""
 }

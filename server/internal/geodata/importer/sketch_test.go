@@ -1,12 +1,10 @@
 package importer_test
 
 import (
-	"math"
 	"slices"
 	"strings"
 	"testing"
 
-	"github.com/paulmach/orb"
 	"github.com/paulmach/osm"
 	"github.com/stretchr/testify/require"
 
@@ -17,7 +15,7 @@ import (
 )
 
 // testArea is Obninsk, whose zone has a radius of 7 km.
-var testArea = geodata.ListAreas()[4]
+var testArea, _ = geodata.FindArea("obninsk")
 
 // sketch builds OpenStreetMap data from a drawing. Each letter is a node, and the top left character is
 // the centre of testArea. Lines between the letters are for the reader only.
@@ -44,9 +42,7 @@ func newSketch(t *testing.T, stepM float64, rows ...string) *sketch {
 }
 
 func getOffsetPoint(eastM, southM float64) geo.Point {
-	const metresPerDegree = orb.EarthRadius * math.Pi / 180
-	center := testArea.Center
-	return geo.Point{Lat: center.Lat - southM/metresPerDegree, Lon: center.Lon + eastM/metresPerDegree/math.Cos(center.Lat*math.Pi/180)}
+	return geo.NewPlane(testArea.Center).ToPoint(eastM, -southM)
 }
 
 // parseTags takes "key=value" pairs separated by spaces.

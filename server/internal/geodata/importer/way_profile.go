@@ -8,6 +8,7 @@ import (
 
 	"github.com/paulmach/osm"
 
+	"porukam/server/internal/geodata/osmtag"
 	"porukam/server/internal/geodata/routing"
 )
 
@@ -76,14 +77,14 @@ func parseWayProfile(tags osm.Tags) (wayProfile, bool) {
 	access := parseAccess(tags)
 	// Most ferries with no access tags are passenger boats.
 	isPassengerFerry := isFerry && !isCarFerry(tags)
-	oneway := findFirstValue(tags, "oneway:taxi", "oneway:motorcar", "oneway:motor_vehicle", "oneway")
+	oneway := osmtag.FindFirstValue(tags, "oneway:taxi", "oneway:motorcar", "oneway:motor_vehicle", "oneway")
 	if access == accessDenied || isPassengerFerry || isImpassable(tags) || oneway == "reversible" {
 		return wayProfile{}, false
 	}
 
 	profile := wayProfile{
 		Attributes: routing.Attributes{
-			Name:         findFirstValue(tags, "name:ru", "name"),
+			Name:         osmtag.FindName(tags),
 			Class:        roadType.class,
 			Use:          parseUse(tags, access),
 			IsFerry:      isFerry,
@@ -112,7 +113,7 @@ func parseUse(tags osm.Tags, access access) routing.Use {
 
 func isCarFerry(tags osm.Tags) bool {
 	_, hasRoadType := roadTypes[tags.Find("ferry")]
-	return hasRoadType || findFirstValue(tags, "motorcar", "motor_vehicle", "vehicle") != ""
+	return hasRoadType || osmtag.FindFirstValue(tags, "motorcar", "motor_vehicle", "vehicle") != ""
 }
 
 func isImpassable(tags osm.Tags) bool {
@@ -129,7 +130,7 @@ func parseDirections(tags osm.Tags, oneway string) (allowsForward, allowsBackwar
 		oneway = "yes"
 	}
 	isDenied := func(direction string) bool {
-		return findFirstValue(tags, "motorcar:"+direction, "motor_vehicle:"+direction, "vehicle:"+direction) == "no"
+		return osmtag.FindFirstValue(tags, "motorcar:"+direction, "motor_vehicle:"+direction, "vehicle:"+direction) == "no"
 	}
 	isForwardOnly := oneway == "yes" || oneway == "true" || oneway == "1"
 	return oneway != "-1" && !isDenied("forward"), !isForwardOnly && !isDenied("backward")
@@ -137,7 +138,7 @@ func parseDirections(tags osm.Tags, oneway string) (allowsForward, allowsBackwar
 
 func parseSpeedLimitKmh(tags osm.Tags) float64 {
 	const minLimitKmh = 5
-	value := findFirstValue(tags, "maxspeed", "maxspeed:type", "source:maxspeed")
+	value := osmtag.FindFirstValue(tags, "maxspeed", "maxspeed:type", "source:maxspeed")
 	if limitKmh, err := strconv.Atoi(strings.TrimSuffix(value, " km/h")); err == nil && limitKmh >= minLimitKmh {
 		return float64(limitKmh)
 	}

@@ -4,14 +4,12 @@ import (
 	"math"
 	"slices"
 
-	"github.com/paulmach/orb"
 	"github.com/tidwall/rtree"
 
 	"porukam/server/internal/geo"
 )
 
 const (
-	metresPerDegree = orb.EarthRadius * math.Pi / 180
 	// firstSearchRadiusM suffices for most points. The radius then grows by searchRadiusFactor.
 	firstSearchRadiusM = 40
 	searchRadiusFactor = 3
@@ -61,7 +59,7 @@ func newTreeKey(point geo.Point) [2]float32 {
 
 // findPositions returns the nearest position within maxDistanceM of point and any that tie with it.
 func (s *snapper) findPositions(point geo.Point, maxDistanceM float64) []position {
-	plane := newPlane(point)
+	plane := geo.NewPlane(point)
 	for radiusM := min(firstSearchRadiusM, maxDistanceM); ; radiusM = min(radiusM*searchRadiusFactor, maxDistanceM) {
 		if positions := s.findPositionsWithin(plane, radiusM); len(positions) > 0 || radiusM == maxDistanceM {
 			return positions
@@ -69,10 +67,10 @@ func (s *snapper) findPositions(point geo.Point, maxDistanceM float64) []positio
 	}
 }
 
-func (s *snapper) findPositionsWithin(plane plane, radiusM float64) []position {
+func (s *snapper) findPositionsWithin(plane geo.Plane, radiusM float64) []position {
 	var positions []position
 	nearestM := radiusM
-	lower, upper := plane.toPoint(-radiusM, -radiusM), plane.toPoint(radiusM, radiusM)
+	lower, upper := plane.ToPoint(-radiusM, -radiusM), plane.ToPoint(radiusM, radiusM)
 	s.tree.Search(newTreeKey(lower), newTreeKey(upper), func(_, _ [2]float32, segmentIndex int32) bool {
 		candidate := s.projectOnSegment(plane, segmentIndex)
 		if candidate.distanceM <= nearestM+tieToleranceM {
@@ -86,14 +84,14 @@ func (s *snapper) findPositionsWithin(plane plane, radiusM float64) []position {
 }
 
 // projectOnSegment returns the position on a segment that is nearest to the plane's origin.
-func (s *snapper) projectOnSegment(plane plane, segmentIndex int32) position {
+func (s *snapper) projectOnSegment(plane geo.Plane, segmentIndex int32) position {
 	coordinates := s.graph.listCoordinates(&s.graph.Segments[segmentIndex])
 	nearest := position{segmentIndex: segmentIndex}
 	nearestSquare := math.Inf(1)
 	var nearestX, nearestY, offsetM, lengthM float64
-	startX, startY := plane.fromCoordinate(coordinates[0])
+	startX, startY := plane.FromPoint(coordinates[0].toPoint())
 	for lineIndex, end := range coordinates[1:] {
-		endX, endY := plane.fromCoordinate(end)
+		endX, endY := plane.FromPoint(end.toPoint())
 		deltaX, deltaY := endX-startX, endY-startY
 		lineSquare := deltaX*deltaX + deltaY*deltaY
 		lineLengthM := math.Sqrt(lineSquare)
@@ -109,29 +107,10 @@ func (s *snapper) projectOnSegment(plane plane, segmentIndex int32) position {
 		lengthM += lineLengthM
 		startX, startY = endX, endY
 	}
-	nearest.point = plane.toPoint(nearestX, nearestY)
+	nearest.point = plane.ToPoint(nearestX, nearestY)
 	nearest.distanceM = math.Sqrt(nearestSquare)
 	if lengthM > 0 {
 		nearest.fraction = offsetM / lengthM
 	}
 	return nearest
-}
-
-// plane is the equirectangular projection around origin, in metres to the east (x) and north (y).
-type plane struct {
-	origin             geo.Point
-	metresPerDegreeLon float64
-}
-
-func newPlane(origin geo.Point) plane {
-	return plane{origin: origin, metresPerDegreeLon: metresPerDegree * math.Cos(origin.Lat*math.Pi/180)}
-}
-
-func (p plane) fromCoordinate(c coordinate) (x, y float64) {
-	point := c.toPoint()
-	return (point.Lon - p.origin.Lon) * p.metresPerDegreeLon, (point.Lat - p.origin.Lat) * metresPerDegree
-}
-
-func (p plane) toPoint(x, y float64) geo.Point {
-	return geo.Point{Lat: p.origin.Lat + y/metresPerDegree, Lon: p.origin.Lon + x/p.metresPerDegreeLon}
 }

@@ -8,6 +8,7 @@ import (
 	"github.com/paulmach/osm"
 
 	"porukam/server/internal/geo"
+	"porukam/server/internal/geodata/osmtag"
 )
 
 // Kind is the type of a search entry.
@@ -68,9 +69,9 @@ func ExtractEntries(tags osm.Tags, point geo.Point) []Entry {
 	address := Entry{
 		Kind:        KindAddress,
 		Point:       point,
-		Street:      findFirstValue(tags, "addr:street", "addr:place"),
-		HouseNumber: findFirstValue(tags, "addr:housenumber"),
-		Settlement:  findFirstValue(tags, "addr:city"),
+		Street:      osmtag.FindFirstValue(tags, "addr:street", "addr:place"),
+		HouseNumber: osmtag.FindFirstValue(tags, "addr:housenumber"),
+		Settlement:  osmtag.FindFirstValue(tags, "addr:city"),
 	}
 	if tags.Find("building") != "" {
 		address.Category = categoryBuilding
@@ -81,7 +82,7 @@ func ExtractEntries(tags osm.Tags, point geo.Point) []Entry {
 	}
 
 	named := address
-	named.Name = findFirstValue(tags, "name:ru", "name")
+	named.Name = osmtag.FindName(tags)
 	named.Kind, named.Category = classifyObject(tags)
 	if named.Kind == KindBusStation && named.Name == "" {
 		named.Name = "Автостанция"
@@ -114,7 +115,7 @@ func classifyObject(tags osm.Tags) (kind Kind, category string) {
 	case highway != "" && !slices.Contains(nonStreetHighways, highway):
 		return KindStreet, ""
 	}
-	if category := findFirstValue(tags, poiKeys...); category != "" {
+	if category := osmtag.FindFirstValue(tags, poiKeys...); category != "" {
 		return KindPOI, category
 	}
 	if tags.Find("building") != "" {
@@ -124,7 +125,7 @@ func classifyObject(tags osm.Tags) (kind Kind, category string) {
 }
 
 func hasPassengerFlights(tags osm.Tags) bool {
-	aerodromeType := findFirstValue(tags, "aerodrome:type", "aerodrome")
+	aerodromeType := osmtag.FindFirstValue(tags, "aerodrome:type", "aerodrome")
 	return slices.Contains(passengerAerodromeTypes, aerodromeType) || tags.Find("iata") != "" && aerodromeType != "military"
 }
 
@@ -138,13 +139,4 @@ func listOtherNames(tags osm.Tags, name string) []string {
 		}
 	}
 	return names
-}
-
-func findFirstValue(tags osm.Tags, keys ...string) string {
-	for _, key := range keys {
-		if value := strings.TrimSpace(tags.Find(key)); value != "" {
-			return value
-		}
-	}
-	return ""
 }

@@ -43,8 +43,8 @@ func loadExtract(tb testing.TB, cityID string) extract {
 	if directory == "" {
 		tb.Skip("GEODATA_TEST_DIR is not set, so there are no real extracts")
 	}
-	areas := geodata.ListAreas()
-	loaded := extract{Area: areas[slices.IndexFunc(areas, func(area geodata.Area) bool { return area.CityID == cityID })]}
+	area, _ := geodata.FindArea(cityID)
+	loaded := extract{Area: area}
 
 	data := readWithoutUnnamedRoads(tb, filepath.Join(directory, cityID+".osm.pbf"))
 	outputDirectory := tb.TempDir()

@@ -13,8 +13,7 @@ var center = geo.Point{Lat: 54.62544, Lon: 39.73586}
 
 // getPointNorth returns the point distanceM north of center.
 func getPointNorth(distanceM int) geo.Point {
-	const metresPerDegree = 111_319.49
-	return geo.Point{Lat: center.Lat + float64(distanceM)/metresPerDegree, Lon: center.Lon}
+	return geo.NewPlane(center).ToPoint(0, float64(distanceM))
 }
 
 // parseTags parses "key=value|key=value".

@@ -55,8 +55,7 @@ func parseQuery(query, cityWord string) []reading {
 }
 
 func listReadings(query, cityWord string, penalty int) []reading {
-	tokens := removePostalDetails(splitTokens(query))
-	tokens = tokens[:min(len(tokens), maxQueryTokenCount)]
+	tokens := takeFirst(removePostalDetails(splitTokens(query)), maxQueryTokenCount)
 	var readings []reading
 	addReading := func(house houseNumber, start, end int) {
 		if start > 0 && house.key != "" && houseWords.contains(tokens[start-1].text) {

@@ -76,11 +76,11 @@ func (r *ranking) add(added candidate) {
 		return
 	}
 	isDuplicate := func(other candidate) bool { return added.isDuplicateOf(other.target) }
-	position, _ := slices.BinarySearchFunc(r.best, added, compareCandidates)
-	if slices.ContainsFunc(r.best[:position], isDuplicate) {
+	insertionIndex, _ := slices.BinarySearchFunc(r.best, added, compareCandidates)
+	if slices.ContainsFunc(r.best[:insertionIndex], isDuplicate) {
 		return
 	}
-	r.best = takeFirst(slices.Insert(slices.DeleteFunc(r.best, isDuplicate), position, added), r.limit)
+	r.best = takeFirst(slices.Insert(slices.DeleteFunc(r.best, isDuplicate), insertionIndex, added), r.limit)
 }
 
 // addHouses adds the requested house and the numbers that extend it or, when it is missing, the street and its nearest numbers.
@@ -110,8 +110,8 @@ func (r *ranking) addHouses(street *place, reading *reading, streetPenalty int) 
 		return
 	}
 
-	position, _ := slices.BinarySearchFunc(street.houses, requested, func(house house, number houseNumber) int { return house.compare(number) })
-	start := max(0, min(position-neighbourHouseCount/2, len(street.houses)-neighbourHouseCount))
+	requestedIndex, _ := slices.BinarySearchFunc(street.houses, requested, func(house house, number houseNumber) int { return house.compare(number) })
+	start := max(0, min(requestedIndex-neighbourHouseCount/2, len(street.houses)-neighbourHouseCount))
 	for index := start; index < min(start+neighbourHouseCount, len(street.houses)); index++ {
 		addHouse(&street.houses[index], penaltyNeighbourHouse)
 	}

@@ -131,19 +131,19 @@ func (v vocabulary) findMatchingTerms(word queryWord) []termRange {
 	return slices.Compact(ranges)
 }
 
-func (v vocabulary) findPosition(text string) (termID int, isFound bool) {
+func (v vocabulary) findTermID(text string) (termID int, isFound bool) {
 	return slices.BinarySearchFunc(v, text, func(term term, text string) int { return strings.Compare(term.text, text) })
 }
 
 func (v vocabulary) appendExact(ranges []termRange, text string, penalty int) []termRange {
-	if termID, isFound := v.findPosition(text); isFound {
+	if termID, isFound := v.findTermID(text); isFound {
 		return append(ranges, termRange{termID, termID + 1, penalty, false})
 	}
 	return ranges
 }
 
 func (v vocabulary) appendPrefix(ranges []termRange, prefix string, penalty int) []termRange {
-	start, _ := v.findPosition(prefix)
+	start, _ := v.findTermID(prefix)
 	count := sort.Search(len(v)-start, func(offset int) bool { return !strings.HasPrefix(v[start+offset].text, prefix) })
 	// A word of soft signs romanizes to an empty prefix.
 	if count == 0 || prefix == "" {
