@@ -4,6 +4,7 @@ import (
 	"fmt"
 	"net/http"
 	"net/url"
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -11,6 +12,8 @@ import (
 
 	"porukam/server/api"
 	"porukam/server/dev/testserver"
+	"porukam/server/internal/geo"
+	"porukam/server/internal/geodata/routing"
 )
 
 func listPlaces(client *testserver.Client, path string) []api.PlaceResult {
@@ -80,7 +83,31 @@ func TestPinNearAHouseGetsItsAddressAndKeepsItsCoordinates(t *testing.T) {
 	assert.Equal(t, pinLat, actual.Lat)
 }
 
-func TestPinWithNoAddressNearbyIsLabelledWithItsCoordinates(t *testing.T) {
+func TestPinOnARoadWithNoHousesIsLabelledWithTheRoad(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	// The demo city's embankment starts outside the ring road.
+	roads := server.Datasets[testserver.CityID].Router.ListRoads()
+	pin := roads[slices.IndexFunc(roads, func(road routing.Road) bool { return road.Name == "Набережная улица" })].Points[0]
+
+	actual := reverseGeocode(server.CreatePassenger(), pin.Lat, pin.Lon)
+
+	assert.Equal(t, "Набережная улица", actual.Label)
+	assert.Equal(t, api.PlaceKindStreet, actual.Kind)
+}
+
+func TestPinOutsideAVillageIsLabelledWithTheVillage(t *testing.T) {
+	t.Parallel()
+	passenger := testserver.Start(t).CreatePassenger()
+	village := listPlaces(passenger, getSearchPath("поляны"))[0]
+	pin := geo.NewPlane(geo.Point{Lat: village.Lat, Lon: village.Lon}).ToPoint(0, 1000)
+
+	actual := reverseGeocode(passenger, pin.Lat, pin.Lon)
+
+	assert.Equal(t, api.PlaceResult{Label: "Поляны", Lat: pin.Lat, Lon: pin.Lon, Kind: api.PlaceKindSettlement, DistanceM: 1000}, actual)
+}
+
+func TestPinInOpenCountryIsLabelledWithItsCoordinates(t *testing.T) {
 	t.Parallel()
 	passenger := testserver.Start(t).CreatePassenger()
 

@@ -86,6 +86,29 @@ func TestSeparateLargeNetworksHaveRoutesWithinButNotBetweenThem(t *testing.T) {
 	assert.Equal(t, "cd", s.traceRoute('c', 'd'))
 }
 
+func TestRoadNameIsThatOfTheNearestNamedRoad(t *testing.T) {
+	s := newSketch(t, 50,
+		"a-----b",
+		"c--x--d",
+		"|     |",
+		"e-----f",
+	).addWay("ab", "highway=residential name=Ленина").addWay("ef", "highway=residential name=Мира").addStreets("ace", "bdf", "cd")
+
+	name, distanceM, isFound := s.importRouter().FindRoadName(s.getPoint('x'), 150)
+
+	require.True(t, isFound)
+	assert.Equal(t, "Ленина", name)
+	assert.Equal(t, 50, distanceM)
+}
+
+func TestRoadBeyondTheGivenDistanceGivesNoName(t *testing.T) {
+	router := newSketch(t, 100, "a---b").addWay("ab", "highway=residential name=Ленина").importRouter()
+
+	_, _, isFound := router.FindRoadName(getOffsetPoint(200, 151), 150)
+
+	assert.False(t, isFound)
+}
+
 func TestListRoadsReturnsEachWayWhole(t *testing.T) {
 	s := newSketch(t, 100,
 		"a-b-c",

@@ -81,6 +81,17 @@ func (r *Router) SnapToRoadWithin(point geo.Point, maxDistanceM float64) (geo.Po
 	return positions[0].point, true
 }
 
+// FindRoadName returns the name of the nearest named, connected road within maxDistanceM of point, and the distance to it.
+func (r *Router) FindRoadName(point geo.Point, maxDistanceM float64) (name string, distanceM int, isFound bool) {
+	nearestM := maxDistanceM
+	r.snapper.visitSegments(geo.NewPlane(point), maxDistanceM, func(candidate position) {
+		if way := r.graph.getWay(getForwardEdge(candidate.segmentIndex)); way.Name != "" && candidate.distanceM <= nearestM {
+			name, nearestM = way.Name, candidate.distanceM
+		}
+	})
+	return name, int(math.Round(nearestM)), name != ""
+}
+
 // ListRoads returns one Road per imported way.
 func (r *Router) ListRoads() []Road {
 	roads := make([]Road, len(r.graph.Ways))

@@ -70,17 +70,23 @@ func (s *snapper) findPositions(point geo.Point, maxDistanceM float64) []positio
 func (s *snapper) findPositionsWithin(plane geo.Plane, radiusM float64) []position {
 	var positions []position
 	nearestM := radiusM
-	lower, upper := plane.ToPoint(-radiusM, -radiusM), plane.ToPoint(radiusM, radiusM)
-	s.tree.Search(newTreeKey(lower), newTreeKey(upper), func(_, _ [2]float32, segmentIndex int32) bool {
-		candidate := s.projectOnSegment(plane, segmentIndex)
+	s.visitSegments(plane, radiusM, func(candidate position) {
 		if candidate.distanceM <= nearestM+tieToleranceM {
 			nearestM = min(nearestM, candidate.distanceM)
 			positions = slices.DeleteFunc(positions, func(p position) bool { return p.distanceM > nearestM+tieToleranceM })
 			positions = append(positions, candidate)
 		}
-		return true
 	})
 	return positions
+}
+
+// visitSegments calls visit with the nearest position on each segment within radiusM of the plane's origin, and on some beyond it.
+func (s *snapper) visitSegments(plane geo.Plane, radiusM float64, visit func(position)) {
+	lower, upper := plane.ToPoint(-radiusM, -radiusM), plane.ToPoint(radiusM, radiusM)
+	s.tree.Search(newTreeKey(lower), newTreeKey(upper), func(_, _ [2]float32, segmentIndex int32) bool {
+		visit(s.projectOnSegment(plane, segmentIndex))
+		return true
+	})
 }
 
 // projectOnSegment returns the position on a segment that is nearest to the plane's origin.

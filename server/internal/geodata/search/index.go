@@ -9,12 +9,6 @@ import (
 	"porukam/server/internal/geo"
 )
 
-const (
-	maxNearestDistanceM = 100
-	// A POI labels a point only when it is this much nearer than any house.
-	addressPreferenceM = 20
-)
-
 // hyphenatedWord matches the joint of "Рабоче-Крестьянская", which people also write as one word.
 var hyphenatedWord = regexp.MustCompile(`(\pL)-(\pL)`)
 
@@ -34,7 +28,9 @@ type Index struct {
 	vocabulary    vocabulary
 	documentCount int
 	targetsByArea rtree.RTreeG[target]
-	hubs          []*place
+	// settlementsByExtent leaves out the city itself, whose name would not tell its parts apart.
+	settlementsByExtent rtree.RTreeG[*place]
+	hubs                []*place
 }
 
 // NewIndex indexes the entries of the city named cityName.
@@ -89,14 +85,11 @@ func (index *Index) addNamedPlaces(entries []Entry, settlements *settlementLocat
 		}
 		if entry.Kind != KindSettlement {
 			index.insertTarget(target{place: named})
+		} else if entry.Name != settlements.cityName {
+			index.insertSettlement(named)
 		}
 	}
 	return places
-}
-
-func (index *Index) insertTarget(target target) {
-	position := target.getPoint().ToOrb()
-	index.targetsByArea.Insert(position, position, target)
 }
 
 // findCityCenter returns the city's own point or, in an extract that lacks it, the middle of the entries.
@@ -123,30 +116,6 @@ func (index *Index) Search(query string, near geo.Point, limit int) []Result {
 	ranking := ranking{near: near, limit: limit}
 	index.rankDocuments(parseQuery(query, index.cityWord), &ranking)
 	return ranking.listResults()
-}
-
-// FindNearest returns the address or POI nearest to point, or false when there is none within 100 m.
-func (index *Index) FindNearest(point geo.Point) (Result, bool) {
-	var nearest target
-	lowestCostM := 0
-	box := geo.NewBoxAround(point, maxNearestDistanceM)
-	index.targetsByArea.Search(box.Min.ToOrb(), box.Max.ToOrb(), func(_, _ [2]float64, candidate target) bool {
-		costM := geo.MeasureDistanceM(point, candidate.getPoint())
-		if costM > maxNearestDistanceM {
-			return true
-		}
-		if candidate.house == nil && !candidate.place.isHub {
-			costM += addressPreferenceM
-		}
-		if nearest.place == nil || costM < lowestCostM {
-			nearest, lowestCostM = candidate, costM
-		}
-		return true
-	})
-	if nearest.place == nil {
-		return Result{}, false
-	}
-	return nearest.toResult(point), true
 }
 
 // ListHubs returns the city's main railway stations (at most two), bus station and airport, in that order.

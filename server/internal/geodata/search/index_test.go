@@ -68,6 +68,35 @@ func TestFindNearest(t *testing.T) {
 	})
 }
 
+func TestFindSettlement(t *testing.T) {
+	index := createIndex(
+		createObject(3000, "place=allotments|name=СНТ Ромашка"),
+		createObject(20_000, "place=village|name=Поляны"),
+		createObject(21_500, "place=hamlet|name=Варские"),
+		createObject(40_000, "place=town|name=Рыбное"),
+	)
+	testCases := []struct {
+		name          string
+		distanceM     int
+		expectedLabel string
+	}{
+		{"returns the nearer of two settlements", 21_000, "Варские"},
+		{"reaches 2 km from a town", 42_000, "Рыбное"},
+		{"finds nothing beyond 2 km", 42_001, ""},
+		{"reaches 500 m from a district", 3500, "СНТ Ромашка"},
+		{"finds no district beyond 500 m", 3501, ""},
+		{"leaves out the city itself", 0, ""},
+	}
+	for _, testCase := range testCases {
+		t.Run(testCase.name, func(t *testing.T) {
+			actual, isFound := index.FindSettlement(getPointNorth(testCase.distanceM))
+
+			assert.Equal(t, testCase.expectedLabel != "", isFound)
+			assert.Equal(t, testCase.expectedLabel, actual.Label)
+		})
+	}
+}
+
 func TestListHubsReturnsOnlyMainStationsAndAirport(t *testing.T) {
 	index := createIndex(
 		createObject(100, "railway=halt|name=Лагерный"),
