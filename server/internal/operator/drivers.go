@@ -94,8 +94,11 @@ func (s *Service) GetDriver(ctx context.Context, driverID uuid.UUID) (api.Operat
 	if detail.RideCount, err = s.Earnings.CountRides(db, driverID); err != nil {
 		return detail, err
 	}
-	if detail.OwedAmount, err = s.Earnings.GetOwedAmount(db, driverID); err != nil {
-		return detail, err
+	// Deleting an account forfeits its balance.
+	if !row.Deleted {
+		if detail.OwedAmount, err = s.Earnings.GetOwedAmount(db, driverID); err != nil {
+			return detail, err
+		}
 	}
 	detail.AuditLog, err = listAuditEntries(db, driverID.String())
 	return detail, err

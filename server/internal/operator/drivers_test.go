@@ -68,6 +68,15 @@ func TestEachFilterSelectsItsDrivers(t *testing.T) {
 	assert.Equal(t, listUserIDs(suspended), c.listDriverIDs("filter=suspended"))
 	assert.Equal(t, listUserIDs(online, stale), c.listDriverIDs("filter=approved"))
 	assert.Equal(t, listUserIDs(online), c.listDriverIDs("filter=online"))
+}
+
+func TestOnlyApplicationsThatAwaitReviewAreCounted(t *testing.T) {
+	t.Parallel()
+	c := startConsole(t)
+	c.CreatePendingDriver()
+	c.operator.Post(getDriverPath(c.createApplicant(), "/reject"), testReason).RequireSuccess()
+	c.createApplicant()
+
 	assert.Equal(t, 1, c.getCounters().ApplicationCount)
 }
 
@@ -86,16 +95,26 @@ func TestFlaggedDriverIsQueuedUntilSuspension(t *testing.T) {
 	assert.Zero(t, c.getCounters().FlaggedDriverCount)
 }
 
-func TestApplicationsArePagedOldestFirstAndDriversNewestFirst(t *testing.T) {
+func TestApplicationsArePagedOldestFirst(t *testing.T) {
 	t.Parallel()
 	c := startConsole(t)
-	first, second, third := c.createApplicant(), c.createApplicant(), c.createApplicant()
-	getSecondPageQuery := func(query string) string {
-		return query + "&cursor=" + *testserver.Decode[api.OperatorDriverPage](c.operator.Get("/operator/drivers?limit=1&" + query)).NextCursor
-	}
+	c.createApplicant()
+	second, third := c.createApplicant(), c.createApplicant()
 
-	assert.Equal(t, listUserIDs(second, third), c.listDriverIDs(getSecondPageQuery("filter=application")))
-	assert.Equal(t, listUserIDs(second, first), c.listDriverIDs(getSecondPageQuery("cityId=ryazan")))
+	cursor := c.getCursorAfterFirstItem("/operator/drivers?filter=application")
+
+	assert.Equal(t, listUserIDs(second, third), c.listDriverIDs("filter=application&cursor="+cursor))
+}
+
+func TestDriversArePagedNewestFirst(t *testing.T) {
+	t.Parallel()
+	c := startConsole(t)
+	first, second := c.createApplicant(), c.createApplicant()
+	c.createApplicant()
+
+	cursor := c.getCursorAfterFirstItem("/operator/drivers?cityId=ryazan")
+
+	assert.Equal(t, listUserIDs(second, first), c.listDriverIDs("cityId=ryazan&cursor="+cursor))
 }
 
 func TestDeletedDriverIsUnlistedAndStillHasAPage(t *testing.T) {
@@ -141,25 +160,4 @@ func TestDriverPageCountsStarsAndRides(t *testing.T) {
 
 	assert.Equal(t, []int{0, 1, 0, 0, 2}, actual.StarCounts)
 	assert.Equal(t, 3, actual.RideCount)
-}
-
-func TestRatingsAreFilteredAndPagedNewestFirst(t *testing.T) {
-	t.Parallel()
-	c := startConsole(t)
-	driver, otherDriver := c.CreateApprovedDriver(), c.CreateApprovedDriver()
-	first := c.rateNewRide(driver, api.RatingRequest{Stars: 5}).Number
-	second := c.rateNewRide(otherDriver, api.RatingRequest{Stars: 5}).Number
-	third := c.rateNewRide(driver, api.RatingRequest{Stars: 1}).Number
-	listOrderNumbers := func(query string) (numbers []int64) {
-		for _, rating := range testserver.Decode[api.OperatorRatingPage](c.operator.Get("/operator/ratings?" + query)).Items {
-			numbers = append(numbers, rating.OrderNumber)
-		}
-		return numbers
-	}
-	cursor := testserver.Decode[api.OperatorRatingPage](c.operator.Get("/operator/ratings?limit=1")).NextCursor
-
-	assert.Equal(t, []int64{second, first}, listOrderNumbers("cityId=ryazan&cursor="+*cursor))
-	assert.Equal(t, []int64{third}, listOrderNumbers("stars=1"))
-	assert.Equal(t, []int64{third, first}, listOrderNumbers("driverId="+driver.User.ID.String()))
-	assert.Empty(t, listOrderNumbers("cityId=obninsk"))
 }

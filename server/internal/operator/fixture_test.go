@@ -79,6 +79,11 @@ func (c console) listOrderNumbers(query string) (numbers []int64) {
 	return numbers
 }
 
+// getCursorAfterFirstItem requires a path that has a query string.
+func (c console) getCursorAfterFirstItem(path string) string {
+	return testserver.Decode[struct{ NextCursor string }](c.operator.Get(path + "&limit=1")).NextCursor
+}
+
 func listUserIDs(clients ...*testserver.Client) (userIDs []uuid.UUID) {
 	for _, client := range clients {
 		userIDs = append(userIDs, client.User.ID)

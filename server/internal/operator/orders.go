@@ -14,15 +14,20 @@ import (
 	"porukam/server/internal/pagination"
 )
 
-// Only an invitee's first ride has a discount. The subquery reads just the index orders_discounted, and not every first ride.
-const drivenByInviterCondition = `status <> 'cancelled' AND EXISTS (
-	SELECT FROM orders AS first_rides JOIN referrals ON invitee_id = first_rides.passenger_id AND owner_id = first_rides.driver_id
-	WHERE first_rides.id = orders.id AND first_rides.discount > 0)`
+const (
+	activeCondition     = "finished_at IS NULL"
+	paymentDueCondition = "payment_status = 'due'"
+	nonPaymentCondition = "non_payment_reported_at IS NOT NULL"
+	// Only an invitee's first ride has a discount. The subquery reads just the index orders_discounted, and not every first ride.
+	drivenByInviterCondition = `status <> 'cancelled' AND EXISTS (
+		SELECT FROM orders AS first_rides JOIN referrals ON invitee_id = first_rides.passenger_id AND owner_id = first_rides.driver_id
+		WHERE first_rides.id = orders.id AND first_rides.discount > 0)`
+)
 
 var flagConditions = map[api.OrderFlag]string{
-	api.OrderFlagActive:          "finished_at IS NULL",
-	api.OrderFlagPaymentDue:      "payment_status = 'due'",
-	api.OrderFlagNonPayment:      "non_payment_reported_at IS NOT NULL",
+	api.OrderFlagActive:          activeCondition,
+	api.OrderFlagPaymentDue:      paymentDueCondition,
+	api.OrderFlagNonPayment:      nonPaymentCondition,
 	api.OrderFlagDrivenByInviter: drivenByInviterCondition,
 }
 
@@ -32,12 +37,15 @@ type orderKey struct {
 }
 
 type orderRow struct {
-	Order             model.Order `gorm:"embedded"`
-	PassengerName     string
-	PassengerPhone    string
-	DriverName        *string
-	DriverPhone       *string
-	IsDrivenByInviter bool
+	Order                model.Order `gorm:"embedded"`
+	PassengerName        string
+	PassengerPhone       string
+	DriverName           *string
+	DriverPhone          *string
+	IsActive             bool
+	IsPaymentDue         bool
+	IsNonPaymentReported bool
+	IsDrivenByInviter    bool
 }
 
 func (r orderRow) toAPI() api.OperatorOrder {
@@ -57,13 +65,13 @@ func (r orderRow) toAPI() api.OperatorOrder {
 
 func (r orderRow) listFlags() []api.OrderFlag {
 	flags := []api.OrderFlag{}
-	if r.Order.FinishedAt == nil {
+	if r.IsActive {
 		flags = append(flags, api.OrderFlagActive)
 	}
-	if r.Order.PaymentStatus != nil && *r.Order.PaymentStatus == api.OrderPaymentStatusDue {
+	if r.IsPaymentDue {
 		flags = append(flags, api.OrderFlagPaymentDue)
 	}
-	if r.Order.NonPaymentReportedAt != nil {
+	if r.IsNonPaymentReported {
 		flags = append(flags, api.OrderFlagNonPayment)
 	}
 	if r.IsDrivenByInviter {
@@ -117,7 +125,11 @@ func (s *Service) GetOrder(ctx context.Context, orderID uuid.UUID) (api.Operator
 func joinParties(db, orders *gorm.DB) *gorm.DB {
 	return db.Table("(?) AS orders", orders).
 		Select(`orders.*, passengers.name AS passenger_name, passengers.phone AS passenger_phone,
-			drivers.name AS driver_name, drivers.phone AS driver_phone, ` + drivenByInviterCondition + ` AS is_driven_by_inviter`).
+			drivers.name AS driver_name, drivers.phone AS driver_phone,
+			` + activeCondition + ` AS is_active,
+			(` + paymentDueCondition + `) IS TRUE AS is_payment_due,
+			` + nonPaymentCondition + ` AS is_non_payment_reported,
+			` + drivenByInviterCondition + ` AS is_driven_by_inviter`).
 		Joins("JOIN users AS passengers ON passengers.id = passenger_id").
 		Joins("LEFT JOIN users AS drivers ON drivers.id = driver_id")
 }

@@ -29,20 +29,39 @@ func TestOrderSearchAcceptsANumberOrEitherPhoneAsTyped(t *testing.T) {
 	}
 }
 
-func TestOrdersAreFilteredAndPagedNewestFirst(t *testing.T) {
+func TestEachFilterSelectsItsOrders(t *testing.T) {
 	t.Parallel()
 	c := startConsole(t)
 	driver := c.CreateApprovedDriver()
 	completed := c.CompleteRide(c.CreatePassenger(), driver, testserver.NewOrderRequest(200)).Number
 	onTrip := c.StartRide(c.CreatePassenger(), driver, testserver.NewOrderRequest(200)).Number
 	searching := c.CreatePassenger().CreateOrder(testserver.NewOrderRequest(200)).Number
-	cursor := testserver.Decode[api.OperatorOrderPage](c.operator.Get("/operator/orders?limit=1")).NextCursor
 
-	assert.Equal(t, []int64{onTrip, completed}, c.listOrderNumbers("cityId=ryazan&cursor="+*cursor))
 	assert.Equal(t, []int64{completed}, c.listOrderNumbers("status=completed"))
 	assert.Equal(t, []int64{searching, onTrip}, c.listOrderNumbers("flag=active"))
 	assert.Equal(t, []int64{onTrip, completed}, c.listOrderNumbers("driverId="+driver.User.ID.String()))
 	assert.Empty(t, c.listOrderNumbers("cityId=obninsk"))
+}
+
+func TestOrdersArePagedNewestFirst(t *testing.T) {
+	t.Parallel()
+	c := startConsole(t)
+	request := testserver.NewOrderRequest(200)
+	first, second := c.CreatePassenger().CreateOrder(request), c.CreatePassenger().CreateOrder(request)
+	c.CreatePassenger().CreateOrder(request)
+
+	cursor := c.getCursorAfterFirstItem("/operator/orders?cityId=ryazan")
+
+	assert.Equal(t, []int64{second.Number, first.Number}, c.listOrderNumbers("cityId=ryazan&cursor="+cursor))
+}
+
+func TestUnfinishedOrderIsFlaggedActive(t *testing.T) {
+	t.Parallel()
+	c := startConsole(t)
+
+	order := c.CreatePassenger().CreateOrder(testserver.NewOrderRequest(200))
+
+	assert.Equal(t, []api.OrderFlag{api.OrderFlagActive}, c.getOrder(order).Summary.Flags)
 }
 
 func TestOnlyAFirstRideWithTheInviterIsFlagged(t *testing.T) {
@@ -76,18 +95,32 @@ func TestDeclinedChargeIsFlagged(t *testing.T) {
 	assert.Equal(t, []api.OrderFlag{api.OrderFlagPaymentDue}, c.getOrder(order).Summary.Flags)
 }
 
-func TestNonPaymentReportIsListedAndCountedForAWeek(t *testing.T) {
-	t.Parallel()
-	c := startConsole(t)
+func (c console) createNonPaymentReport() api.Order {
 	passenger, driver := c.CreatePassenger(), c.CreateApprovedDriver()
 	order := c.completeDeclinedRide(passenger, driver)
 	passenger.PayOrder(order, api.PaymentRequest{PaymentMethod: api.PaymentMethodCash}).RequireSuccess()
-
 	driver.Post(testserver.GetOrderPath(order, "/non-payment-report"), nil).RequireSuccess()
+	return order
+}
 
+func TestNonPaymentReportIsFlagged(t *testing.T) {
+	t.Parallel()
+	c := startConsole(t)
+
+	order := c.createNonPaymentReport()
+
+	assert.Equal(t, []api.OrderFlag{api.OrderFlagNonPayment}, c.getOrder(order).Summary.Flags)
+}
+
+func TestNonPaymentReportLeavesOnlyTheCounterAfterAWeek(t *testing.T) {
+	t.Parallel()
+	c := startConsole(t)
+	order := c.createNonPaymentReport()
 	assert.Equal(t, 1, c.getCounters().NonPaymentReportCount)
+
 	c.Clock.Advance(7 * 24 * time.Hour)
 	c.operator = c.CreateOperator()
+
 	assert.Zero(t, c.getCounters().NonPaymentReportCount)
 	assert.Equal(t, []int64{order.Number}, c.listOrderNumbers("flag=non_payment"))
 }
