@@ -21,7 +21,7 @@ export function CardBody({ children }: PropsWithChildren) {
   return <div className="flex flex-col gap-4 px-5 pb-5">{children}</div>;
 }
 
-/** The row of filters above a table. */
-export function CardToolbar({ children }: PropsWithChildren) {
-  return <div className="flex flex-wrap items-center gap-3 px-5 py-4">{children}</div>;
+/** Replaces the content of a card that has nothing to list. */
+export function CardPlaceholder({ children }: PropsWithChildren) {
+  return <p className="px-5 pb-5 text-secondary">{children}</p>;
 }

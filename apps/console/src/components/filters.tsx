@@ -4,19 +4,34 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../lib/format';
 import { setFilter, useUrlState } from '../lib/use-url-state';
-import { useCities } from '../queries/cities';
+import { useCities, useCityLookup } from '../queries/cities';
 import { useDriver } from '../queries/reports';
 
-type FilterProps<Label> = {
+type FilterProps<Choice, Label> = {
   /** The URL parameter. */
   name: string;
   label: string;
-  value?: string | number;
-  /** An option with an empty `value` removes the filter. */
-  options: { value: string | number; label: Label }[];
+  value?: Choice;
+  choices: readonly Choice[];
+  getChoiceLabel: (choice: Choice) => Label;
+  /** Adds a first option, which removes the filter. */
+  allLabel?: string;
 };
 
-export function SelectFilter({ name, label, value = '', options }: FilterProps<string>) {
+function listOptions<Choice, Label>({
+  choices,
+  getChoiceLabel,
+  allLabel,
+}: FilterProps<Choice, Label>) {
+  const options = choices.map((choice) => ({
+    value: String(choice),
+    label: getChoiceLabel(choice),
+  }));
+  return allLabel ? [{ value: '', label: allLabel }, ...options] : options;
+}
+
+export function SelectFilter<Choice extends string>(props: FilterProps<Choice, string>) {
+  const { name, label, value = '' } = props;
   return (
     <div className="relative">
       <select
@@ -25,7 +40,7 @@ export function SelectFilter({ name, label, value = '', options }: FilterProps<s
         onChange={(event) => setFilter(name, event.target.value)}
         className="h-10 control appearance-none pr-9 font-medium"
       >
-        {options.map((option) => (
+        {listOptions(props).map((option) => (
           <option key={option.value} value={option.value}>
             {option.label}
           </option>
@@ -39,19 +54,22 @@ export function SelectFilter({ name, label, value = '', options }: FilterProps<s
   );
 }
 
-export function SegmentedFilter({ name, label, value = '', options }: FilterProps<ReactNode>) {
+export function SegmentedFilter<Choice extends string | number>(
+  props: FilterProps<Choice, ReactNode>,
+) {
+  const { name, label, value = '' } = props;
   return (
     <div
       role="group"
       aria-label={label}
       className="flex max-w-full gap-0.5 overflow-x-auto rounded-control bg-outline/60 p-1"
     >
-      {options.map((option) => (
+      {listOptions(props).map((option) => (
         <button
           key={option.value}
           type="button"
-          aria-pressed={option.value === value}
-          onClick={() => setFilter(name, String(option.value))}
+          aria-pressed={option.value === String(value)}
+          onClick={() => setFilter(name, option.value)}
           className="flex h-8 items-center gap-1 rounded-[7px] px-3 font-medium whitespace-nowrap text-secondary transition-colors hover:text-text focus-visible:outline-offset-0 aria-pressed:bg-surface aria-pressed:text-text aria-pressed:shadow-xs dark:aria-pressed:bg-secondary/25"
         >
           {option.label}
@@ -63,17 +81,16 @@ export function SegmentedFilter({ name, label, value = '', options }: FilterProp
 
 export function CityFilter() {
   const { t } = useTranslation();
-  const { formatCityName } = useFormatters();
-  const { data: cities = [] } = useCities();
+  const { getCityName } = useCityLookup();
+  const cities = useCities().data?.items ?? [];
   return (
     <SelectFilter
       name="cityId"
       label={t('common.city')}
       value={useUrlState().getText('cityId')}
-      options={[
-        { value: '', label: t('common.allCities') },
-        ...cities.map(({ city }) => ({ value: city.id, label: formatCityName(city) })),
-      ]}
+      choices={cities.map(({ city }) => city.id)}
+      getChoiceLabel={getCityName}
+      allLabel={t('common.allCities')}
     />
   );
 }

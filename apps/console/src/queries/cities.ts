@@ -10,16 +10,18 @@ export function useCities() {
   return useQuery({
     queryKey: ['cities'],
     queryFn: () => readBody(api.GET('/operator/cities')),
-    select: ({ items }) =>
-      items.toSorted((first, second) =>
+    select: ({ items, auditLog }) => ({
+      items: items.toSorted((first, second) =>
         formatCityName(first.city).localeCompare(formatCityName(second.city), language),
       ),
+      auditLog,
+    }),
     staleTime: STALE_TIME_MS,
   });
 }
 
 export function useCityLookup() {
-  const { data: items } = useCities();
+  const items = useCities().data?.items;
   const { formatCityName } = useFormatters();
   const findCity = (cityId: string) => items?.find(({ city }) => city.id === cityId)?.city;
   return {

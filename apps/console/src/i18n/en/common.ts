@@ -13,6 +13,7 @@ export const common = {
   page: 'Page {{number}}',
   previousPage: 'Previous',
   nextPage: 'Next',
+  all: 'All',
   city: 'City',
   allCities: 'All cities',
   driver: 'Driver',
@@ -70,6 +71,6 @@ export const audit = {
     reinstate_driver: 'Driver reinstated',
     record_payout: 'Payout',
     close_order: 'Order closed',
-    update_city: 'Minimum fare changed',
+    update_city: 'Minimum fare: {{city}}',
   },
 };

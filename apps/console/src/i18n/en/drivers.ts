@@ -12,7 +12,6 @@ export const drivers = {
   subtitle: 'Everyone who has applied to drive',
   search: 'Name, phone or plate',
   filters: {
-    all: 'All',
     online: 'Online',
     flagged: 'Low rating',
     approved: 'Approved',

@@ -11,7 +11,6 @@ export const orders = {
   route: 'Route',
   price: 'Price',
   flag: 'Kind of order',
-  allFlags: 'All',
   allStatuses: 'Any status',
   empty: 'No orders yet',
   emptyHint: 'They appear as soon as passengers place them.',

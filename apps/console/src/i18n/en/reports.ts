@@ -32,7 +32,6 @@ export const ratings = {
   title: 'Ratings',
   subtitle: 'What passengers say about their rides, newest first',
   stars: 'Rating',
-  allStars: 'All',
   comment: 'Comment',
   noComment: 'No comment',
   driverRatings: 'All ratings of {{name}}',

@@ -15,6 +15,7 @@ export const common: typeof en.common = {
   page: 'Страница {{number}}',
   previousPage: 'Назад',
   nextPage: 'Далее',
+  all: 'Все',
   city: 'Город',
   allCities: 'Все города',
   driver: 'Водитель',
@@ -71,6 +72,6 @@ export const audit: typeof en.audit = {
     reinstate_driver: 'Доступ восстановлен',
     record_payout: 'Выплата',
     close_order: 'Заказ закрыт',
-    update_city: 'Минимальная цена изменена',
+    update_city: 'Минимальная цена: {{city}}',
   },
 };

@@ -14,7 +14,6 @@ export const drivers: typeof en.drivers = {
   subtitle: 'Все, кто подавал заявку',
   search: 'Имя, телефон или госномер',
   filters: {
-    all: 'Все',
     online: 'На линии',
     flagged: 'Низкий рейтинг',
     approved: 'Одобрены',

@@ -13,7 +13,6 @@ export const orders: typeof en.orders = {
   route: 'Маршрут',
   price: 'Цена',
   flag: 'Вид заказа',
-  allFlags: 'Все',
   allStatuses: 'Любой статус',
   empty: 'Заказов пока нет',
   emptyHint: 'Они появятся, как только пассажиры их создадут.',

@@ -34,7 +34,6 @@ export const ratings: typeof en.ratings = {
   title: 'Оценки',
   subtitle: 'Что пассажиры говорят о поездках, сначала новые',
   stars: 'Оценка',
-  allStars: 'Все',
   comment: 'Комментарий',
   noComment: 'Без комментария',
   driverRatings: 'Все оценки водителя: {{name}}',

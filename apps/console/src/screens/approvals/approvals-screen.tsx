@@ -5,11 +5,7 @@ import Link from 'next/link';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '../../components/card';
-import { EmptyList } from '../../components/empty-state';
-import { CityFilter } from '../../components/filters';
-import { PageHeader } from '../../components/page-header';
-import { PagedList } from '../../components/paged-list';
+import { ListPage } from '../../components/list-page';
 import { Avatar } from '../../components/person';
 import { useFormatters } from '../../lib/format';
 import { getDriverRoute } from '../../lib/routes';
@@ -36,40 +32,26 @@ export function ApprovalsScreen() {
 
   return (
     <>
-      <PageHeader title={t('approvals.title')} subtitle={t('approvals.subtitle')}>
-        <CityFilter />
-      </PageHeader>
-      <Card>
-        <PagedList
-          query={applications}
-          emptyState={
-            <EmptyList
-              icon={UserCheck}
-              title={t('approvals.empty')}
-              hint={t('approvals.emptyHint')}
-            />
-          }
-        >
-          {(drivers) => (
-            <div className="grid grid-cols-1 md:grid-cols-[19rem_minmax(0,1fr)]">
-              <ul
-                aria-label={t('approvals.queue')}
-                className="flex flex-col gap-1 p-2 max-md:border-b md:border-r"
-              >
-                {drivers.map((driver) => (
-                  <QueueItem
-                    key={driver.profile.userId}
-                    driver={driver}
-                    isSelected={driver === selected}
-                    onSelect={() => setSelectedId(driver.profile.userId)}
-                  />
-                ))}
-              </ul>
-              {selected && <Application driver={selected} onDecide={setDecision} />}
-            </div>
-          )}
-        </PagedList>
-      </Card>
+      <ListPage section="approvals" emptyIcon={UserCheck} query={applications}>
+        {(drivers) => (
+          <div className="grid grid-cols-1 md:grid-cols-[19rem_minmax(0,1fr)]">
+            <ul
+              aria-label={t('approvals.queue')}
+              className="flex flex-col gap-1 p-2 max-md:border-b md:border-r"
+            >
+              {drivers.map((driver) => (
+                <QueueItem
+                  key={driver.profile.userId}
+                  driver={driver}
+                  isSelected={driver === selected}
+                  onSelect={() => setSelectedId(driver.profile.userId)}
+                />
+              ))}
+            </ul>
+            {selected && <Application driver={selected} onDecide={setDecision} />}
+          </div>
+        )}
+      </ListPage>
       {decision && <DecisionDialog {...decision} onClose={() => setDecision(undefined)} />}
     </>
   );

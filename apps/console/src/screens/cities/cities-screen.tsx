@@ -3,9 +3,11 @@ import { Pencil } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AuditLog } from '../../components/audit-log';
 import { Badge } from '../../components/badge';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
+import { DetailColumns } from '../../components/detail-page';
 import { PageHeader } from '../../components/page-header';
 import { QueryView } from '../../components/query-view';
 import { Table, type Column } from '../../components/table';
@@ -64,20 +66,24 @@ export function CitiesScreen() {
   return (
     <>
       <PageHeader title={t('cities.title')} subtitle={t('cities.subtitle')} />
-      <Card>
-        <div className="-mt-px">
-          <QueryView query={cities}>
-            {(rows) => (
-              <Table
-                label={t('cities.title')}
-                columns={columns}
-                rows={rows}
-                getKey={({ city }) => city.id}
-              />
-            )}
-          </QueryView>
-        </div>
-      </Card>
+      <QueryView query={cities}>
+        {({ items, auditLog }) => (
+          <DetailColumns
+            aside={<AuditLog entries={auditLog} getCityId={({ subjectId }) => subjectId} />}
+          >
+            <Card>
+              <div className="-mt-px">
+                <Table
+                  label={t('cities.title')}
+                  columns={columns}
+                  rows={items}
+                  getKey={({ city }) => city.id}
+                />
+              </div>
+            </Card>
+          </DetailColumns>
+        )}
+      </QueryView>
       {editedCity && <FareDialog city={editedCity} onClose={() => setEditedCity(undefined)} />}
     </>
   );

@@ -1,7 +1,7 @@
 import Link from 'next/link';
 import { useTranslation } from 'react-i18next';
 
-import { Card, CardBody } from '../../components/card';
+import { Card, CardPlaceholder } from '../../components/card';
 import { QueryView } from '../../components/query-view';
 import { ROUTES } from '../../lib/routes';
 import { useOrders } from '../../queries/reports';
@@ -24,9 +24,7 @@ export function DriverOrders({ driverId }: { driverId: string }) {
           items.length > 0 ? (
             <OrderTable orders={items} />
           ) : (
-            <CardBody>
-              <p className="text-secondary">{t('drivers.noRides')}</p>
-            </CardBody>
+            <CardPlaceholder>{t('drivers.noRides')}</CardPlaceholder>
           )
         }
       </QueryView>

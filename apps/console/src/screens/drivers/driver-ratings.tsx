@@ -2,7 +2,7 @@ import type { OperatorRating } from '@porukam/api';
 import Link from 'next/link';
 import { useTranslation } from 'react-i18next';
 
-import { Card, CardBody } from '../../components/card';
+import { Card, CardPlaceholder } from '../../components/card';
 import { QueryView } from '../../components/query-view';
 import { ShareBar } from '../../components/share-bar';
 import { STAR_VALUES, StarIcon, Stars } from '../../components/stars';
@@ -30,9 +30,7 @@ export function DriverRatings({
   if (ratingCount === 0) {
     return (
       <Card title={t('ratings.title')}>
-        <CardBody>
-          <p className="text-secondary">{t('drivers.noRatings')}</p>
-        </CardBody>
+        <CardPlaceholder>{t('drivers.noRatings')}</CardPlaceholder>
       </Card>
     );
   }

@@ -41,7 +41,7 @@ function DriverDetail({
 }: OperatorDriverDetail) {
   const { t } = useTranslation();
   const { formatNumber, formatPersonName, formatPrice, formatRating } = useFormatters();
-  const { getCityName, getTimeZone } = useCityLookup();
+  const { getCityName } = useCityLookup();
   const [decision, setDecision] = useState<Decision>();
   const [payee, setPayee] = useState<Payee>();
   const { name, phone, cityId, profile } = driver;
@@ -55,7 +55,7 @@ function DriverDetail({
         avatar={<Avatar name={name} isLarge />}
         badge={<DriverStateBadge driver={driver} />}
       >
-        {owedAmount > 0 && !driver.deleted && (
+        {owedAmount > 0 && (
           <Button icon={Wallet} onClick={() => setPayee({ driverId, name, owedAmount })}>
             {t('payouts.record')}
           </Button>
@@ -77,7 +77,7 @@ function DriverDetail({
                 <DriverDocuments driver={driver} />
               </CardBody>
             </Card>
-            <AuditLog entries={auditLog} timeZone={getTimeZone(cityId)} />
+            <AuditLog entries={auditLog} getCityId={() => cityId} />
           </>
         }
       >

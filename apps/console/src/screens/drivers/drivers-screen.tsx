@@ -3,14 +3,10 @@ import clsx from 'clsx';
 import { CarFront } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, CardToolbar } from '../../components/card';
-import { EmptyList } from '../../components/empty-state';
-import { CityFilter, SegmentedFilter } from '../../components/filters';
-import { PageHeader } from '../../components/page-header';
-import { PagedList } from '../../components/paged-list';
+import { SegmentedFilter } from '../../components/filters';
+import { ListPage } from '../../components/list-page';
 import { Person } from '../../components/person';
 import { Plate } from '../../components/plate';
-import { SearchFilter } from '../../components/search-filter';
 import { StarIcon } from '../../components/stars';
 import { Table, type Column } from '../../components/table';
 import { useFormatters } from '../../lib/format';
@@ -62,40 +58,31 @@ export function DriversScreen() {
   ];
 
   return (
-    <>
-      <PageHeader title={t('drivers.title')} subtitle={t('drivers.subtitle')}>
-        <SearchFilter label={t('drivers.search')} />
-        <CityFilter />
-      </PageHeader>
-      <Card>
-        <CardToolbar>
-          <SegmentedFilter
-            name="filter"
-            label={t('common.status')}
-            value={filter}
-            options={[
-              { value: '', label: t('drivers.filters.all') },
-              ...FILTERS.map((value) => ({ value, label: t(`drivers.filters.${value}`) })),
-            ]}
-          />
-        </CardToolbar>
-        <PagedList
-          query={drivers}
-          emptyState={
-            <EmptyList icon={CarFront} title={t('drivers.empty')} hint={t('drivers.emptyHint')} />
-          }
-        >
-          {(rows) => (
-            <Table
-              label={t('drivers.title')}
-              columns={columns}
-              rows={rows}
-              getKey={({ profile }) => profile.userId}
-            />
-          )}
-        </PagedList>
-      </Card>
-    </>
+    <ListPage
+      section="drivers"
+      emptyIcon={CarFront}
+      query={drivers}
+      searchLabel={t('drivers.search')}
+      toolbar={
+        <SegmentedFilter
+          name="filter"
+          label={t('common.status')}
+          value={filter}
+          choices={FILTERS}
+          getChoiceLabel={(choice) => t(`drivers.filters.${choice}`)}
+          allLabel={t('common.all')}
+        />
+      }
+    >
+      {(rows) => (
+        <Table
+          label={t('drivers.title')}
+          columns={columns}
+          rows={rows}
+          getKey={({ profile }) => profile.userId}
+        />
+      )}
+    </ListPage>
   );
 }
 

@@ -65,7 +65,7 @@ function OrderDetail({ summary, order, timeline, auditLog }: OperatorOrderDetail
         }
       >
         <OrderTimeline entries={timeline} order={order} timeZone={timeZone} />
-        {auditLog.length > 0 && <AuditLog entries={auditLog} timeZone={timeZone} />}
+        {auditLog.length > 0 && <AuditLog entries={auditLog} getCityId={() => order.cityId} />}
       </DetailColumns>
 
       {isClosing && (

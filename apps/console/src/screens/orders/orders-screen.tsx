@@ -2,17 +2,8 @@ import type { OrderFlag, OrderStatus } from '@porukam/api';
 import { Route } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, CardToolbar } from '../../components/card';
-import { EmptyList } from '../../components/empty-state';
-import {
-  CityFilter,
-  DriverFilterChip,
-  SegmentedFilter,
-  SelectFilter,
-} from '../../components/filters';
-import { PageHeader } from '../../components/page-header';
-import { PagedList } from '../../components/paged-list';
-import { SearchFilter } from '../../components/search-filter';
+import { DriverFilterChip, SegmentedFilter, SelectFilter } from '../../components/filters';
+import { ListPage } from '../../components/list-page';
 import { useUrlState } from '../../lib/use-url-state';
 import { useOrders } from '../../queries/reports';
 import { STATUS_TONES } from './order-cells';
@@ -38,47 +29,35 @@ export function OrdersScreen() {
   });
 
   return (
-    <>
-      <PageHeader title={t('orders.title')} subtitle={t('orders.subtitle')}>
-        <SearchFilter label={t('orders.search')} />
-        <CityFilter />
-      </PageHeader>
-      <Card>
-        <CardToolbar>
+    <ListPage
+      section="orders"
+      emptyIcon={Route}
+      query={orders}
+      searchLabel={t('orders.search')}
+      noMatchesHint={query && t('orders.searchHint')}
+      toolbar={
+        <>
           <SegmentedFilter
             name="flag"
             label={t('orders.flag')}
             value={flag}
-            options={[
-              { value: '', label: t('orders.allFlags') },
-              ...FLAGS.map((value) => ({ value, label: t(`orders.flags.${value}`) })),
-            ]}
+            choices={FLAGS}
+            getChoiceLabel={(choice) => t(`orders.flags.${choice}`)}
+            allLabel={t('common.all')}
           />
           <SelectFilter
             name="status"
             label={t('common.status')}
             value={status}
-            options={[
-              { value: '', label: t('orders.allStatuses') },
-              ...STATUSES.map((value) => ({ value, label: t(`orders.statuses.${value}`) })),
-            ]}
+            choices={STATUSES}
+            getChoiceLabel={(choice) => t(`orders.statuses.${choice}`)}
+            allLabel={t('orders.allStatuses')}
           />
           {driverId && <DriverFilterChip driverId={driverId} />}
-        </CardToolbar>
-        <PagedList
-          query={orders}
-          emptyState={
-            <EmptyList
-              icon={Route}
-              title={t('orders.empty')}
-              hint={t('orders.emptyHint')}
-              noMatchesHint={query && t('orders.searchHint')}
-            />
-          }
-        >
-          {(rows) => <OrderTable orders={rows} showsParties />}
-        </PagedList>
-      </Card>
-    </>
+        </>
+      }
+    >
+      {(rows) => <OrderTable orders={rows} showsParties />}
+    </ListPage>
   );
 }

@@ -29,7 +29,8 @@ export function OverviewScreen() {
           name="dayCount"
           label={t('overview.period')}
           value={dayCount}
-          options={DAY_COUNTS.map((value) => ({ value, label: t(`overview.periods.${value}`) }))}
+          choices={DAY_COUNTS}
+          getChoiceLabel={(choice) => t(`overview.periods.${choice}`)}
         />
         <CityFilter />
       </PageHeader>

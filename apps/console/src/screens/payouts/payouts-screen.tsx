@@ -4,11 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, getButtonClasses } from '../../components/button';
-import { Card, CardToolbar } from '../../components/card';
-import { EmptyList } from '../../components/empty-state';
-import { CityFilter } from '../../components/filters';
-import { PageHeader } from '../../components/page-header';
-import { PagedList } from '../../components/paged-list';
+import { ListPage } from '../../components/list-page';
 import { Person } from '../../components/person';
 import { Table, type Column } from '../../components/table';
 import { getPayoutExportUrl } from '../../lib/api';
@@ -63,42 +59,38 @@ export function PayoutsScreen() {
 
   return (
     <>
-      <PageHeader title={t('payouts.title')} subtitle={t('payouts.subtitle')}>
-        <CityFilter />
-        <a
-          download
-          href={getPayoutExportUrl(language, cityId)}
-          className={getButtonClasses('primary')}
-        >
-          <Download size={16} />
-          {t('payouts.export')}
-        </a>
-      </PageHeader>
-      <Card>
-        <CardToolbar>
+      <ListPage
+        section="payouts"
+        emptyIcon={Wallet}
+        query={balances}
+        action={
+          <a
+            download
+            href={getPayoutExportUrl(language, cityId)}
+            className={getButtonClasses('primary')}
+          >
+            <Download size={16} />
+            {t('payouts.export')}
+          </a>
+        }
+        toolbar={
           <p className="font-medium text-secondary">
             {t('payouts.total')}
             <span className="mt-1 block text-[2rem]/10 font-bold tracking-tight text-text">
               {balances.data ? formatPrice(balances.data.totalOwedAmount) : MISSING_VALUE}
             </span>
           </p>
-        </CardToolbar>
-        <PagedList
-          query={balances}
-          emptyState={
-            <EmptyList icon={Wallet} title={t('payouts.empty')} hint={t('payouts.emptyHint')} />
-          }
-        >
-          {(rows) => (
-            <Table
-              label={t('payouts.title')}
-              columns={columns}
-              rows={rows}
-              getKey={({ driverId }) => driverId}
-            />
-          )}
-        </PagedList>
-      </Card>
+        }
+      >
+        {(rows) => (
+          <Table
+            label={t('payouts.title')}
+            columns={columns}
+            rows={rows}
+            getKey={({ driverId }) => driverId}
+          />
+        )}
+      </ListPage>
       {payee && <PayoutDialog payee={payee} onClose={() => setPayee(undefined)} />}
     </>
   );

@@ -3,11 +3,8 @@ import { ListFilter, Star } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/button';
-import { Card, CardToolbar } from '../../components/card';
-import { EmptyList } from '../../components/empty-state';
-import { CityFilter, DriverFilterChip, SegmentedFilter } from '../../components/filters';
-import { PageHeader } from '../../components/page-header';
-import { PagedList } from '../../components/paged-list';
+import { DriverFilterChip, SegmentedFilter } from '../../components/filters';
+import { ListPage } from '../../components/list-page';
 import { Person } from '../../components/person';
 import { STAR_VALUES, StarIcon, Stars } from '../../components/stars';
 import { Table, TwoLines, type Column } from '../../components/table';
@@ -31,41 +28,31 @@ export function RatingsScreen() {
   });
 
   return (
-    <>
-      <PageHeader title={t('ratings.title')} subtitle={t('ratings.subtitle')}>
-        <CityFilter />
-      </PageHeader>
-      <Card>
-        <CardToolbar>
+    <ListPage
+      section="ratings"
+      emptyIcon={Star}
+      query={ratings}
+      toolbar={
+        <>
           <SegmentedFilter
             name="stars"
             label={t('ratings.stars')}
             value={stars}
-            options={[
-              { value: '', label: t('ratings.allStars') },
-              ...STAR_VALUES.map((value) => ({
-                value,
-                label: (
-                  <>
-                    {value}
-                    <StarIcon />
-                  </>
-                ),
-              })),
-            ]}
+            choices={STAR_VALUES}
+            getChoiceLabel={(choice) => (
+              <>
+                {choice}
+                <StarIcon />
+              </>
+            )}
+            allLabel={t('common.all')}
           />
           {driverId && <DriverFilterChip driverId={driverId} />}
-        </CardToolbar>
-        <PagedList
-          query={ratings}
-          emptyState={
-            <EmptyList icon={Star} title={t('ratings.empty')} hint={t('ratings.emptyHint')} />
-          }
-        >
-          {(rows) => <RatingTable ratings={rows} />}
-        </PagedList>
-      </Card>
-    </>
+        </>
+      }
+    >
+      {(rows) => <RatingTable ratings={rows} />}
+    </ListPage>
   );
 }
 

@@ -1,32 +1,10 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { ChevronLeft, ChevronRight } from 'lucide-react';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { setCursors, useUrlState } from '../lib/use-url-state';
 import { Button } from './button';
-import { QueryView } from './query-view';
 
-type PagedListProps<Item> = {
-  query: UseQueryResult<{ items: Item[]; nextCursor?: string }>;
-  emptyState: ReactNode;
-  children: (items: Item[]) => ReactNode;
-};
-
-export function PagedList<Item>({ query, emptyState, children }: PagedListProps<Item>) {
-  return (
-    <QueryView query={query}>
-      {({ items, nextCursor }) => (
-        <>
-          {items.length > 0 ? children(items) : emptyState}
-          <Pagination nextCursor={nextCursor} isLoading={query.isPlaceholderData} />
-        </>
-      )}
-    </QueryView>
-  );
-}
-
-function Pagination({ nextCursor, isLoading }: { nextCursor?: string; isLoading: boolean }) {
+export function Pagination({ nextCursor, isLoading }: { nextCursor?: string; isLoading: boolean }) {
   const { t } = useTranslation();
   const { cursors } = useUrlState();
   if (cursors.length === 0 && !nextCursor) {
