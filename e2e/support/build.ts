@@ -23,13 +23,13 @@ const BUILDS: Build[] = [
   {
     name: 'preview',
     command: 'npm run build --workspace @porukam/preview',
-    inputs: ['apps/mobile', 'package-lock.json', ':!*.test.*', ':!apps/mobile/test'],
+    inputs: ['apps/mobile', 'packages', 'package-lock.json', ':!*.test.*', ':!apps/mobile/test'],
     output: PREVIEW_DIRECTORY,
   },
   {
     name: 'console',
     command: 'npm run build --workspace @porukam/console',
-    inputs: ['apps/console', 'package-lock.json'],
+    inputs: ['apps/console', 'packages', 'package-lock.json'],
     output: CONSOLE_DIRECTORY,
   },
 ];

@@ -16,7 +16,7 @@ export async function fillApplication(page: Page, plate: string, texts: Texts = 
   await page.getByLabel(labels.carMake).fill('Kia');
   await page.getByLabel(labels.carModel).fill('Rio');
   await page.getByLabel(labels.plate).fill(plate);
-  await page.getByRole('radio', { name: texts.common.carColors.white }).click();
+  await page.getByRole('radiogroup', { name: labels.carColor }).getByRole('radio').first().click();
   await page.getByLabel(labels.licenceNo).fill('62 12 345678');
   await pressButton(page, labels.takePhoto);
   await page.getByRole('img', { name: labels.photo }).first().waitFor();
