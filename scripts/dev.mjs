@@ -31,13 +31,19 @@ const { result } = concurrently(
   ].map((command) => ({ ...command, env: { ...command.env, ...env } })),
   { killOthersOn: ['failure'], prefixColors: ['auto'], padPrefix: true },
 );
-// Each command has already printed its own error.
-result.catch(() => process.exit(1));
+// Exits explicitly, because `waitForUrls` may still be polling. Each command prints its own error.
+result.then(
+  () => process.exit(0),
+  () => process.exit(1),
+);
 
-await waitOn({
-  resources: [`${serverUrl}/healthz`, previewUrl, `${serverUrl}/console/`].map(toGetResource),
-});
-await buildPreviewBundle();
+console.log('Starting Porukam. The first start compiles everything and can take a few minutes.');
+await waitForUrls(previewUrl);
+// A failure is not fatal: the browser requests the bundle again.
+await buildPreviewBundle().catch((error) =>
+  console.warn(`The preview bundle was not built in advance: ${error.message}`),
+);
+await waitForUrls(previewUrl, `${serverUrl}/healthz`, `${serverUrl}/console/`);
 console.log(`
   Porukam is running.
 
@@ -46,8 +52,8 @@ console.log(`
   Metro for a phone    port ${PHONE_PORT}, see docs/phone-app.md
 `);
 
-function toGetResource(url) {
-  return url.replace('http:', 'http-get:');
+function waitForUrls(...urls) {
+  return waitOn({ resources: urls.map((url) => url.replace('http:', 'http-get:')) });
 }
 
 /** Metro builds on the first request, which would otherwise leave the browser blank for a while. */
