@@ -38,8 +38,20 @@ scene('sign-in and list states', async ({ backend, page, capture, language }) =>
   await openConsole(page, backend);
   await openPage(page, '?cityId=shadrinsk');
   await capture(page, 'overview-empty');
+  await openPage(page, 'payouts/');
+  await capture(page, 'payouts-empty');
   await openPage(page, 'orders/?query=999999');
   await capture(page, 'no-matches');
+  await page.goto('/console/orders/detail/');
+  await expect(page.getByText(common.errorCodes.not_found)).toBeVisible();
+  await capture(page, 'not-found');
+
+  await openPage(page, 'drivers/');
+  await page.context().setOffline(true);
+  await page.evaluate(() => window.dispatchEvent(new Event('visibilitychange')));
+  await expect(page.getByText(common.refreshFailed)).toBeVisible();
+  await capture(page, 'offline');
+  await page.context().setOffline(false);
 
   await page.route('/operator/ratings*', () => {});
   await page.getByRole('link', { name: ratings.title }).click();
@@ -52,7 +64,7 @@ scene('sign-in and list states', async ({ backend, page, capture, language }) =>
 });
 
 scene('pages', async ({ backend, page, capture, language }) => {
-  const { common, drivers, orders, payouts, cities } = TEXTS[language];
+  const { common, audit, approvals, drivers, orders, payouts, cities } = TEXTS[language];
   const { flaggedDriver, disputedOrder, activeOrder } = await createConsoleData(
     backend,
     page.request,
@@ -66,6 +78,10 @@ scene('pages', async ({ backend, page, capture, language }) => {
   await pressDialogButton(page, drivers.decisions.reject.button);
   await expect(page.getByText(common.reasonRequired)).toBeVisible();
   await capture(page, 'reject-without-reason');
+  await pressDialogButton(page, common.cancel);
+  await page.getByRole('link', { name: approvals.openDriver }).click();
+  await expect(page.getByText(drivers.noRides)).toBeVisible();
+  await capture(page, 'driver-applicant');
 
   await openPage(page, getDriverPath(flaggedDriver));
   await capture(page, 'driver-flagged');
@@ -75,14 +91,24 @@ scene('pages', async ({ backend, page, capture, language }) => {
     'Жалобы на опоздания и курение',
   );
   await page.getByRole('button', { name: drivers.decisions.reinstate.button }).waitFor();
-  await page.getByRole('table').scrollIntoViewIfNeeded();
   await capture(page, 'driver-suspended');
+  await openPage(page, 'ratings/');
+  await pressButton(page, common.nextPage);
+  await expect(page.getByRole('button', { name: common.nextPage })).toBeDisabled();
+  await page.getByRole('navigation', { name: common.pages }).scrollIntoViewIfNeeded();
+  await capture(page, 'ratings-last-page');
 
   await openPage(page, getOrderPath(disputedOrder));
   await capture(page, 'order-disputed');
+  await page.getByText(orders.amountDue).scrollIntoViewIfNeeded();
+  await capture(page, 'order-disputed-payment');
   await openPage(page, getOrderPath(activeOrder));
   await pressButton(page, orders.close);
   await capture(page, 'order-close');
+  await page.getByLabel(common.reason).fill('У водителя сломался телефон');
+  await pressDialogButton(page, orders.close);
+  await page.getByRole('list', { name: audit.title }).waitFor();
+  await capture(page, 'order-closed');
 
   await openPage(page, 'payouts/');
   await capture(page, 'payouts');
@@ -95,4 +121,8 @@ scene('pages', async ({ backend, page, capture, language }) => {
   await page.getByLabel(cities.minFareField).fill('0');
   await pressDialogButton(page, common.save);
   await capture(page, 'fare-invalid');
+  await page.getByLabel(cities.minFareField).fill('150');
+  await pressDialogButton(page, common.save);
+  await page.getByRole('list', { name: audit.title }).waitFor();
+  await capture(page, 'fare-changed');
 });

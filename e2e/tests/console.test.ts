@@ -71,6 +71,13 @@ test('a detail link with a missing or cut id says to check the link', async ({ b
   }
 });
 
+test('a record that does not exist offers no retry', async ({ backend, page }) => {
+  await openConsole(page, backend, getOrderPath({ id: crypto.randomUUID() }));
+
+  await expect(page.getByText('There is no such record')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeHidden();
+});
+
 test('a driver applies, the operator approves, and the app moves on without a restart', async ({
   backend,
   openApp,
@@ -94,6 +101,27 @@ test('a driver applies, the operator approves, and the app moves on without a re
 
   await expect(app.getByRole('button', { name: 'Go online' })).toBeVisible();
   await expect(page.getByRole('article')).toBeHidden();
+});
+
+test('an application under review stays on the page after a reconnection', async ({
+  backend,
+  page,
+}) => {
+  const driver = await backend.createDriver({ name: 'Глеб', cityId: 'smolensk', stage: 'pending' });
+  await openConsole(page, backend, 'approvals/?cityId=smolensk');
+  await expect(page.getByRole('heading', { name: 'Глеб' })).toBeVisible();
+  await backend.approveDriver(driver);
+  await page.context().setOffline(true);
+  const refreshedCounters = page.waitForResponse('/operator/counters');
+
+  await page.context().setOffline(false);
+  await refreshedCounters;
+
+  const queueRequests = (await page.requests()).filter((request) =>
+    request.url().includes('filter=application'),
+  );
+  expect(queueRequests).toHaveLength(1);
+  await expect(page.getByRole('heading', { name: 'Глеб' })).toBeVisible();
 });
 
 test('a suspended driver goes offline at once and receives no order', async ({

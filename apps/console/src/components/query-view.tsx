@@ -1,8 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { CloudOff } from 'lucide-react';
+import { CloudOff, SearchX } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '../lib/api';
 import { getErrorMessage } from '../lib/error-message';
 import { Button } from './button';
 import { EmptyState } from './empty-state';
@@ -32,11 +33,16 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();
+  const hint = getErrorMessage(t, error);
   return (
     <div role="alert">
-      <EmptyState icon={CloudOff} title={t('common.loadFailed')} hint={getErrorMessage(t, error)}>
-        <Button onClick={() => onRetry()}>{t('common.retry')}</Button>
-      </EmptyState>
+      {hasErrorCode(error, 'not_found') ? (
+        <EmptyState icon={SearchX} title={t('common.noMatches')} hint={hint} />
+      ) : (
+        <EmptyState icon={CloudOff} title={t('common.loadFailed')} hint={hint}>
+          <Button onClick={() => onRetry()}>{t('common.retry')}</Button>
+        </EmptyState>
+      )}
     </div>
   );
 }

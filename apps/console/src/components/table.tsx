@@ -7,6 +7,8 @@ export type Column<Row> = {
   isRightAligned?: boolean;
   /** Takes the spare width, and shrinks first. */
   isFlexible?: boolean;
+  /** Hidden in a narrow window, so that the other columns fit. */
+  isOptional?: boolean;
 };
 
 type TableProps<Row> = {
@@ -17,11 +19,12 @@ type TableProps<Row> = {
 };
 
 export function Table<Row>({ label, columns, rows, getKey }: TableProps<Row>) {
-  const getCellClasses = ({ isRightAligned, isFlexible }: Column<Row>) =>
+  const getCellClasses = ({ isRightAligned, isFlexible, isOptional }: Column<Row>) =>
     clsx(
       'px-2 first:pl-5 last:pr-5 xl:px-3',
       isRightAligned ? 'text-right tabular-nums' : 'text-left',
       isFlexible ? 'w-full max-w-0 min-w-40' : 'whitespace-nowrap',
+      isOptional && 'max-xl:hidden',
     );
 
   return (

@@ -1,4 +1,4 @@
-import type { operations } from '@porukam/api';
+import type { operations, OperatorDriverPage } from '@porukam/api';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { api, readBody } from '../lib/api';
@@ -38,13 +38,18 @@ export function useDrivers(query: Query<'listOperatorDrivers'>) {
   });
 }
 
+function isQueueEmpty({ state }: { state: { data?: OperatorDriverPage } }) {
+  return !state.data?.items.length;
+}
+
 /** Only an empty queue refreshes by itself, so that an application never changes during its review. */
 export function useApplications(query: Query<'listOperatorDrivers'>) {
   return useQuery({
     queryKey: ['applications', query],
     queryFn: () => fetchDrivers({ ...query, filter: 'application' }),
-    refetchInterval: ({ state }) => !state.data?.items.length && REFRESH_INTERVAL_MS,
-    refetchOnWindowFocus: ({ state }) => !state.data?.items.length,
+    refetchInterval: (queue) => isQueueEmpty(queue) && REFRESH_INTERVAL_MS,
+    refetchOnWindowFocus: isQueueEmpty,
+    refetchOnReconnect: isQueueEmpty,
     ...LIST_OPTIONS,
   });
 }

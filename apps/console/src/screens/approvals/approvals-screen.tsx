@@ -97,7 +97,9 @@ function Application({ driver, onDecide }: ApplicationProps) {
             {formatPhone(driver.phone)} · {getCityName(driver.cityId)}
           </p>
         </div>
-        <DecisionButtons driver={driver} onSelect={onDecide} />
+        <div className="flex gap-3">
+          <DecisionButtons driver={driver} onSelect={onDecide} />
+        </div>
       </div>
       <div className="grid items-start gap-6 xl:grid-cols-[minmax(0,1fr)_18rem]">
         <DriverDocuments driver={driver} />

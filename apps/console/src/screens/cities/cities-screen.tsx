@@ -7,7 +7,6 @@ import { AuditLog } from '../../components/audit-log';
 import { Badge } from '../../components/badge';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
-import { DetailColumns } from '../../components/detail-page';
 import { PageHeader } from '../../components/page-header';
 import { QueryView } from '../../components/query-view';
 import { Table, type Column } from '../../components/table';
@@ -68,9 +67,7 @@ export function CitiesScreen() {
       <PageHeader title={t('cities.title')} subtitle={t('cities.subtitle')} />
       <QueryView query={cities}>
         {({ items, auditLog }) => (
-          <DetailColumns
-            aside={<AuditLog entries={auditLog} getCityId={({ subjectId }) => subjectId} />}
-          >
+          <div className="grid grid-cols-1 items-start gap-5 min-[90rem]:grid-cols-[minmax(0,1fr)_22rem]">
             <Card>
               <div className="-mt-px">
                 <Table
@@ -81,7 +78,8 @@ export function CitiesScreen() {
                 />
               </div>
             </Card>
-          </DetailColumns>
+            <AuditLog entries={auditLog} getCityId={({ subjectId }) => subjectId} />
+          </div>
         )}
       </QueryView>
       {editedCity && <FareDialog city={editedCity} onClose={() => setEditedCity(undefined)} />}

@@ -62,15 +62,17 @@ export function DriverRatings({
             );
           })}
         </div>
-        <QueryView query={ratings}>
-          {({ items }) => (
-            <ul className="divide-y">
-              {items.map((item) => (
-                <LatestRating key={item.rating.id} {...item} />
-              ))}
-            </ul>
-          )}
-        </QueryView>
+        <div>
+          <QueryView query={ratings}>
+            {({ items }) => (
+              <ul className="divide-y">
+                {items.map((item) => (
+                  <LatestRating key={item.rating.id} {...item} />
+                ))}
+              </ul>
+            )}
+          </QueryView>
+        </div>
       </div>
     </Card>
   );

@@ -74,7 +74,9 @@ function DriverDetail({
           <>
             <Card title={t('drivers.details')}>
               <CardBody>
-                <DriverDocuments driver={driver} />
+                <div className="grid items-start gap-5 sm:max-xl:grid-cols-2">
+                  <DriverDocuments driver={driver} />
+                </div>
               </CardBody>
             </Card>
             <AuditLog entries={auditLog} getCityId={() => cityId} />

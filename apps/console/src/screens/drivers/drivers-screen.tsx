@@ -48,9 +48,8 @@ export function DriversScreen() {
     { header: t('common.city'), renderCell: ({ cityId }) => getCityName(cityId) },
     {
       header: t('common.car'),
-      renderCell: ({ profile }) => (
-        <p className="max-w-32 truncate xl:max-w-56">{formatCar(profile)}</p>
-      ),
+      isOptional: true,
+      renderCell: ({ profile }) => <p className="max-w-56 truncate">{formatCar(profile)}</p>,
     },
     { header: t('drivers.plate'), renderCell: ({ profile }) => <Plate plate={profile.plate} /> },
     { header: t('drivers.rating'), renderCell: (driver) => <DriverRating driver={driver} /> },

@@ -23,6 +23,7 @@ export function OrderTable({
   const partyColumns: Column<OperatorOrder>[] = [
     {
       header: t('common.passenger'),
+      isOptional: true,
       renderCell: (order) => <Person name={order.passengerName} phone={order.passengerPhone} />,
     },
     {

@@ -93,6 +93,7 @@ function RatingTable({ ratings }: { ratings: OperatorRating[] }) {
     },
     {
       header: t('common.passenger'),
+      isOptional: true,
       renderCell: ({ passengerName }) => <Person name={passengerName} />,
     },
     { header: t('common.city'), renderCell: ({ cityId }) => getCityName(cityId) },

@@ -1,4 +1,4 @@
-import { CANCEL_REASON_LABELS, CAR_COLOR_LABELS } from '@porukam/api/labels';
+import { CANCEL_REASON_LABELS } from '@porukam/api/labels';
 
 export const common = {
   appName: 'Porukam',
@@ -63,7 +63,6 @@ export const common = {
     keep: 'Keep the ride',
   },
   cancelReasons: CANCEL_REASON_LABELS.en,
-  carColors: CAR_COLOR_LABELS.en,
   cardBrands: {
     mir: 'Mir',
     visa: 'Visa',

@@ -1,4 +1,4 @@
-import { CANCEL_REASON_LABELS, CAR_COLOR_LABELS } from '@porukam/api/labels';
+import { CANCEL_REASON_LABELS } from '@porukam/api/labels';
 
 import type { Translation } from '../../translation';
 import type { common as english } from '../en/common';
@@ -68,7 +68,6 @@ export const common: Translation<typeof english> = {
     keep: 'Не отменять',
   },
   cancelReasons: CANCEL_REASON_LABELS.ru,
-  carColors: CAR_COLOR_LABELS.ru,
   cardBrands: {
     mir: 'Мир',
     visa: 'Visa',
