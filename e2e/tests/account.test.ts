@@ -75,6 +75,33 @@ test('"Order again" opens the price offer for the same route', async ({ backend,
   await expect(page.getByRole('button', { name: `Destination: ${dropoff.label}` })).toBeVisible();
 });
 
+test('after a change of city, the search finds places of the new city', async ({
+  backend,
+  openApp,
+}) => {
+  const page = await openApp({ ...(await backend.createPassenger()), isLocationDenied: true });
+  await openMenuItem(page, 'Profile');
+
+  await page.getByRole('button', { name: 'City: Ryazan' }).click();
+  await page.getByRole('radio', { name: 'Volgograd' }).click();
+  await expect(page.getByRole('button', { name: 'City: Volgograd' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Where to?' }).click();
+  await page.getByRole('textbox', { name: 'Destination' }).fill('ленина 5');
+
+  await expect(page.getByRole('button', { name: /^улица Ленина, 5, Волгоград/ })).toBeVisible();
+});
+
+test('a passenger who changes role to driver is asked to apply', async ({ backend, openApp }) => {
+  const page = await openApp(await backend.createPassenger());
+  await openMenuItem(page, 'Profile');
+
+  await page.getByRole('button', { name: 'Role: Passenger' }).click();
+  await page.getByRole('radio', { name: 'Driver' }).click();
+
+  await expect(page.getByRole('button', { name: 'Send for approval' })).toBeVisible();
+});
+
 test('deleting the account returns to sign-in and revokes the session', async ({
   backend,
   openApp,

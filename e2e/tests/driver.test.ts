@@ -83,6 +83,15 @@ test('an application typed in Latin letters is approved live', async ({ backend,
   await expect(page.getByRole('button', { name: 'Go online' })).toBeVisible();
 });
 
+test('a driver who switches to offline receives no order', async ({ backend, openApp }) => {
+  const page = await openApp(await backend.createDriver());
+
+  await page.getByRole('switch', { name: 'Online' }).click();
+
+  await expect(page.getByText('You are offline')).toBeVisible();
+  expect((await createOrder(await backend.createPassenger())).recipientCount).toBe(0);
+});
+
 test('an order still arrives while the driver is on another screen', async ({
   backend,
   openApp,

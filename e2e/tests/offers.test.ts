@@ -60,6 +60,22 @@ test('Acceptance check 6: an order expires after 5 minutes and prompts a higher 
   expect((await getOrder(passenger, order)).status).toBe('expired');
 });
 
+test('a declined counteroffer closes for the passenger and the driver', async ({
+  backend,
+  openApp,
+}) => {
+  const passenger = await backend.createPassenger();
+  const driver = await backend.createDriver();
+  await createOffer(driver, await createOrder(passenger), { price: 260 });
+  const passengerPage = await openApp(passenger);
+  const driverPage = await openApp(driver);
+
+  await getButton(passengerPage, 'Decline').click();
+
+  await expect(passengerPage.getByText('You declined this offer')).toBeVisible();
+  await expect(driverPage.getByText('The passenger declined 260 ₽')).toBeVisible();
+});
+
 test('auto-accept assigns the first driver who accepts the price', async ({ backend, openApp }) => {
   const passenger = await backend.createPassenger();
   const driver = await backend.createDriver();
