@@ -70,7 +70,7 @@ func newOperatorAction(run func(context.Context, *operator.Service, *cli.Command
 }
 
 func createOperator(ctx context.Context, operators *operator.Service, command *cli.Command) error {
-	password, err := readPassword(command.Root().Reader)
+	password, err := readPassword(ctx, command.Root().Reader)
 	if err != nil {
 		return err
 	}
@@ -78,7 +78,7 @@ func createOperator(ctx context.Context, operators *operator.Service, command *c
 }
 
 func setOperatorPassword(ctx context.Context, operators *operator.Service, command *cli.Command) error {
-	password, err := readPassword(command.Root().Reader)
+	password, err := readPassword(ctx, command.Root().Reader)
 	if err != nil {
 		return err
 	}
@@ -89,9 +89,9 @@ func disableOperator(ctx context.Context, operators *operator.Service, command *
 	return operators.DisableOperator(ctx, command.String("login"))
 }
 
-func readPassword(input io.Reader) (string, error) {
+func readPassword(ctx context.Context, input io.Reader) (string, error) {
 	if file, isFile := input.(*os.File); isFile && term.IsTerminal(int(file.Fd())) {
-		return promptForPassword(int(file.Fd()))
+		return promptForPassword(ctx, int(file.Fd()))
 	}
 	line, err := bufio.NewReader(input).ReadString('\n')
 	if err != nil && !errors.Is(err, io.EOF) {
@@ -100,19 +100,40 @@ func readPassword(input io.Reader) (string, error) {
 	return strings.TrimRight(line, "\r\n"), nil
 }
 
-func promptForPassword(terminalDescriptor int) (string, error) {
+func promptForPassword(ctx context.Context, terminalDescriptor int) (string, error) {
 	var entries [2]string
 	for index, prompt := range []string{"Password: ", "Repeat the password: "} {
 		fmt.Fprint(os.Stderr, prompt)
-		entry, err := term.ReadPassword(terminalDescriptor)
+		entry, err := readHiddenLine(ctx, terminalDescriptor)
 		fmt.Fprintln(os.Stderr)
 		if err != nil {
 			return "", err
 		}
-		entries[index] = string(entry)
+		entries[index] = entry
 	}
 	if entries[0] != entries[1] {
 		return "", errors.New("the two passwords differ")
 	}
 	return entries[0], nil
+}
+
+// readHiddenLine also returns when ctx ends, as it does on Ctrl-C, which term.ReadPassword ignores.
+func readHiddenLine(ctx context.Context, terminalDescriptor int) (string, error) {
+	state, err := term.GetState(terminalDescriptor)
+	if err != nil {
+		return "", err
+	}
+	var line []byte
+	readErrors := make(chan error, 1)
+	go func() {
+		var err error
+		line, err = term.ReadPassword(terminalDescriptor)
+		readErrors <- err
+	}()
+	select {
+	case err := <-readErrors:
+		return string(line), err
+	case <-ctx.Done():
+		return "", errors.Join(ctx.Err(), term.Restore(terminalDescriptor, state))
+	}
 }
