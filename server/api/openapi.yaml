@@ -207,7 +207,7 @@ paths:
     get:
       operationId: reverseGeocode
       tags: [places]
-      summary: Label a point with the nearest address or POI; the coordinates stay as given
+      summary: Label a point with the nearest address, POI, road or settlement; the coordinates stay as given
       x-roles: [passenger, driver]
       x-requests-per-minute: 300
       parameters:
@@ -1565,7 +1565,7 @@ components:
         lat: { type: number, format: double, minimum: -90, maximum: 90 }
         lon: { type: number, format: double, minimum: -180, maximum: 180 }
     PlaceKind:
-      description: '`pin` is a point with no address nearby; its label is its coordinates.'
+      description: '`pin` is a point with no address, named road or settlement nearby; its label is its coordinates.'
       type: string
       enum:
         - address

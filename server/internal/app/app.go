@@ -99,7 +99,7 @@ func newServices(options Options) httpapi.Services {
 	s.Earnings = &earnings.Service{DB: db, Clock: clock, Cities: s.Cities}
 	s.Drivers = &driver.Service{DB: db, Clock: clock, Orders: s.Orders, Push: notifier, UploadDirectory: options.UploadDirectory}
 	s.Users = &user.Service{
-		DB: db, Clock: clock, Auth: s.Auth, Drivers: s.Drivers, Orders: s.Orders, Payments: s.Payments, Referrals: s.Referrals,
+		DB: db, Clock: clock, Drivers: s.Drivers, Orders: s.Orders, Payments: s.Payments, Referrals: s.Referrals,
 	}
 	s.Operators = &operator.Service{
 		DB: db, Clock: clock, Cities: s.Cities, Drivers: s.Drivers, Earnings: s.Earnings, Orders: s.Orders, AuthConfig: options.Auth,

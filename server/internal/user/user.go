@@ -4,7 +4,6 @@ package user
 import (
 	"github.com/jonboulle/clockwork"
 
-	"porukam/server/internal/auth"
 	"porukam/server/internal/database"
 	"porukam/server/internal/driver"
 	"porukam/server/internal/order"
@@ -16,7 +15,6 @@ import (
 type Service struct {
 	DB        *database.DB
 	Clock     clockwork.Clock
-	Auth      *auth.Service
 	Drivers   *driver.Service
 	Orders    *order.Service
 	Payments  *payment.Service
