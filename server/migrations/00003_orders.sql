@@ -8,10 +8,10 @@ CREATE TABLE driver_presences (
     lon          double precision NOT NULL,
     heading      double precision,
     last_seen_at timestamptz NOT NULL,
-    -- A band is about 5.5 km high. It narrows a bounding-box query and rarely changes.
-    lat_band     integer GENERATED ALWAYS AS (floor(lat * 20)) STORED
+    -- A grid cell is about 6 km on a side. It narrows a query by distance and rarely changes.
+    cell         integer GENERATED ALWAYS AS (floor(lat * 20) * 10000 + floor(lon * 10)) STORED
 ) WITH (fillfactor = 50);
-CREATE INDEX driver_presences_online ON driver_presences (lat_band) WHERE online;
+CREATE INDEX driver_presences_online ON driver_presences (cell) WHERE online;
 
 CREATE TABLE orders (
     id                      uuid PRIMARY KEY,

@@ -25,9 +25,9 @@ const (
 	connectErrorPrefix = "44"
 )
 
-// SocketHandlers receive what happens on a socket, on one goroutine. Payloads are decoded JSON.
+// SocketHandlers receive what happens on a socket, on one goroutine. A payload is JSON.
 type SocketHandlers struct {
-	OnEvent      func(name event.Name, payload any)
+	OnEvent      func(name event.Name, payload []byte)
 	OnDisconnect func()
 }
 
@@ -102,12 +102,9 @@ func (s *Socket) receiveEvents(handlers SocketHandlers) {
 			return
 		}
 		if body, isEvent := strings.CutPrefix(packet, eventPrefix); isEvent {
-			var name event.Name
-			var payload any
-			if err := json.Unmarshal([]byte(body), &[]any{&name, &payload}); err != nil {
-				return
-			}
-			handlers.OnEvent(name, payload)
+			// The body is ["NAME",PAYLOAD].
+			name, payload, _ := strings.Cut(strings.TrimPrefix(body, `["`), `",`)
+			handlers.OnEvent(event.Name(name), []byte(strings.TrimSuffix(payload, "]")))
 		}
 	}
 }

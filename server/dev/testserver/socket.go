@@ -18,6 +18,11 @@ import (
 // markerName is an event that only TakeEventNames publishes.
 const markerName event.Name = "test:marker"
 
+type receivedEvent struct {
+	Name    event.Name
+	Payload []byte
+}
+
 // Socket collects the events of one connection.
 type Socket struct {
 	*apiclient.Socket
@@ -25,7 +30,7 @@ type Socket struct {
 	isDisconnected atomic.Bool
 
 	mutex  sync.Mutex
-	unread []event.Event
+	unread []receivedEvent
 }
 
 // OpenSocket connects a socket that closes with the test. A slow relay can deliver an earlier event to a new socket,
@@ -45,10 +50,10 @@ func (c *Client) TryOpenSocket() (*Socket, error) {
 	socket := &Socket{client: c}
 	var err error
 	socket.Socket, err = c.API.OpenSocket(c.t.Context(), apiclient.SocketHandlers{
-		OnEvent: func(name event.Name, payload any) {
+		OnEvent: func(name event.Name, payload []byte) {
 			socket.mutex.Lock()
 			defer socket.mutex.Unlock()
-			socket.unread = append(socket.unread, event.Event{Name: name, Payload: payload})
+			socket.unread = append(socket.unread, receivedEvent{Name: name, Payload: payload})
 		},
 		OnDisconnect: func() { socket.isDisconnected.Store(true) },
 	})
@@ -70,7 +75,7 @@ func WaitForEvent[Payload any](socket *Socket, name event.Name) Payload {
 // unread events, which then count as read. It shows that an event was not sent, without a sleep.
 func (s *Server) TakeEventNames(socket *Socket) []event.Name {
 	s.T.Helper()
-	marker := event.Event{UserID: socket.client.User.ID, Name: markerName, Payload: true}
+	marker := event.New(markerName, true, socket.client.User.ID)
 	require.NoError(s.T, event.Publish(s.DB.WithContext(s.T.Context()), marker))
 	socket.waitForPayload(markerName)
 
@@ -92,12 +97,12 @@ func (s *Socket) WaitForDisconnect() {
 	WaitUntil(s.client.t, "the socket is disconnected", s.isDisconnected.Load)
 }
 
-func (s *Socket) waitForPayload(name event.Name) (payload any) {
+func (s *Socket) waitForPayload(name event.Name) (payload []byte) {
 	s.client.t.Helper()
 	WaitUntil(s.client.t, "the socket receives "+string(name), func() bool {
 		s.mutex.Lock()
 		defer s.mutex.Unlock()
-		index := slices.IndexFunc(s.unread, func(unread event.Event) bool { return unread.Name == name })
+		index := slices.IndexFunc(s.unread, func(unread receivedEvent) bool { return unread.Name == name })
 		if index < 0 {
 			return false
 		}
@@ -108,12 +113,12 @@ func (s *Socket) waitForPayload(name event.Name) (payload any) {
 	return payload
 }
 
-func decodeEvent[Payload any](t testing.TB, name event.Name, payload any) Payload {
+func decodeEvent[Payload any](t testing.TB, name event.Name, payload []byte) Payload {
 	t.Helper()
-	require.NoError(t, api.GetSchema("ServerEvents").Properties[string(name)].Value.VisitJSON(payload))
-	encoded, err := json.Marshal(payload)
-	require.NoError(t, err)
+	var untyped any
+	require.NoError(t, json.Unmarshal(payload, &untyped))
+	require.NoError(t, api.GetSchema("ServerEvents").Properties[string(name)].Value.VisitJSON(untyped))
 	var decoded Payload
-	require.NoError(t, json.Unmarshal(encoded, &decoded))
+	require.NoError(t, json.Unmarshal(payload, &decoded))
 	return decoded
 }

@@ -80,7 +80,7 @@ func New(options Options) (*App, error) {
 
 	handlers := &httpapi.Handlers{Services: services, Config: options.HTTP, Clock: options.Clock, CheckReadiness: app.checkReadiness}
 	var err error
-	app.Router, err = httpapi.NewRouter(handlers, hub.Handler, app.Metrics)
+	app.Router, err = httpapi.NewRouter(handlers, hub, app.Metrics)
 	return app, err
 }
 

@@ -18,7 +18,7 @@ const (
 
 var chunkSequence atomic.Uint64
 
-func splitIntoChunks(batch string) []string {
+func splitIntoChunks(batch []byte) []string {
 	var chunks []string
 	for len(batch) > maxChunkDataSize {
 		size := maxChunkDataSize
@@ -31,23 +31,23 @@ func splitIntoChunks(batch string) []string {
 	return append(chunks, formatChunk(finalMarker, batch))
 }
 
-func formatChunk(marker, data string) string {
-	return strconv.FormatUint(chunkSequence.Add(1), 10) + " " + marker + " " + data
+func formatChunk(marker string, data []byte) string {
+	return strconv.FormatUint(chunkSequence.Add(1), 10) + " " + marker + " " + string(data)
 }
 
 // chunkJoiner reverses splitIntoChunks.
 type chunkJoiner struct {
-	received []byte
+	parts []string
 }
 
 // addChunk returns the batch once its final chunk has arrived.
-func (j *chunkJoiner) addChunk(chunk string) (batch []byte, isComplete bool) {
+func (j *chunkJoiner) addChunk(chunk string) (batch string, isComplete bool) {
 	_, afterSequence, _ := strings.Cut(chunk, " ")
 	marker, data, _ := strings.Cut(afterSequence, " ")
-	j.received = append(j.received, data...)
+	j.parts = append(j.parts, data)
 	if marker != finalMarker {
-		return nil, false
+		return "", false
 	}
-	batch, j.received = j.received, nil
+	batch, j.parts = strings.Join(j.parts, ""), nil
 	return batch, true
 }

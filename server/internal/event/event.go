@@ -2,8 +2,8 @@
 package event
 
 import (
-	"encoding/json"
-	"fmt"
+	"bytes"
+	"sync"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -31,32 +31,40 @@ const SessionRevoked Name = "session:revoked"
 
 const channel = "porukam_events"
 
-// Event is a message for all sockets of one user.
+var batchBuffers = sync.Pool{New: func() any { return new(bytes.Buffer) }}
+
+// Event is a message for all sockets of some users.
 type Event struct {
-	UserID  uuid.UUID `json:"userId"`
-	Name    Name      `json:"name"`
-	Payload any       `json:"payload"`
+	Name    Name
+	Payload any
+	UserIDs uuid.UUIDs
+}
+
+// New returns an event for userIDs.
+func New(name Name, payload any, userIDs ...uuid.UUID) Event {
+	return Event{Name: name, Payload: payload, UserIDs: userIDs}
 }
 
 // NewAccountChanged returns the event that makes a user's app refetch resource.
 func NewAccountChanged(userID uuid.UUID, resource api.AccountResource) Event {
-	return Event{UserID: userID, Name: AccountChanged, Payload: api.AccountChangedEvent{Resource: resource}}
+	return New(AccountChanged, api.AccountChangedEvent{Resource: resource}, userID)
 }
 
 // NewSessionRevoked returns the event that disconnects a session's sockets in every process.
 func NewSessionRevoked(sessionID uuid.UUID) Event {
-	return Event{Name: SessionRevoked, Payload: sessionID}
+	return New(SessionRevoked, sessionID)
 }
 
-// Publish sends events, in order, if and when tx commits. It runs one statement for any number and size of events.
+// Publish sends events, in order, if and when tx commits.
 func Publish(tx *gorm.DB, events ...Event) error {
 	if len(events) == 0 {
 		return nil
 	}
-	batch, err := json.Marshal(events)
-	if err != nil {
-		return fmt.Errorf("encode events: %w", err)
+	batch := batchBuffers.Get().(*bytes.Buffer)
+	defer batchBuffers.Put(batch)
+	batch.Reset()
+	if err := encodeBatch(batch, events); err != nil {
+		return err
 	}
-	chunks := database.NewArray(splitIntoChunks(string(batch)))
-	return tx.Exec("SELECT pg_notify(?, chunk) FROM unnest(?::text[]) AS chunk", channel, chunks).Error
+	return database.ExecAtCommit(tx, "SELECT pg_notify($1, chunk) FROM unnest($2::text[]) AS chunk", channel, splitIntoChunks(batch.Bytes()))
 }

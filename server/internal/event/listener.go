@@ -2,13 +2,10 @@ package event
 
 import (
 	"context"
-	"encoding/json"
-	"fmt"
 	"log/slog"
 	"sync/atomic"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgxlisten"
@@ -17,13 +14,6 @@ import (
 )
 
 const reconnectDelay = 250 * time.Millisecond
-
-// Received is an Event whose payload is still encoded.
-type Received struct {
-	UserID  uuid.UUID       `json:"userId"`
-	Name    Name            `json:"name"`
-	Payload json.RawMessage `json:"payload"`
-}
 
 // Subscriber takes the events of all processes.
 type Subscriber interface {
@@ -78,11 +68,7 @@ func (l *Listener) HandleNotification(_ context.Context, notification *pgconn.No
 	if !isComplete {
 		return nil
 	}
-	var events []Received
-	if err := json.Unmarshal(batch, &events); err != nil {
-		return fmt.Errorf("decode events: %w", err)
-	}
-	for _, event := range events {
+	for _, event := range decodeBatch(batch) {
 		l.Subscriber.DeliverEvent(event)
 	}
 	return nil

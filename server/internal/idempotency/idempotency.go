@@ -34,11 +34,8 @@ type Response struct {
 }
 
 type storedResponse struct {
-	AuthID         string
-	IdempotencyKey string
-	RequestHash    []byte
-	Response       Response `gorm:"embedded"`
-	CreatedAt      time.Time
+	RequestHash []byte
+	Response    Response `gorm:"embedded"`
 }
 
 // Service stores the responses of successful requests.
@@ -51,7 +48,7 @@ var errRequestRefused = errors.New("the handler refused the request")
 
 // Execute runs handle and stores its response in the same transaction, so that a crash keeps both or neither.
 // A repetition runs handle again, but the key's uniqueness rolls it back and the stored response is returned.
-// This order costs the first attempt, which is by far the most common, a single extra statement.
+// This order costs the first attempt, which is by far the most common, no extra round trip.
 func (s *Service) Execute(ctx context.Context, request Request, handle func(context.Context) Response) (Response, error) {
 	var response Response
 	err := s.DB.Transact(ctx, func(tx *gorm.DB) error {
@@ -59,10 +56,9 @@ func (s *Service) Execute(ctx context.Context, request Request, handle func(cont
 		if response.Status >= http.StatusBadRequest {
 			return errRequestRefused
 		}
-		return tx.Create(&storedResponse{
-			AuthID: request.AuthID, IdempotencyKey: request.Key, RequestHash: request.Hash,
-			Response: response, CreatedAt: s.Clock.Now(),
-		}).Error
+		return database.ExecAtCommit(tx,
+			"INSERT INTO stored_responses (auth_id, idempotency_key, request_hash, status, body, created_at) VALUES ($1, $2, $3, $4, $5, $6)",
+			request.AuthID, request.Key, request.Hash, response.Status, response.Body, s.Clock.Now())
 	})
 	if !errors.Is(err, errRequestRefused) && !database.IsUniqueViolation(err, "stored_responses_pkey") {
 		return response, err

@@ -19,15 +19,7 @@ var (
 	skippingLock = clause.Locking{Strength: rowLock.Strength, Options: clause.LockingOptionsSkipLocked}
 )
 
-// mutableColumns are the columns that saving an order writes.
-var mutableColumns = []string{
-	"version", "status", "offered_price", "radius_m", "recipient_ids", "former_recipient_ids",
-	"driver_id", "eta_min", "final_price", "discount", "bonus_spent", "amount_due",
-	"payment_method", "payment_status", "is_switched_to_cash", "non_payment_reported_at", "cancelled_by", "cancel_reason",
-	"accepted_at", "arrived_at", "started_at", "finished_at",
-}
-
-// change is a transaction that collects timeline entries and events, and writes each kind with one statement.
+// change is a transaction that collects timeline entries and events, and writes them with the commit.
 type change struct {
 	*Service
 	tx       *gorm.DB
@@ -44,16 +36,21 @@ func (s *Service) applyChange(tx *gorm.DB, body func(c *change) error) error {
 	if err := body(c); err != nil {
 		return err
 	}
-	if len(c.timeline) > 0 {
-		if err := tx.Create(c.timeline).Error; err != nil {
+	for _, entry := range c.timeline {
+		err := database.ExecAtCommit(tx,
+			"INSERT INTO timeline_entries (order_id, kind, actor, status, amount, driver_id, created_at) VALUES ($1, $2, $3, $4, $5, $6, $7)",
+			entry.OrderID, entry.Kind, entry.Actor, entry.Status, entry.Amount, entry.DriverID, entry.CreatedAt)
+		if err != nil {
 			return err
 		}
 	}
 	return event.Publish(tx, c.events...)
 }
 
-func (c *change) addEvent(userID uuid.UUID, name event.Name, payload any) {
-	c.events = append(c.events, event.Event{UserID: userID, Name: name, Payload: payload})
+func (c *change) addEvent(name event.Name, payload any, userIDs ...uuid.UUID) {
+	if len(userIDs) > 0 {
+		c.events = append(c.events, event.New(name, payload, userIDs...))
+	}
 }
 
 func (c *change) addTimelineEntry(orderID uuid.UUID, entry model.TimelineEntry) {
@@ -74,6 +71,7 @@ func LockOrder(tx *gorm.DB, orderID uuid.UUID) (*model.Order, error) {
 }
 
 // SaveOrder stores a locked order as its next version, extends its timeline and sends it to both parties.
+// The writes travel with the commit, so a later query in tx still reads the previous version.
 func (s *Service) SaveOrder(tx *gorm.DB, order *model.Order, entries ...model.TimelineEntry) error {
 	return s.applyChange(tx, func(c *change) error {
 		for _, entry := range entries {
@@ -86,7 +84,17 @@ func (s *Service) SaveOrder(tx *gorm.DB, order *model.Order, entries ...model.Ti
 
 func (c *change) saveOrder(order *model.Order) (orderViews, error) {
 	order.Version++
-	if err := c.tx.Select(mutableColumns).Updates(order).Error; err != nil {
+	err := database.ExecAtCommit(c.tx, `
+		UPDATE orders SET version = $2, status = $3, offered_price = $4, radius_m = $5, recipient_ids = $6, former_recipient_ids = $7,
+			driver_id = $8, eta_min = $9, final_price = $10, discount = $11, bonus_spent = $12, amount_due = $13,
+			payment_method = $14, payment_status = $15, is_switched_to_cash = $16, non_payment_reported_at = $17,
+			cancelled_by = $18, cancel_reason = $19, accepted_at = $20, arrived_at = $21, started_at = $22, finished_at = $23
+		WHERE id = $1`,
+		order.ID, order.Version, order.Status, order.OfferedPrice, order.RadiusM, database.NewArray(order.RecipientIDs), database.NewArray(order.FormerRecipientIDs),
+		order.DriverID, order.EtaMin, order.FinalPrice, order.Discount, order.BonusSpent, order.AmountDue,
+		order.PaymentMethod, order.PaymentStatus, order.IsSwitchedToCash, order.NonPaymentReportedAt,
+		order.CancelledBy, order.CancelReason, order.AcceptedAt, order.ArrivedAt, order.StartedAt, order.FinishedAt)
+	if err != nil {
 		return orderViews{}, err
 	}
 	return c.announceOrder(*order)
@@ -97,16 +105,16 @@ func (c *change) announceOrder(order model.Order) (orderViews, error) {
 	if err != nil {
 		return views, err
 	}
-	c.addStatusEvent(order.PassengerID, order, &views.passenger)
+	c.addStatusEvent(order, &views.passenger, order.PassengerID)
 	if order.DriverID != nil {
-		c.addStatusEvent(*order.DriverID, order, &views.driver)
+		c.addStatusEvent(order, &views.driver, *order.DriverID)
 	}
 	return views, nil
 }
 
-// addStatusEvent with a nil view removes the order from a driver's feed.
-func (c *change) addStatusEvent(userID uuid.UUID, order model.Order, view *api.Order) {
-	c.addEvent(userID, event.OrderStatus, api.OrderStatusEvent{OrderID: order.ID, Status: order.Status, Version: order.Version, Order: view})
+// addStatusEvent with a nil view removes the order from the drivers' feeds.
+func (c *change) addStatusEvent(order model.Order, view *api.Order, userIDs ...uuid.UUID) {
+	c.addEvent(event.OrderStatus, api.OrderStatusEvent{OrderID: order.ID, Status: order.Status, Version: order.Version, Order: view}, userIDs...)
 }
 
 func (c *change) notify(userID uuid.UUID, kind api.PushKind, orderID uuid.UUID, args ...any) {

@@ -15,7 +15,7 @@ import (
 // dispatchBatchSize bounds how many orders one transaction of the job keeps locked.
 const dispatchBatchSize = 10
 
-// driverSnapshot is every eligible driver at one time.
+// driverSnapshot is the eligible drivers who matter to some orders at one time.
 type driverSnapshot struct {
 	drivers    []eligibleDriver
 	isEligible map[uuid.UUID]bool
@@ -53,7 +53,7 @@ func (s *Service) updateDispatches(ctx context.Context) error {
 	if err != nil || len(orders) == 0 {
 		return err
 	}
-	snapshot, err := s.takeDriverSnapshot(ctx)
+	snapshot, err := s.takeDriverSnapshot(ctx, orders)
 	if err != nil {
 		return err
 	}
@@ -96,9 +96,17 @@ func (s *Service) claimSearchingOrders(ctx context.Context, orderIDs []uuid.UUID
 	return nil
 }
 
-func (s *Service) takeDriverSnapshot(ctx context.Context) (driverSnapshot, error) {
+// takeDriverSnapshot covers the drivers near the orders, and their recipients, who may have driven away since.
+func (s *Service) takeDriverSnapshot(ctx context.Context, orders []model.Order) (driverSnapshot, error) {
+	var cells []int
+	var recipientIDs []uuid.UUID
+	for _, order := range orders {
+		cells = append(cells, listCellsAround(toPoint(order.Pickup), s.calculateRadiusM(order))...)
+		recipientIDs = append(recipientIDs, order.RecipientIDs...)
+	}
 	var snapshot driverSnapshot
-	err := s.queryEligibleDrivers(s.DB.WithContext(ctx)).Find(&snapshot.drivers).Error
+	err := s.queryEligibleDrivers(s.DB.WithContext(ctx)).
+		Where("cell = ANY(?) OR driver_id = ANY(?)", newDistinctArray(cells), newDistinctArray(recipientIDs)).Find(&snapshot.drivers).Error
 	snapshot.isEligible = make(map[uuid.UUID]bool, len(snapshot.drivers))
 	for _, driver := range snapshot.drivers {
 		snapshot.isEligible[driver.DriverID] = true
@@ -106,10 +114,23 @@ func (s *Service) takeDriverSnapshot(ctx context.Context) (driverSnapshot, error
 	return snapshot, err
 }
 
-func (s *Service) planDispatchUpdate(order model.Order, snapshot driverSnapshot) dispatchUpdate {
-	if order.FirstOfferAt == nil && s.getTime().Sub(order.CreatedAt) >= wideningDelay {
-		order.RadiusM = widenedRadiusM
+func newDistinctArray[T comparable](values []T) any {
+	set := map[T]bool{}
+	for _, value := range values {
+		set[value] = true
 	}
+	return database.NewArray(slices.Collect(maps.Keys(set)))
+}
+
+func (s *Service) calculateRadiusM(order model.Order) int {
+	if order.FirstOfferAt == nil && s.getTime().Sub(order.CreatedAt) >= wideningDelay {
+		return widenedRadiusM
+	}
+	return order.RadiusM
+}
+
+func (s *Service) planDispatchUpdate(order model.Order, snapshot driverSnapshot) dispatchUpdate {
+	order.RadiusM = s.calculateRadiusM(order)
 	return dispatchUpdate{
 		radiusM:    order.RadiusM,
 		added:      selectNewRecipients(order, snapshot.drivers),
@@ -135,9 +156,7 @@ func (c *change) applyDispatchUpdate(order *model.Order, update dispatchUpdate) 
 	if _, err := c.saveOrder(order); err != nil {
 		return err
 	}
-	for _, driverID := range update.removedIDs {
-		c.addStatusEvent(driverID, *order, nil)
-	}
+	c.addStatusEvent(*order, nil, update.removedIDs...)
 	return c.sendFeedItems(*order, update.added)
 }
 

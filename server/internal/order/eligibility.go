@@ -9,12 +9,10 @@ import (
 
 	"porukam/server/api"
 	"porukam/server/internal/apperror"
+	"porukam/server/internal/database"
 	"porukam/server/internal/geo"
 	"porukam/server/internal/model"
 )
-
-// latBandsPerDegree matches the definition of driver_presences.lat_band.
-const latBandsPerDegree = 20
 
 // isActiveTrip is the predicate of the index orders_one_active_per_driver.
 const isActiveTrip = "status IN ('accepted', 'driver_arriving', 'driver_arrived', 'on_trip')"
@@ -45,12 +43,10 @@ func (s *Service) GetStalenessCutoff() time.Time {
 }
 
 func (s *Service) findEligibleDriversAround(tx *gorm.DB, center geo.Point, radiusM int) ([]eligibleDriver, error) {
-	box := geo.NewBoxAround(center, radiusM)
 	var drivers []eligibleDriver
+	// The subquery hides the values from the planner, which then reuses one plan instead of making a new one for every order.
 	err := s.queryEligibleDrivers(tx).
-		Where("lat_band BETWEEN floor(?::float8)::integer AND floor(?::float8)::integer", box.Min.Lat*latBandsPerDegree, box.Max.Lat*latBandsPerDegree).
-		Where("lat BETWEEN ? AND ? AND lon BETWEEN ? AND ?", box.Min.Lat, box.Max.Lat, box.Min.Lon, box.Max.Lon).
-		Find(&drivers).Error
+		Where("cell = ANY(ARRAY(SELECT unnest(?::integer[])))", database.NewArray(listCellsAround(center, radiusM))).Find(&drivers).Error
 	return selectWithinRadius(drivers, center, radiusM), err
 }
 

@@ -18,7 +18,7 @@ import (
 // relayRecorder stands where a server's sockets do, so that a test needs no socket for each of many drivers.
 type relayRecorder struct {
 	mutex        sync.Mutex
-	recipientIDs []uuid.UUID
+	recipientIDs []string
 }
 
 func startRelayRecorder(f fixture) *relayRecorder {
@@ -35,13 +35,13 @@ func (r *relayRecorder) DeliverEvent(received event.Received) {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	if received.Name == event.OrderNew {
-		r.recipientIDs = append(r.recipientIDs, received.UserID)
+		r.recipientIDs = append(r.recipientIDs, received.UserIDs...)
 	}
 }
 
 func (r *relayRecorder) HandleMissedEvents() {}
 
-func (r *relayRecorder) listRecipientIDs() []uuid.UUID {
+func (r *relayRecorder) listRecipientIDs() []string {
 	r.mutex.Lock()
 	defer r.mutex.Unlock()
 	return slices.Clone(r.recipientIDs)
@@ -74,5 +74,5 @@ func TestOrderReaches500Recipients(t *testing.T) {
 		assert.Equal(t, order.ID, testserver.WaitForEvent[api.FeedItem](socket, event.OrderNew).ID)
 	}
 	testserver.WaitUntil(t, "the relay has delivered every event", func() bool { return len(relay.listRecipientIDs()) == recipientCount })
-	assert.ElementsMatch(t, stored.RecipientIDs, relay.listRecipientIDs())
+	assert.ElementsMatch(t, uuid.UUIDs(stored.RecipientIDs).Strings(), relay.listRecipientIDs())
 }

@@ -60,7 +60,7 @@ func (c *change) sendFeedItems(order model.Order, recipients []eligibleDriver) e
 		return err
 	}
 	for _, driver := range recipients {
-		c.addEvent(driver.DriverID, event.OrderNew, c.buildFeedItem(order, driver, offers[ownOfferKey{order.ID, driver.DriverID}]))
+		c.addEvent(event.OrderNew, c.buildFeedItem(order, driver, offers[ownOfferKey{order.ID, driver.DriverID}]), driver.DriverID)
 	}
 	return nil
 }

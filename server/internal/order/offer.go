@@ -90,7 +90,7 @@ func (c *change) insertOffer(order *model.Order, driverID uuid.UUID, request api
 		return offer, nil
 	}
 	order.FirstOfferAt = &offer.CreatedAt
-	return offer, c.tx.Model(order).Update("first_offer_at", order.FirstOfferAt).Error
+	return offer, database.ExecAtCommit(c.tx, "UPDATE orders SET first_offer_at = $2 WHERE id = $1", order.ID, offer.CreatedAt)
 }
 
 func (c *change) announceOffer(order model.Order, offer model.Offer) (api.Offer, error) {
@@ -100,7 +100,7 @@ func (c *change) announceOffer(order model.Order, offer model.Offer) (api.Offer,
 	}
 	markBestOffer(openOffers)
 	view := openOffers[slices.IndexFunc(openOffers, func(view api.Offer) bool { return view.ID == offer.ID })]
-	c.addEvent(order.PassengerID, event.OfferNew, view)
+	c.addEvent(event.OfferNew, view, order.PassengerID)
 	return view, nil
 }
 
@@ -181,8 +181,7 @@ func (c *change) withdrawOffers(condition string, args ...any) error {
 
 func (c *change) announceClosedOffer(offer model.Offer, status api.OfferStatus, passengerID uuid.UUID) {
 	payload := api.OfferWithdrawnEvent{OfferID: offer.ID, OrderID: offer.OrderID, Status: status}
-	c.addEvent(passengerID, event.OfferWithdrawn, payload)
-	c.addEvent(offer.DriverID, event.OfferWithdrawn, payload)
+	c.addEvent(event.OfferWithdrawn, payload, passengerID, offer.DriverID)
 }
 
 func (c *change) addOfferEntry(offer model.Offer, kind api.TimelineKind, actor api.Actor) {

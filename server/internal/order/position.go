@@ -99,10 +99,7 @@ func (s *Service) storePositions(ctx context.Context, reports []positionReport) 
 
 	var events []event.Event
 	for _, trip := range trips {
-		location := s.buildDriverLocation(trip)
-		events = append(events,
-			event.Event{UserID: trip.PassengerID, Name: event.DriverLocation, Payload: location},
-			event.Event{UserID: trip.DriverID, Name: event.DriverLocation, Payload: location})
+		events = append(events, event.New(event.DriverLocation, s.buildDriverLocation(trip), trip.PassengerID, trip.DriverID))
 	}
 	return event.Publish(db, events...)
 }

@@ -3,6 +3,8 @@ package order
 import (
 	"slices"
 
+	"github.com/google/uuid"
+
 	"porukam/server/api"
 	"porukam/server/internal/apperror"
 	"porukam/server/internal/model"
@@ -67,11 +69,8 @@ func (c *change) changeStatus(order *model.Order, status api.OrderStatus, actor 
 
 // endSearch removes the order from every feed and withdraws its open offers, and those of the driver who won it.
 func (c *change) endSearch(order model.Order) error {
-	for _, recipientID := range order.RecipientIDs {
-		if !isAssignedDriver(order, recipientID) {
-			c.addStatusEvent(recipientID, order, nil)
-		}
-	}
+	otherIDs := slices.DeleteFunc(slices.Clone(order.RecipientIDs), func(id uuid.UUID) bool { return isAssignedDriver(order, id) })
+	c.addStatusEvent(order, nil, otherIDs...)
 	return c.withdrawOffers("order_id = ? OR driver_id = ?", order.ID, order.DriverID)
 }
 

@@ -53,5 +53,5 @@ type SocketSender struct {
 // Send implements Sender.
 func (s SocketSender) Send(ctx context.Context, userID uuid.UUID, title, body string, data api.PushData) error {
 	message := api.PushMessage{Title: title, Body: body, Data: data}
-	return event.Publish(s.DB.WithContext(ctx), event.Event{UserID: userID, Name: event.PushMessage, Payload: message})
+	return event.Publish(s.DB.WithContext(ctx), event.New(event.PushMessage, message, userID))
 }

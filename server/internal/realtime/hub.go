@@ -7,9 +7,11 @@ import (
 	"log/slog"
 	"net/http"
 	"regexp"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/zishang520/socket.io/servers/engine/v3"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
 
@@ -30,19 +32,18 @@ const (
 	pingTimeout  = 20 * time.Second
 )
 
-// Hub holds the sockets of this process. Each socket is in the room of its user and of its session.
+// Hub holds the sockets of this process. Each socket is in the room of its user, and its data is the id of its session.
 type Hub struct {
-	auth   *auth.Service
-	orders *order.Service
-	server *socket.Server
-	// Handler serves /socket.io/.
-	Handler http.Handler
+	auth    *auth.Service
+	orders  *order.Service
+	server  *socket.Server
+	handler http.Handler
 }
 
 // NewHub returns a hub. Browsers must be on the server's own origin, or on one that allowedOrigins, if given, matches.
 func NewHub(authService *auth.Service, orders *order.Service, allowedOrigins *regexp.Regexp) *Hub {
 	options := socket.DefaultServerOptions()
-	options.SetTransports(types.NewSet(socket.WebSocket))
+	options.SetTransports(types.NewSet[engine.TransportCtor](&transportBuilder{}))
 	options.SetMaxHttpBufferSize(maxPayloadSize)
 	options.SetConnectTimeout(handshakeTimeout)
 	options.SetPingInterval(pingInterval)
@@ -53,8 +54,14 @@ func NewHub(authService *auth.Service, orders *order.Service, allowedOrigins *re
 
 	hub := &Hub{auth: authService, orders: orders, server: socket.NewServer(nil, options)}
 	hub.server.Use(hub.authenticateSocket)
-	hub.Handler = hub.server.ServeHandler(nil)
+	hub.handler = hub.server.ServeHandler(nil)
 	return hub
+}
+
+// ServeHTTP serves /socket.io/.
+func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
+	// The request's own context would keep the HTTP connection's state for the socket's lifetime.
+	h.handler.ServeHTTP(writer, request.WithContext(context.Background()))
 }
 
 // authenticateSocket rejects a handshake with an error code as the message. Clients retry all but unauthorized.
@@ -64,6 +71,7 @@ func (h *Hub) authenticateSocket(client *socket.Socket, next func(*socket.Extend
 	defer cancel()
 
 	token, _ := client.Handshake().Auth["token"].(string)
+	client.Handshake().Auth = nil // The library would keep the token for the socket's lifetime.
 	principal, err := h.auth.Authenticate(ctx, token)
 	switch {
 	case apperror.HasCode(err, api.ErrorCodeUnauthorized):
@@ -77,10 +85,15 @@ func (h *Hub) authenticateSocket(client *socket.Socket, next func(*socket.Extend
 		reject(api.ErrorCodeRateLimited)
 	default:
 		// Joining before the handshake completes means that a connected client misses no event.
-		client.Join(getRoom(principal.User.ID), getRoom(principal.SessionID))
+		client.Join(getRoom(principal.User.ID))
+		client.SetData(principal.SessionID)
 		h.receivePositions(client, principal.User.ID)
 		next(nil)
 		waitForRegistration(ctx, client)
+		// A sign-out that committed during the handshake found no socket to disconnect.
+		if _, err := h.auth.Authenticate(ctx, token); err != nil {
+			client.Conn().Close(false)
+		}
 	}
 }
 
@@ -107,11 +120,13 @@ func (h *Hub) DeliverEvent(received event.Received) {
 		h.disconnectSession(received.Payload)
 		return
 	}
-	// A broadcast to the room would allocate an 8 KB frame for every event.
-	for _, socketID := range h.listRoomSockets(getRoom(received.UserID)) {
-		if client, isConnected := h.server.Sockets().Sockets().Load(socketID); isConnected {
-			if err := client.Emit(string(received.Name), received.Payload); err != nil {
-				slog.Error("socket emit failed", "event", received.Name, "error", err)
+	// This is Socket.IO's EVENT packet. Emit would parse the payload again for each socket, and
+	// a broadcast to the room would allocate an 8 KB frame.
+	packet := `2["` + string(received.Name) + `",` + received.Payload + `]`
+	for _, userID := range received.UserIDs {
+		for _, socketID := range h.listRoomSockets(socket.Room(userID)) {
+			if client, isConnected := h.server.Sockets().Sockets().Load(socketID); isConnected {
+				client.Conn().Write(strings.NewReader(packet), nil, nil)
 			}
 		}
 	}
@@ -136,13 +151,18 @@ func (h *Hub) Close() {
 	h.server.Close(nil)
 }
 
-func (h *Hub) disconnectSession(payload json.RawMessage) {
+func (h *Hub) disconnectSession(payload string) {
 	var sessionID uuid.UUID
-	if err := json.Unmarshal(payload, &sessionID); err != nil {
+	if err := json.Unmarshal([]byte(payload), &sessionID); err != nil {
 		slog.Error("revoked session id is invalid", "error", err)
 		return
 	}
-	h.server.In(getRoom(sessionID)).DisconnectSockets(true)
+	h.server.Sockets().Sockets().Range(func(_ socket.SocketId, client *socket.Socket) bool {
+		if client.Data() == sessionID {
+			client.Disconnect(true)
+		}
+		return true
+	})
 }
 
 func (h *Hub) listRoomSockets(room socket.Room) []socket.SocketId {

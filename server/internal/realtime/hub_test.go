@@ -1,8 +1,10 @@
 package realtime_test
 
 import (
+	"net/http"
 	"runtime"
 	"strings"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -19,7 +21,7 @@ import (
 func publishMessage(server *testserver.Server, recipient *testserver.Client, body string) {
 	message := api.PushMessage{Body: body, Data: api.PushData{Kind: api.PushKindDriverArrived}}
 	require.NoError(server.T, event.Publish(server.DB.WithContext(server.T.Context()),
-		event.Event{UserID: recipient.User.ID, Name: event.PushMessage, Payload: message}))
+		event.New(event.PushMessage, message, recipient.User.ID)))
 }
 
 func TestHandshakeWithAnInvalidTokenIsUnauthorized(t *testing.T) {
@@ -59,6 +61,21 @@ func TestSixthSocketOfAUserIsRefused(t *testing.T) {
 	_, err := passenger.TryOpenSocket()
 
 	assert.EqualError(t, err, "rate_limited")
+}
+
+func TestSignOutDuringAHandshakeLeavesNoSocket(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	for range 20 {
+		passenger := server.CreatePassenger()
+		var signingOut sync.WaitGroup
+		signingOut.Go(func() { assert.Equal(t, http.StatusNoContent, passenger.Post("/auth/sign-out", nil).Status) })
+
+		_, _ = passenger.TryOpenSocket() // The handshake may be rejected.
+		signingOut.Wait()
+
+		testserver.WaitUntil(t, "no socket is connected", func() bool { return server.CountSockets() == 0 })
+	}
 }
 
 func TestEventReachesOnlyItsUser(t *testing.T) {
@@ -140,6 +157,25 @@ func TestMalformedEventDisconnects(t *testing.T) {
 	}
 }
 
+func TestClientThatStopsReadingDelaysNoOther(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	stalled, other := server.CreatePassenger(), server.CreatePassenger()
+	stalledSocket, err := stalled.API.OpenSocket(t.Context(), apiclient.SocketHandlers{
+		OnEvent: func(event.Name, []byte) { <-t.Context().Done() }, OnDisconnect: func() {},
+	})
+	require.NoError(t, err)
+	t.Cleanup(stalledSocket.Close)
+	otherSocket := other.OpenSocket()
+	for range 16 { // More than the kernel buffers for one connection.
+		publishMessage(server, stalled, strings.Repeat("x", 1<<20))
+	}
+
+	publishMessage(server, other, "")
+
+	assert.Equal(t, []event.Name{event.PushMessage}, server.TakeEventNames(otherSocket))
+}
+
 func TestPingFloodDisconnects(t *testing.T) {
 	t.Parallel()
 	socket := testserver.Start(t).CreateApprovedDriver().OpenSocket()
@@ -157,7 +193,7 @@ func TestThousandConnectionsLeaveNoGoroutineOrMemory(t *testing.T) {
 	passenger := server.CreatePassenger()
 	reconnect := func(count int) {
 		for range count {
-			socket, err := passenger.API.OpenSocket(t.Context(), apiclient.SocketHandlers{OnEvent: func(event.Name, any) {}, OnDisconnect: func() {}})
+			socket, err := passenger.API.OpenSocket(t.Context(), apiclient.SocketHandlers{OnEvent: func(event.Name, []byte) {}, OnDisconnect: func() {}})
 			require.NoError(t, err)
 			socket.Close()
 			testserver.WaitUntil(t, "the server drops the socket", func() bool { return server.CountSockets() == 0 })

@@ -1,0 +1,75 @@
+package database_test
+
+import (
+	"context"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
+
+	"porukam/server/dev/testserver"
+	"porukam/server/internal/database"
+)
+
+const raiseFares = "UPDATE cities SET min_fare = min_fare + 1"
+
+func getFare(t *testing.T, db *database.DB) (fare int) {
+	t.Helper()
+	require.NoError(t, db.Pool.QueryRow("SELECT min_fare FROM cities WHERE id = 'ryazan'").Scan(&fare))
+	return fare
+}
+
+func TestCommitRunsQueuedStatementsInOrder(t *testing.T) {
+	t.Parallel()
+	db := testserver.Start(t).DB
+
+	err := db.Transact(t.Context(), func(tx *gorm.DB) error {
+		require.NoError(t, database.ExecAtCommit(tx, "UPDATE cities SET min_fare = $1", 200))
+		return database.ExecAtCommit(tx, raiseFares)
+	})
+
+	require.NoError(t, err)
+	assert.Equal(t, 201, getFare(t, db))
+}
+
+func TestUnfinishedTransactionChangesNothing(t *testing.T) {
+	t.Parallel()
+	db := testserver.Start(t).DB
+	expectedFare := getFare(t, db)
+	endings := map[string]func(tx *gorm.DB, cancel context.CancelFunc) error{
+		"body fails":                func(*gorm.DB, context.CancelFunc) error { return assert.AnError },
+		"queued statement fails":    func(tx *gorm.DB, _ context.CancelFunc) error { return database.ExecAtCommit(tx, "SELECT 1 / 0") },
+		"body ignores a failed one": func(tx *gorm.DB, _ context.CancelFunc) error { tx.Exec("SELECT 1 / 0"); return nil },
+		"context is cancelled":      func(_ *gorm.DB, cancel context.CancelFunc) error { cancel(); return nil },
+	}
+	for name, endBody := range endings {
+		t.Run(name, func(t *testing.T) {
+			ctx, cancel := context.WithCancel(t.Context())
+			defer cancel()
+
+			err := db.Transact(ctx, func(tx *gorm.DB) error {
+				require.NoError(t, tx.Exec(raiseFares).Error)
+				database.AfterCommit(tx, func(context.Context) { t.Error("the AfterCommit callback ran") })
+				return endBody(tx, cancel)
+			})
+
+			require.Error(t, err)
+			assert.Equal(t, expectedFare, getFare(t, db))
+		})
+	}
+}
+
+func TestPanicReleasesTheLocksOfATransaction(t *testing.T) {
+	t.Parallel()
+	db := testserver.Start(t).DB
+
+	require.Panics(t, func() {
+		_ = db.Transact(t.Context(), func(tx *gorm.DB) error {
+			require.NoError(t, tx.Exec(raiseFares).Error)
+			panic("the body failed")
+		})
+	})
+
+	assert.NoError(t, db.WithContext(t.Context()).Exec("SELECT FROM cities FOR UPDATE NOWAIT").Error)
+}
