@@ -26,7 +26,7 @@ async function openPage(page: Page, path: string) {
 }
 
 scene('sign-in and list states', async ({ backend, page, capture, language }) => {
-  const { common, signIn, ratings } = TEXTS[language];
+  const { common, signIn, ratings, payouts } = TEXTS[language];
   await openPage(page, '');
   await capture(page, 'sign-in');
   await page.getByLabel(signIn.login).fill('marina');
@@ -38,7 +38,12 @@ scene('sign-in and list states', async ({ backend, page, capture, language }) =>
   await openConsole(page, backend);
   await openPage(page, '?cityId=shadrinsk');
   await capture(page, 'overview-empty');
+  // An earlier scene of the same worker may have left a balance.
+  await page.route('/operator/payouts*', (route) =>
+    route.fulfill({ json: { items: [], totalOwedAmount: 0 } }),
+  );
   await openPage(page, 'payouts/');
+  await expect(page.getByText(payouts.empty)).toBeVisible();
   await capture(page, 'payouts-empty');
   await openPage(page, 'orders/?query=999999');
   await capture(page, 'no-matches');

@@ -234,6 +234,16 @@ test('a fare change appears with its author on the cities page', async ({ backen
   );
 });
 
+test('an amount is accepted as the console writes it', async ({ backend, page }) => {
+  await openConsole(page, backend, 'cities/');
+  await pressButton(page, 'Change the minimum fare: Salekhard');
+  await page.getByRole('dialog').getByRole('textbox').fill('1,500 ₽');
+
+  await pressDialogButton(page, 'Save');
+
+  await expect(page.getByRole('row', { name: 'Salekhard' })).toContainText('1,500 ₽');
+});
+
 test('filters and the page survive a reload', async ({ backend, page }) => {
   for (let index = 1; index <= 9; index++) {
     await backend.createDriver({ name: `Applicant ${index}`, cityId: 'obninsk', stage: 'pending' });

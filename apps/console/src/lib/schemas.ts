@@ -17,11 +17,11 @@ export function createSignInSchema(t: TFunction) {
   });
 }
 
-/** Reads whole roubles as people type or paste them: "1500", "1 500 ₽", "1500,00". */
+/** Reads whole roubles as people type or paste them: "1500", "1 500 ₽", "1,500 ₽", "1500,00". */
 function createAmountSchema(maxAmount: number, message: string) {
   return z
     .string()
-    .transform((text) => text.replace(/\s|₽|руб\.?/g, '').replace(/[.,]00?$/, ''))
+    .transform((text) => text.replace(/\s|₽|руб\.?|,(?=\d{3}\b)/g, '').replace(/[.,]00?$/, ''))
     .pipe(z.string().regex(/^\d+$/, message))
     .transform(Number)
     .pipe(z.number(message).min(1, message).max(maxAmount, message));
