@@ -15,6 +15,11 @@ export function splitPlate(plate: string): { serial: string; region?: string } {
   return { serial: match.slice(1, 4).join(' ').trim(), region: match[4] };
 }
 
+/** "6212345678" → "62 12 345678", as printed on the licence. */
+export function formatLicenceNo(licenceNo: string): string {
+  return licenceNo.replace(/^(..)(..)/, '$1 $2 ');
+}
+
 /** Translates one of `CAR_COLORS`. Any other `carColor` is returned unchanged. */
 export function formatCarColor(carColor: string, language: Language): string {
   const knownColor = CAR_COLORS.find((color) => color === carColor);

@@ -1,4 +1,5 @@
 import type { OperatorDriver } from '@porukam/api';
+import { formatLicenceNo } from '@porukam/api/format';
 import { useTranslation } from 'react-i18next';
 
 import { Detail, DetailList } from '../../components/detail-list';
@@ -7,11 +8,6 @@ import { getLicencePhotoUrl } from '../../lib/api';
 import { useFormatters } from '../../lib/format';
 import { useCityLookup } from '../../queries/cities';
 import { LicencePhoto } from './licence-photo';
-
-/** "6212345678" → "62 12 345678", as printed on the licence. */
-function formatLicenceNo(licenceNo: string) {
-  return licenceNo.replace(/^(..)(..)/, '$1 $2 ');
-}
 
 /** The photo and the details to compare with it. The parent lays the two out. */
 export function DriverDocuments({ driver }: { driver: OperatorDriver }) {
