@@ -14,8 +14,16 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
-    // Hinting rounds glyph positions, which makes word spacing uneven in screenshots.
-    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        // Software compositing takes less CPU time than an emulated GPU.
+        '--disable-gpu',
+        '--disable-software-rasterizer',
+        // Hinting rounds glyph positions, which makes word spacing uneven in screenshots.
+        '--font-render-hinting=none',
+      ],
+    },
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'Europe/Moscow',

@@ -3,7 +3,7 @@
 import { spawnSync } from 'node:child_process';
 
 const buildSettings = process.env.RACE_DETECTOR
-  ? { CGO_ENABLED: '1', GOFLAGS: '-race', GORACE: 'atexit_sleep_ms=0' }
+  ? { CGO_ENABLED: '1', GOFLAGS: `${process.env.GOFLAGS ?? ''} -race`, GORACE: 'atexit_sleep_ms=0' }
   : { CGO_ENABLED: '0' };
 
 const { status, error } = spawnSync('go', ['-C', 'server', ...process.argv.slice(2)], {

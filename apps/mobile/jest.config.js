@@ -19,6 +19,8 @@ const sharedConfig = {
     `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
+    // Already CommonJS, and free of worklets.
+    '/node_modules/react-native-paper/lib/commonjs/',
   ],
   modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/'],
   clearMocks: true,

@@ -1,7 +1,8 @@
-import { execFileSync, execSync } from 'node:child_process';
+import { exec, execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 import {
   CONSOLE_DIRECTORY,
@@ -56,7 +57,7 @@ function hashInputs(inputs: string[]) {
   return hash.digest('hex');
 }
 
-function buildIfChanged({ name, command, inputs, output }: Build) {
+async function buildIfChanged({ name, command, inputs, output }: Build) {
   const hashPath = path.join(OUTPUT_DIRECTORY, `${name}.sha256`);
   const inputHash = hashInputs(inputs);
   const isBuilt = fs.existsSync(output) && fs.existsSync(hashPath);
@@ -64,17 +65,13 @@ function buildIfChanged({ name, command, inputs, output }: Build) {
     return;
   }
   console.log(`Building the ${name}`);
-  execSync(command, {
-    cwd: ROOT_DIRECTORY,
-    env: BUILD_ENVIRONMENT,
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
+  await promisify(exec)(command, { cwd: ROOT_DIRECTORY, env: BUILD_ENVIRONMENT });
   fs.writeFileSync(hashPath, inputHash);
 }
 
 /** Builds what has changed. `SKIP_BUILDS=console,preview` keeps those outputs as they are. */
-export default function buildAll() {
+export default async function buildAll() {
   const skippedNames = process.env.SKIP_BUILDS?.split(',') ?? [];
   fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  BUILDS.filter(({ name }) => !skippedNames.includes(name)).forEach(buildIfChanged);
+  await Promise.all(BUILDS.filter(({ name }) => !skippedNames.includes(name)).map(buildIfChanged));
 }
