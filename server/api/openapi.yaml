@@ -1505,7 +1505,7 @@ components:
         role: { $ref: '#/components/schemas/Role' }
         cityId: { type: string, minLength: 1, maxLength: 40 }
         language: { $ref: '#/components/schemas/Language' }
-        referralCode: { type: string, maxLength: 100 }
+        referralCode: { type: string, maxLength: 500 }
     UserUpdate:
       type: object
       properties:
@@ -2249,6 +2249,7 @@ components:
       required:
         - code
         - link
+        - downloadUrl
         - rewardAmount
         - discountAmount
         - availableDiscount
@@ -2257,7 +2258,12 @@ components:
         - invitees
       properties:
         code: { type: string }
-        link: { type: string }
+        link:
+          description: Opens the installed app with the code filled in.
+          type: string
+        downloadUrl:
+          description: Where a friend gets the app.
+          type: string
         rewardAmount: { type: integer }
         discountAmount:
           description: What a friend gets.
@@ -2276,10 +2282,10 @@ components:
       required: [referralCode]
       properties:
         referralCode:
-          description: A code in any case or spacing, or an invite link.
+          description: A code in any case or spacing, or an invite link, alone or in a message.
           type: string
           minLength: 1
-          maxLength: 100
+          maxLength: 500
     ReferralCode:
       type: object
       required: [code, discount]

@@ -187,6 +187,7 @@ export function buildReferrals(overrides?: Partial<Api.Referrals>): Api.Referral
   return {
     code: 'K7M4QX',
     link: 'porukam://invite/K7M4QX',
+    downloadUrl: 'https://porukam.test/app',
     rewardAmount: 50,
     discountAmount: 50,
     availableDiscount: 0,

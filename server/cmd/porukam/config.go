@@ -28,6 +28,7 @@ type serveConfig struct {
 	SessionSecret    string     `env:"SESSION_SECRET,notEmpty"`
 	PhoneHashSecret  string     `env:"PHONE_HASH_SECRET,notEmpty"`
 	SupportEmail     string     `env:"SUPPORT_EMAIL,notEmpty"`
+	DownloadURL      string     `env:"APP_DOWNLOAD_URL,notEmpty"`
 	LogLevel         slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 }
 

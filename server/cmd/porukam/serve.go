@@ -87,7 +87,10 @@ func newApp(db *database.DB, config serveConfig) (*app.App, error) {
 		DB: db, Clock: clockwork.NewRealClock(), Datasets: datasets, UploadDirectory: config.UploadDirectory,
 		SMS: smsGateway, Mail: mailSender, Push: push.SocketSender{DB: db},
 		Auth: auth.Config{SessionSecret: config.SessionSecret, PhoneHashSecret: config.PhoneHashSecret, BcryptCost: bcrypt.DefaultCost},
-		HTTP: httpapi.Config{SupportEmail: config.SupportEmail, TrustedProxies: config.TrustedProxies, ConsoleDirectory: config.ConsoleDirectory},
+		HTTP: httpapi.Config{
+			SupportEmail: config.SupportEmail, DownloadURL: config.DownloadURL,
+			TrustedProxies: config.TrustedProxies, ConsoleDirectory: config.ConsoleDirectory,
+		},
 	}
 	if !config.TBank.IsEnabled() {
 		return app.New(options)

@@ -76,7 +76,10 @@ func New(options Options) (*Server, error) {
 			SessionSecret: "dev-session-secret", PhoneHashSecret: "dev-phone-hash-secret",
 			BcryptCost: bcrypt.MinCost, IsIPLimitDisabled: true,
 		},
-		HTTP:          httpapi.Config{SupportEmail: "support@porukam.example", ConsoleDirectory: options.ConsoleDirectory, IsCookieInsecure: true},
+		HTTP: httpapi.Config{
+			SupportEmail: "support@porukam.example", DownloadURL: "https://porukam.example/app",
+			ConsoleDirectory: options.ConsoleDirectory, IsCookieInsecure: true,
+		},
 		SocketOrigins: localOriginPattern,
 	}
 	if options.Customize != nil {

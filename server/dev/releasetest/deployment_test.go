@@ -52,7 +52,7 @@ func newDeployment(t *testing.T) *deployment {
 		"DATABASE_POOL_SIZE=3", "HTTP_ADDR=127.0.0.1:0",
 		"GEODATA_DIR=" + filepath.Dir(binaryPath), "UPLOAD_DIR=" + t.TempDir(), "CONSOLE_DIR=" + t.TempDir(),
 		"SESSION_SECRET=" + strings.Repeat("s", 32), "PHONE_HASH_SECRET=" + strings.Repeat("p", 32),
-		"SUPPORT_EMAIL=support@porukam.example",
+		"SUPPORT_EMAIL=support@porukam.example", "APP_DOWNLOAD_URL=https://porukam.example/app",
 		"KANNEL_URL=" + smsGateway.URL, "KANNEL_USERNAME=porukam", "KANNEL_PASSWORD=kannel-password", "KANNEL_SENDER=Porukam",
 		"SMTP_HOST=" + d.mail.Config.Host, "SMTP_PORT=" + strconv.Itoa(d.mail.Config.Port), "SMTP_SECURITY=none",
 		"MAIL_FROM=server@porukam.example", "OPERATOR_EMAIL=operators@porukam.example",

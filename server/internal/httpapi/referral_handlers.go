@@ -10,6 +10,7 @@ import (
 
 func (h *Handlers) GetReferrals(ctx context.Context, _ GetReferralsRequestObject) (GetReferralsResponseObject, error) {
 	summary, err := h.Referrals.GetSummary(ctx, getUser(ctx).ID)
+	summary.DownloadURL = h.Config.DownloadURL
 	return GetReferrals200JSONResponse(summary), err
 }
 

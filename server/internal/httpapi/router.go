@@ -42,6 +42,8 @@ type Services struct {
 // Config holds the settings of the HTTP layer.
 type Config struct {
 	SupportEmail string
+	// DownloadURL is the page from which the app is installed.
+	DownloadURL string
 	// TrustedProxies lists the addresses or networks whose X-Forwarded-For header is believed.
 	TrustedProxies []string
 	// ConsoleDirectory holds the console's static export, served under /console/.

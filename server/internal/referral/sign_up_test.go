@@ -40,6 +40,26 @@ func TestConcurrentFirstRequestsGetOneCode(t *testing.T) {
 	assert.Equal(t, []string{expected, expected, expected, expected}, codes)
 }
 
+func TestSummaryNamesWhereAFriendGetsTheApp(t *testing.T) {
+	t.Parallel()
+
+	summary := testserver.Start(t).CreatePassenger().GetReferrals()
+
+	assert.Equal(t, "https://porukam.example/app", summary.DownloadURL)
+}
+
+func TestGuestValidatesAWholePastedInvitation(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	summary := server.CreatePassenger().GetReferrals()
+	invitation := "В такси «По рукам» цену называешь ты. Введи мой код " + summary.Code + " при регистрации и получи скидку 50 ₽ на первую поездку.\n" +
+		"Скачать приложение: " + summary.DownloadURL + "\nЕсли оно уже есть: " + summary.Link
+
+	actual := testserver.Decode[api.ReferralCode](validateCode(server.SignIn(testserver.NewPhone()), invitation))
+
+	assert.Equal(t, summary.Code, actual.Code)
+}
+
 func TestGuestValidatesAnInviteLink(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)

@@ -41,10 +41,11 @@ export function InviteFriendsScreen() {
     );
   }
 
-  function shareInvitation({ code, link, discountAmount }: Referrals) {
+  function shareInvitation({ code, link, downloadUrl, discountAmount }: Referrals) {
     const text = t('account.invite.shareText', {
       code,
       link,
+      downloadUrl,
       discount: formatPrice(discountAmount),
     });
     shareText(text).catch(() => showToast(t('common.safety.shareFailed'), 'error'));

@@ -25,13 +25,15 @@ test('a tap copies the code', async () => {
   expect(platform.copyText).toHaveBeenCalledWith('K7M4QX');
 });
 
-test('the invitation holds the code, the discount and the link', async () => {
+test('the invitation holds the code, the discount, the download page and the link', async () => {
   const { platform } = await renderScreen(<InviteFriendsScreen />);
 
   await pressButton('Share invitation');
 
   expect(platform.shareText).toHaveBeenCalledWith(
-    expect.stringMatching(/K7M4QX.*50\s₽.*porukam:\/\/invite\/K7M4QX$/),
+    expect.stringMatching(
+      /K7M4QX.*50\s₽.*https:\/\/porukam\.test\/app.*porukam:\/\/invite\/K7M4QX$/s,
+    ),
   );
 });
 

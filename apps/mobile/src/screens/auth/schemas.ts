@@ -5,7 +5,8 @@ import { extractNationalDigits } from './phone-input';
 
 export const CODE_LENGTH = 6;
 export const MAX_NAME_LENGTH = 60;
-export const MAX_REFERRAL_CODE_LENGTH = 100;
+/** Fits a whole pasted invitation. */
+export const MAX_REFERRAL_CODE_LENGTH = 500;
 
 export function createPhoneSchema(t: TFunction) {
   return z.object({

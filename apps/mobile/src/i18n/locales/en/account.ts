@@ -80,7 +80,7 @@ export const account = {
     noRides: 'No rides yet',
     share: 'Share invitation',
     shareText:
-      'On Porukam you name your own taxi price. Enter my code {{code}} at sign-up and get {{discount}} off your first ride: {{link}}',
+      'On Porukam you name your own taxi price. Enter my code {{code}} at sign-up and get {{discount}} off your first ride.\nGet the app: {{downloadUrl}}\nAlready have it? {{link}}',
   },
   bonuses: {
     title: 'Bonus history',
