@@ -44,6 +44,7 @@ export function createFakePlatform(options: Options = {}) {
   const secrets = new Map<string, string>();
   const positions = createEmitter<Position>();
   const connections = createEmitter<boolean>();
+  const backPresses = createEmitter<void>();
   const urls = createEmitter<string>();
 
   const platform = {
@@ -90,6 +91,7 @@ export function createFakePlatform(options: Options = {}) {
       listener(isConnected);
       return connections.subscribe(listener);
     },
+    subscribeToBackButton: backPresses.subscribe,
     keepScreenAwake: jest.fn(() => jest.fn()),
     pickImage: jest.fn().mockResolvedValue({ status: 'cancelled' }),
     copyText: jest.fn(),
@@ -111,6 +113,7 @@ export function createFakePlatform(options: Options = {}) {
       isConnected = nextIsConnected;
       connections.emit(nextIsConnected);
     },
+    pressBackButton: backPresses.emit,
     receiveUrl: urls.emit,
   };
 

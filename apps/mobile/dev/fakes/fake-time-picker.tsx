@@ -8,7 +8,7 @@ import { useTheme } from '../../src/theme';
 const TIME_FORMAT = 'HH:mm';
 
 export function FakeTimePicker({ title, initialTime, onConfirm, onDismiss }: TimePickerProps) {
-  const { colors, dark } = useTheme();
+  const { colors } = useTheme();
   const [text, setText] = useState(() => format(initialTime, TIME_FORMAT));
   const time = parse(text, TIME_FORMAT, initialTime);
 
@@ -19,7 +19,10 @@ export function FakeTimePicker({ title, initialTime, onConfirm, onDismiss }: Tim
       onDismiss={onDismiss}
     >
       <input
-        type="time"
+        // `type="time"` takes its 12- or 24-hour format from the browser, not from the app.
+        type="text"
+        size={5}
+        maxLength={5}
         aria-label={title}
         value={text}
         onChange={(event) => setText(event.target.value)}
@@ -29,9 +32,9 @@ export function FakeTimePicker({ title, initialTime, onConfirm, onDismiss }: Tim
           border: 'none',
           borderRadius: 14,
           font: '32px Inter_700Bold, sans-serif',
+          textAlign: 'center',
           color: colors.text,
           background: colors.surfaceVariant,
-          colorScheme: dark ? 'dark' : 'light',
         }}
       />
     </TimeDialog>

@@ -54,6 +54,7 @@ export const previewPlatform: Platform = {
     reportState();
     return () => controller.abort();
   },
+  subscribeToBackButton: () => doNothing,
   keepScreenAwake: () => doNothing,
   pickImage,
   copyText(text) {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatPlace } from '../lib/format';
 import { createThemedStyles, MIN_TOUCH_SIZE } from '../theme';
 import { Badge } from './badge';
 import { Text } from './text';
@@ -69,8 +70,8 @@ export function RouteCard({
 
   return (
     <View>
-      {renderPoint('pickup', pickup.label, pickupRight)}
-      {renderPoint('dropoff', dropoff.label, dropoffRight)}
+      {renderPoint('pickup', formatPlace(t, pickup), pickupRight)}
+      {renderPoint('dropoff', formatPlace(t, dropoff), dropoffRight)}
     </View>
   );
 }

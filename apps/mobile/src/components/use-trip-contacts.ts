@@ -25,6 +25,7 @@ export function useShareTrip(order: Order) {
 
   return () => {
     const { driver, pickup, dropoff } = order;
+    // The labels are not formatted: the coordinates of a point with no address help to find it.
     const lines = [
       t('common.safety.shareRoute', { pickup: pickup.label, dropoff: dropoff.label }),
       driver &&

@@ -2,7 +2,7 @@ import { formatPhone } from '@porukam/api/format';
 import fc from 'fast-check';
 
 import { i18n } from '../i18n';
-import { createFormatters, formatPrice, formatPriceChange, formatTimer } from './format';
+import { createFormatters, formatPlace, formatPrice, formatPriceChange, formatTimer } from './format';
 
 const english = createFormatters(i18n.getFixedT('en'), 'en');
 const russian = createFormatters(i18n.getFixedT('ru'), 'ru');
@@ -10,6 +10,16 @@ const russian = createFormatters(i18n.getFixedT('ru'), 'ru');
 function replaceNoBreakSpaces(text: string) {
   return text.replaceAll('\u00A0', ' ');
 }
+
+describe('formatPlace', () => {
+  it.each([
+    ['en', '54.47000, 39.62000', 'Point on the map'],
+    ['ru', '54.47000, 39.62000', 'Точка на карте'],
+    ['en', 'улица Гагарина, 7', 'улица Гагарина, 7'],
+  ])('in %s formats "%s" as "%s"', (language, label, expected) => {
+    expect(formatPlace(i18n.getFixedT(language), { label })).toBe(expected);
+  });
+});
 
 describe('formatPrice', () => {
   it.each([

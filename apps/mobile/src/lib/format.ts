@@ -1,4 +1,4 @@
-import type { CardBrand, City, DriverSummary, Language, Route } from '@porukam/api';
+import type { CardBrand, City, DriverSummary, Language, Place, Route } from '@porukam/api';
 import { formatCarColor, formatCityName } from '@porukam/api/format';
 import { format, isSameYear } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 const NO_BREAK_SPACE = '\u00A0';
 const MINUS_SIGN = '\u2212';
+const COORDINATES_PATTERN = /^-?\d+\.\d{5}, -?\d+\.\d{5}$/;
 const DATE_LOCALES = { en: enUS, ru };
 
 /** 1840 → "1 840 ₽". */
@@ -26,6 +27,11 @@ export function formatPriceChange(amount: number): string {
 export function formatTimer(durationS: number): string {
   const wholeSeconds = Math.max(0, Math.floor(durationS));
   return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+}
+
+/** A point with no address is stored with its coordinates as `label`, which suits any language. */
+export function formatPlace(t: TFunction, { label }: Pick<Place, 'label'>): string {
+  return COORDINATES_PATTERN.test(label) ? t('common.mapPoint') : label;
 }
 
 /**

@@ -102,6 +102,8 @@ export type Platform = {
   crashReporter: CrashReporter;
   /** Reports the current state, then every change. */
   subscribeToNetwork(listener: (isConnected: boolean) => void): Unsubscribe;
+  /** `listener` consumes presses of the Android back button. The newest listener runs first. */
+  subscribeToBackButton(listener: () => void): Unsubscribe;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): Unsubscribe;
   pickImage(source: 'camera' | 'library'): Promise<ImagePickerResult>;

@@ -29,6 +29,13 @@ test("sends the device's model and not its name", () => {
   expect(Sentry.setContext).toHaveBeenCalledWith('expo_device', { modelName: 'Redmi 12' });
 });
 
+test("turns off the iOS SDK's own breadcrumbs, which no filter reaches", () => {
+  expect(startWithDsn()).toMatchObject({
+    enableNetworkBreadcrumbs: false,
+    enableAutoBreadcrumbTracking: false,
+  });
+});
+
 test('identifies the user by id', () => {
   crashReporter.setUserId('user-1');
 

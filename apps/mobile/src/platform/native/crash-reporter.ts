@@ -6,6 +6,13 @@ import type { CrashReporter } from '../platform';
 /** A Russian mobile number in any common spelling, unless it is part of a longer identifier. */
 const PHONE_PATTERN = /(?<![\w-])(?:\+?[78][\s(-]*)?9(?:[\s()-]*\d){9}(?![\w-])/g;
 
+/**
+ * A native crash is sent without `beforeSend`, and the iOS SDK's own breadcrumbs, which hold full
+ * URLs and the titles of pressed buttons, skip `beforeBreadcrumb`. `Sentry.init` forwards these
+ * options to that SDK. JavaScript breadcrumbs reach both native SDKs already sanitized.
+ */
+const IOS_OPTIONS = { enableNetworkBreadcrumbs: false, enableAutoBreadcrumbTracking: false };
+
 function redactPhones<Value extends object>(value: Value): Value {
   const json = JSON.stringify(value, (_key, field: unknown) =>
     typeof field === 'string' ? field.replace(PHONE_PATTERN, '[phone]') : field,
@@ -36,6 +43,7 @@ export function startCrashReporting(dsn: string | undefined) {
     sendDefaultPii: false,
     beforeSend: sanitizeEvent,
     beforeBreadcrumb: sanitizeBreadcrumb,
+    ...IOS_OPTIONS,
   });
   // `Device.deviceName` is left out: it usually holds the owner's name.
   Sentry.setContext('expo_device', {

@@ -24,6 +24,7 @@ jest.mock('react-native-maps', () => {
   return {
     __esModule: true,
     default: mockComponent('native-map', () => mockMap),
+    Circle: mockComponent('circle', () => ({})),
     Marker: mockComponent('marker', () => mockMarker),
     Polyline: mockComponent('polyline', () => ({})),
   };
@@ -87,6 +88,15 @@ test('a new cameraKey returns a moved map to its camera', () => {
   updateMap({ cameraKey: 2 });
 
   expect(mockMap.animateToRegion).toHaveBeenCalledTimes(1);
+});
+
+test('a map that the user has moved keeps the search rings', () => {
+  renderMap({ pulse: { center: CITY_CENTER, radiusM: 3000 } });
+
+  fireEvent(getMap(), 'panDrag');
+
+  const actualRadii = screen.getAllByTestId('circle').map(({ props }) => props.radius);
+  expect(actualRadii).toEqual([1000, 2000, 3000]);
 });
 
 test('the map of a covered screen is unmounted on Android only', () => {

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import NativeMap, { Polyline, type Region } from 'react-native-maps';
+import NativeMap, { Circle, Polyline, type Region } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '../../theme';
@@ -20,7 +20,7 @@ import {
   type Size,
   type Viewport,
 } from '../map-viewport';
-import { PulseRings } from '../pulse-rings';
+import { getRingColors, PulseRings, RING_PHASES } from '../pulse-rings';
 import { useMapCamera } from '../use-map-camera';
 import { CarMarker, ContentMarker, convertToLatLng } from './map-markers';
 import { buildMapStyle } from './map-style';
@@ -41,6 +41,11 @@ function RouteLine({ route }: { route: Coordinate[] }) {
   return (
     <Polyline coordinates={coordinates} strokeColor={colors.accent} strokeWidth={ROUTE_WIDTH} />
   );
+}
+
+function StaticRing({ center, radiusM }: { center: Coordinate; radiusM: number }) {
+  const { colors } = useTheme();
+  return <Circle center={convertToLatLng(center)} radius={radiusM} {...getRingColors(colors)} />;
 }
 
 function SizedMap({ size, ...props }: MapViewProps & { size: Size }) {
@@ -85,7 +90,15 @@ function SizedMap({ size, ...props }: MapViewProps & { size: Size }) {
     props.onUserMoveEnd?.({ lat: center.latitude, lon: center.longitude });
   }
 
+  // PulseRings is a view over the map and cannot follow a drag, so a moved map draws its own rings.
+  const staticRings =
+    pulse && !target
+      ? RING_PHASES.map((phase) => (
+          <StaticRing key={`ring:${phase}`} center={pulse.center} radiusM={pulse.radiusM * phase} />
+        ))
+      : [];
   const features = useAppendOrder([
+    ...staticRings,
     ...(route.length > 1 ? [<RouteLine key="route" route={route} />] : []),
     ...cars.map((car) => <CarMarker key={`car:${car.id}`} {...car} />),
     ...markers.map((marker) => <ContentMarker key={`marker:${marker.id}:${dark}`} {...marker} />),
@@ -116,7 +129,6 @@ function SizedMap({ size, ...props }: MapViewProps & { size: Size }) {
       >
         {features}
       </NativeMap>
-      {/* The rings lie over the map, so they show only while their position on screen is known. */}
       {pulseOffset && (
         <PulseRings
           center={{ x: areaCenter.x + pulseOffset.x, y: areaCenter.y + pulseOffset.y }}

@@ -7,7 +7,7 @@ import * as KeepAwake from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
-import { Platform, Share } from 'react-native';
+import { BackHandler, Platform, Share } from 'react-native';
 
 import '../../i18n';
 import { ThemeProvider } from '../../theme';
@@ -62,6 +62,18 @@ test('a secret stays readable while the phone is locked', async () => {
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith('key', 'secret', {
     keychainAccessible: 'after-first-unlock',
   });
+});
+
+test('a back button listener consumes the press', () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const listener = jest.fn();
+  platform.subscribeToBackButton(listener);
+  const pressBackButton = addListener.mock.lastCall?.[1] as () => boolean;
+
+  const isConsumed = pressBackButton();
+
+  expect(listener).toHaveBeenCalledTimes(1);
+  expect(isConsumed).toBe(true);
 });
 
 test('copyText writes to the clipboard', () => {

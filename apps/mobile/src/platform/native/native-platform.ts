@@ -6,7 +6,7 @@ import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import * as SplashScreen from 'expo-splash-screen';
-import { Share } from 'react-native';
+import { BackHandler, Share } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { HapticFeedback, LinkService, Platform } from '../platform';
@@ -36,6 +36,14 @@ const links: LinkService = {
   },
 };
 
+function subscribeToBackButton(listener: () => void) {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+    listener();
+    return true;
+  });
+  return () => subscription.remove();
+}
+
 function keepScreenAwake() {
   const tag = randomUUID();
   activateKeepAwakeAsync(tag).catch(crashReporter.captureError);
@@ -61,6 +69,7 @@ export function createNativePlatform(apiUrl: string | undefined): Platform {
     // `isInternetReachable` is ignored: it probes a foreign host, which mobile networks may block.
     subscribeToNetwork: (listener) =>
       NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+    subscribeToBackButton,
     keepScreenAwake,
     pickImage,
     copyText: (text) => Clipboard.setString(text),

@@ -16,6 +16,7 @@ export const common = {
   card: 'Card',
   pickup: 'Pickup',
   dropoff: 'Destination',
+  mapPoint: 'Point on the map',
   entrance: 'Entrance {{number}}',
   ferry: 'Ferry crossing',
   winterRoad: 'Winter road',

@@ -19,6 +19,7 @@ export const common: Translation<typeof english> = {
   card: 'Карта',
   pickup: 'Откуда',
   dropoff: 'Куда',
+  mapPoint: 'Точка на карте',
   entrance: 'Подъезд {{number}}',
   ferry: 'Паром',
   winterRoad: 'Зимник',

@@ -12,7 +12,7 @@ import {
   showErrorToast,
   Text,
 } from '../../../components';
-import { formatPrice, useFormatters } from '../../../lib/format';
+import { formatPlace, formatPrice, useFormatters } from '../../../lib/format';
 import { useCreateOffer, useWithdrawOffer } from '../../../queries/offers';
 import { useIsOnline } from '../../../stores/connection-store';
 import type { FeedEntry } from './use-feed-entries';
@@ -94,7 +94,7 @@ export function FeedCard({ item, isTaken, onCounter }: FeedEntry & ActionsProps)
   return (
     <Card
       role="group"
-      aria-label={t('driver.feed.orderLabel', { price, dropoff: item.dropoff.label })}
+      aria-label={t('driver.feed.orderLabel', { price, dropoff: formatPlace(t, item.dropoff) })}
       style={styles.card}
     >
       <View style={[styles.row, styles.header]}>

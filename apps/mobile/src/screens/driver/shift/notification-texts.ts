@@ -1,10 +1,12 @@
 import type { FeedItem, Order } from '@porukam/api';
 
 import { i18n } from '../../../i18n';
-import { formatPrice } from '../../../lib/format';
+import { formatPlace, formatPrice } from '../../../lib/format';
 import type { NotificationContent } from '../../../platform';
 
-const formatRoute = ({ pickup, dropoff }: Order | FeedItem) => `${pickup.label} → ${dropoff.label}`;
+function formatRoute({ pickup, dropoff }: Order | FeedItem) {
+  return `${formatPlace(i18n.t, pickup)} → ${formatPlace(i18n.t, dropoff)}`;
+}
 
 export function describeNewOrder(item: FeedItem): NotificationContent {
   const price = formatPrice(item.offeredPrice);

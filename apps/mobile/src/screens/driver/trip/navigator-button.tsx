@@ -1,10 +1,11 @@
+import type { Place } from '@porukam/api';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, Dialog, IconButton, ListRow, type IconName } from '../../../components';
+import { formatPlace } from '../../../lib/format';
 import { usePlatform } from '../../../platform';
-import type { Place } from '@porukam/api';
 import { buildNavigatorUrl, NAVIGATORS, type NavigatorId } from './navigator-links';
 
 const ICONS: Record<NavigatorId, IconName> = {
@@ -42,7 +43,7 @@ export function NavigatorButton({ destination }: { destination: Place }) {
       <Dialog
         visible={isOpen}
         title={t('driver.trip.navigate')}
-        message={destination.label}
+        message={formatPlace(t, destination)}
         error={error}
         onDismiss={closeDialog}
         actions={<Button variant="neutral" label={t('common.close')} onPress={closeDialog} />}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, IconButton, SafetyDialog, Text, useDialPhone } from '../../../components';
-import { useFormatters } from '../../../lib/format';
+import { formatPlace, useFormatters } from '../../../lib/format';
 
 export function PassengerRow({ order }: { order: Order }) {
   const { t } = useTranslation();
@@ -23,8 +23,8 @@ export function PassengerRow({ order }: { order: Order }) {
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {order.status === 'on_trip'
-            ? t('driver.trip.pickup', { address: order.pickup.label })
-            : t('driver.trip.dropoff', { address: order.dropoff.label })}
+            ? t('driver.trip.pickup', { address: formatPlace(t, order.pickup) })
+            : t('driver.trip.dropoff', { address: formatPlace(t, order.dropoff) })}
         </Text>
       </View>
       <IconButton

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createDropoffMarker, createPickupMarker, decodePolyline, Text } from '../../../components';
-import { useFormatters } from '../../../lib/format';
+import { formatPlace, useFormatters } from '../../../lib/format';
 import { useLocationPermission } from '../../../platform';
 import { createShadow, createThemedStyles, GUTTER, radii } from '../../../theme';
 import { DriverMapScene } from '../driver-map-scene';
@@ -52,7 +52,7 @@ export function TripMapScene({ order, ...sheetProps }: Props) {
           maxFontSizeMultiplier={1.3}
           style={styles.address}
         >
-          {destination.label}
+          {formatPlace(t, destination)}
         </Text>
         {!isOnTrip && order.entranceNumber ? (
           <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>

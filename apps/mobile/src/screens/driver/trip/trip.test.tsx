@@ -1,6 +1,5 @@
 import type { Order } from '@porukam/api';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
 
 import { renderDriverFlow } from '../../../../test/driver';
 import {
@@ -191,11 +190,9 @@ describe('the trip summary', () => {
   });
 
   test('closes with the Android back button', async () => {
-    const addListener = jest.spyOn(BackHandler, 'addEventListener');
-    await renderSummary();
-    const pressBack = addListener.mock.lastCall?.[1] as () => void;
+    const { platform } = await renderSummary();
 
-    await act(async () => pressBack());
+    await act(async () => platform.device.pressBackButton());
 
     expect(await screen.findByText('Looking for orders')).toBeOnTheScreen();
   });

@@ -13,7 +13,7 @@ import {
   Touchable,
 } from '../../../components';
 import { getCityCenter } from '../../../lib/city-zone';
-import { useFormatters } from '../../../lib/format';
+import { formatPlace, useFormatters } from '../../../lib/format';
 import { usePassengerNavigation } from '../../../navigation/passenger-routes';
 import { usePlatform, type Coordinate } from '../../../platform';
 import { useCity } from '../../../queries/account';
@@ -86,7 +86,7 @@ export function MapHomeScene() {
 
   function getPinLabel() {
     if (draftPickup || isMapMoving) {
-      return pickup && !isMapMoving ? pickup.label : t('passenger.places.findingAddress');
+      return pickup && !isMapMoving ? formatPlace(t, pickup) : t('passenger.places.findingAddress');
     }
     return t(
       location.status === 'locating' ? 'passenger.home.locating' : 'passenger.home.setPickup',

@@ -15,6 +15,7 @@ import {
   Text,
 } from '../../../components';
 import { getCityCenter } from '../../../lib/city-zone';
+import { formatPlace } from '../../../lib/format';
 import type { PassengerRoutes } from '../../../navigation/passenger-routes';
 import type { Coordinate } from '../../../platform';
 import { useCity } from '../../../queries/account';
@@ -84,7 +85,7 @@ export function ChooseOnMapScreen({
           aria-live="polite"
           icon="location-outline"
           iconTone={target === 'pickup' ? 'accent' : 'error'}
-          title={place?.label ?? t('passenger.places.findingAddress')}
+          title={place ? formatPlace(t, place) : t('passenger.places.findingAddress')}
           titleColor={place ? 'text' : 'textSecondary'}
           subtitle={t('passenger.places.moveMap')}
         />

@@ -2,7 +2,7 @@ import type { Place, PlaceResult, RecentPlace } from '@porukam/api';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Text } from '../../../components';
-import { formatPrice, useFormatters } from '../../../lib/format';
+import { formatPlace, formatPrice, useFormatters } from '../../../lib/format';
 import { PLACE_ICONS } from './place-icons';
 import { splitMatches } from './split-matches';
 
@@ -18,7 +18,7 @@ export function RecentPlaceRow({
   return (
     <ListRow
       icon="time-outline"
-      title={place.label}
+      title={formatPlace(t, place)}
       subtitle={
         lastPrice ? t('passenger.places.lastPrice', { price: formatPrice(lastPrice) }) : undefined
       }

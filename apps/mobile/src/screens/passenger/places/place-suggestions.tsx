@@ -12,6 +12,7 @@ import {
   useBottomPadding,
 } from '../../../components';
 import { getErrorMessage } from '../../../lib/error-messages';
+import { formatPlace } from '../../../lib/format';
 import type { Coordinate } from '../../../platform';
 import { useHubs, usePlaceSearch, useRecentPlaces, useSavedPlaces } from '../../../queries/places';
 import { GUTTER } from '../../../theme';
@@ -110,7 +111,7 @@ function KnownPlaces({ onSelect }: Pick<PlaceSuggestionsProps, 'onSelect'>) {
           icon={SAVED_PLACE_ICONS[kind]}
           iconTone="accent"
           title={t(`passenger.savedPlaces.${kind}.name`)}
-          subtitle={place.label}
+          subtitle={formatPlace(t, place)}
           onPress={() => onSelect(place)}
         />
       ))}

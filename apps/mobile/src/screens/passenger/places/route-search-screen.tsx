@@ -12,6 +12,7 @@ import {
   Screen,
   type RoutePoint,
 } from '../../../components';
+import { formatPlace } from '../../../lib/format';
 import type { PassengerRoutes } from '../../../navigation/passenger-routes';
 import { setDraftRoute, useOrderDraftStore } from '../../../stores/order-draft-store';
 import { GUTTER } from '../../../theme';
@@ -38,6 +39,11 @@ export function RouteSearchScreen({
   const query = typedTexts[activePoint];
 
   useEffect(() => activeInput.current?.focus(), [activePoint]);
+
+  function formatPoint(point: RoutePoint) {
+    const place = places[point];
+    return place ? formatPlace(t, place) : '';
+  }
 
   function selectPlace(place: Place) {
     setTypedTexts({ ...typedTexts, [activePoint]: undefined });
@@ -73,7 +79,7 @@ export function RouteSearchScreen({
               placeholder={t(`passenger.places.placeholders.${point}`)}
               left={<RoutePointMark point={point} />}
               isActive={point === activePoint}
-              value={(point === activePoint ? query : undefined) ?? places[point]?.label ?? ''}
+              value={(point === activePoint ? query : undefined) ?? formatPoint(point)}
               onChangeText={(text) => setTypedTexts({ ...typedTexts, [point]: text })}
               onFocus={() => navigation.setParams({ point })}
             />

@@ -12,6 +12,7 @@ import {
   showToast,
   Text,
 } from '../../../components';
+import { formatPlace } from '../../../lib/format';
 import { usePassengerNavigation } from '../../../navigation/passenger-routes';
 import { useDeleteSavedPlace, useSavedPlaces } from '../../../queries/places';
 import { SAVED_PLACE_ICONS, SAVED_PLACE_KINDS } from './place-icons';
@@ -62,7 +63,7 @@ function SavedPlaceCard({ kind, place }: { kind: SavedPlaceKind; place: Place | 
           icon={SAVED_PLACE_ICONS[kind]}
           iconTone={place ? 'accent' : 'neutral'}
           title={t(`passenger.savedPlaces.${kind}.name`)}
-          subtitle={place?.label ?? t('passenger.savedPlaces.notSet')}
+          subtitle={place ? formatPlace(t, place) : t('passenger.savedPlaces.notSet')}
           hasChevron={!place}
           onPress={() => navigation.navigate('SavedPlaceSearch', { kind })}
         />

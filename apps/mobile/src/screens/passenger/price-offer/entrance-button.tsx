@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Dialog, Text, TextField, Touchable } from '../../../components';
+import { formatPlace } from '../../../lib/format';
 import { useCity } from '../../../queries/account';
 import { saveEntranceNumber, useEntranceNumber } from '../../../stores/order-preferences-store';
 import { createThemedStyles, MIN_TOUCH_SIZE, radii } from '../../../theme';
@@ -45,7 +46,7 @@ export function EntranceButton({ pickup }: { pickup: Place }) {
       <Dialog
         visible={isEditing}
         title={t('passenger.entrance.title')}
-        message={pickup.label}
+        message={formatPlace(t, pickup)}
         onDismiss={saveAndClose}
         actions={<Button label={t('common.done')} onPress={saveAndClose} />}
       >
