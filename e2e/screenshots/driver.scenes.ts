@@ -25,6 +25,8 @@ scene('application', async ({ backend, openApp, capture, texts, language }) => {
   await capture(page, 'onboarding');
 
   await fillApplication(page, 'Б123ВС62', texts);
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.getByRole('button', { name: application.takePhoto }).scrollIntoViewIfNeeded();
   await capture(page, 'onboarding-photo');
   await pressButton(page, application.submit);
   await expect(page.getByText(texts.errors.fields.invalid_plate)).toBeVisible();
@@ -161,7 +163,7 @@ scene('card payment', async ({ backend, openApp, capture, texts }) => {
   const { fare, summary } = texts.driver;
   const passenger = await backend.createPassenger();
   await linkCard(passenger, 'decline');
-  const driver = await backend.createDriver();
+  const driver = await backend.createDriver({ position: RYAZAN_CENTER });
   const order = await createTrip(passenger, driver, { paymentMethod: 'card' });
   await advanceTrip(driver, order, 'on_trip');
   const page = await openApp(driver);

@@ -91,15 +91,18 @@ scene('price offer', async ({ backend, openApp, capture, texts }) => {
   await expect(getButton(page, /50/)).toBeVisible();
   await capture(page, 'map-home-discount');
 
+  async function enterPrice(price: string) {
+    await getPriceField(page, texts).fill(price);
+    await getPriceField(page, texts).blur();
+  }
   await openPriceOffer(page, texts);
-  await getPriceField(page, texts).fill('200');
-  await getPriceField(page, texts).blur();
+  await enterPrice('200');
   await capture(page, 'price-discount');
-  await getPriceField(page, texts).fill('40');
+  await enterPrice('40');
   await capture(page, 'price-too-low');
-  await getPriceField(page, texts).fill('25000');
+  await enterPrice('25000');
   await capture(page, 'price-too-high');
-  await getPriceField(page, texts).fill('200');
+  await enterPrice('200');
 
   await getButton(page, entrance.title).click();
   await dialog.getByRole('textbox').fill('3');

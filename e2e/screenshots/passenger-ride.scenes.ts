@@ -5,6 +5,7 @@ import { linkCard } from '../support/cards';
 import { moveNorth, RYAZAN_CENTER } from '../support/geography';
 import { getButton, waitForMap } from '../support/passenger-steps';
 import {
+  acceptOffer,
   advanceTrip,
   cancelOrder,
   createOffer,
@@ -108,9 +109,16 @@ scene('cancelled ride and cash ride', async ({ backend, openApp, capture, texts 
   const { cancelled, payment, ride } = texts.passenger;
   const passenger = await backend.createPassenger();
   const driver = await backend.createDriver();
-  const cancelledOrder = await createTrip(passenger, driver, { dropoff: STATION });
+  const cancelledOrder = await createOrder(passenger, { dropoff: STATION });
+  await acceptOffer(
+    passenger,
+    await createOffer(driver, cancelledOrder, { price: 220, etaMin: 17 }),
+  );
   const page = await openApp(passenger);
   await expect(page.getByText(ride.arriving.status)).toBeVisible();
+  await waitForMap(page);
+  await capture(page, 'driver-promised-time');
+
   await cancelOrder(driver, cancelledOrder);
   await expect(page.getByText(cancelled.byDriver.title)).toBeVisible();
   await waitForMap(page);

@@ -12,7 +12,6 @@ textarea[dir] {
   position: fixed;
   z-index: 1000;
   pointer-events: none;
-  mix-blend-mode: difference;
 }
 .status-bar {
   inset: 0 0 auto;
@@ -27,13 +26,12 @@ textarea[dir] {
   font:
     15px Inter_600SemiBold,
     sans-serif;
-  color: white;
 }
 .home-indicator {
   inset: auto 33% 6px;
   height: 4px;
   border-radius: 2px;
-  background: white;
+  background: currentColor;
 }
 .device-notice {
   position: fixed;
@@ -74,14 +72,15 @@ textarea[dir] {
   height: min(844px, 100vh - 44px);
   border: 10px solid light-dark(#10131f, #2e3a5c);
   border-radius: 52px;
-  overflow: hidden;
   background: var(--surface);
   box-shadow: 0 24px 60px #10131f40;
 }
 .phone-frame iframe {
+  display: block;
   width: 100%;
   height: 100%;
   border: none;
+  clip-path: inset(0 round 42px);
 }
 
 .side-panel {

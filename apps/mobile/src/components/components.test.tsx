@@ -76,6 +76,14 @@ it("Countdown follows the server's clock, not the device's", async () => {
   expect(screen.getByRole('timer')).toHaveTextContent('4:42');
 });
 
+it('a toast shows its detail under its message', async () => {
+  await renderScreen(<></>);
+
+  await act(async () => showToast('You got a bonus', 'highlight', 'We added 50 ₽.'));
+
+  expect(screen.getByText('We added 50 ₽.')).toBeOnTheScreen();
+});
+
 it('a toast disappears after its duration', async () => {
   jest.useFakeTimers();
   await renderScreen(<></>);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Tone } from '../theme';
+import { GUTTER, type Tone } from '../theme';
 import { Button, type ButtonProps } from './button';
 import { IconCircle, type IconName } from './icon';
 import { Text } from './text';
@@ -64,7 +64,7 @@ export function ErrorState({ title, onRetry, isRetrying, ...stateProps }: ErrorS
 const styles = StyleSheet.create({
   state: { alignItems: 'center', justifyContent: 'center', gap: 14 },
   compact: { paddingVertical: 6 },
-  fullSize: { flexGrow: 1, paddingHorizontal: 12, paddingTop: 24, paddingBottom: 56 },
+  fullSize: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: 24, paddingBottom: 56 },
   texts: { alignSelf: 'stretch', gap: 4 },
   message: { fontSize: 15, lineHeight: 21 },
   action: { minWidth: 190 },

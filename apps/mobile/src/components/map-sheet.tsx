@@ -75,7 +75,9 @@ export function MapSheet({ footer, onHeightChange, heightRatio, children }: MapS
                 {children}
               </ScrollView>
             )}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+            {footer ? (
+              <View style={[styles.footer, height ? styles.listFooter : undefined]}>{footer}</View>
+            ) : null}
           </View>
         </BottomSheetView>
       </BottomSheet>
@@ -129,5 +131,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   fill: { flex: 1 },
   content: { gap: 12, paddingHorizontal: GUTTER },
   footer: { gap: 4, paddingHorizontal: GUTTER, paddingTop: 12 },
+  listFooter: { borderTopWidth: 1, borderTopColor: colors.outline },
   listGap: { height: 10 },
 }));

@@ -16,9 +16,12 @@ export function RatingLabel({ rating }: { rating: number | undefined }) {
 
   if (rating === undefined) {
     return (
-      <Text variant="label" color="textSecondary">
-        {t('common.rating.new')}
-      </Text>
+      <View style={styles.row}>
+        <Star isFilled={false} size={14} />
+        <Text variant="label" color="textSecondary">
+          {t('common.rating.new')}
+        </Text>
+      </View>
     );
   }
   return (
@@ -28,7 +31,7 @@ export function RatingLabel({ rating }: { rating: number | undefined }) {
       aria-label={t('common.rating.value', { rating: formatRating(rating) })}
       style={styles.row}
     >
-      <Icon name="star" size={14} color="star" />
+      <Star isFilled size={14} />
       <Text variant="label" color="textSecondary">
         {formatRating(rating)}
       </Text>

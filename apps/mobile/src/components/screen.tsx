@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,8 @@ import { IconButton } from './icon-button';
 import { KeyboardAvoidingArea } from './keyboard-avoiding-area';
 import { Text } from './text';
 import { useBottomPadding } from './use-bottom-padding';
+
+const CONTENT_BOTTOM_PADDING = 12;
 
 interface ScreenProps {
   title?: string;
@@ -37,6 +39,9 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isContentClipped = !scrollable || contentHeight - CONTENT_BOTTOM_PADDING > viewportHeight;
 
   return (
     <KeyboardAvoidingArea style={[styles.screen, { paddingTop: insets.top }]}>
@@ -57,6 +62,8 @@ export function Screen({
           // Lets a hardware keyboard scroll content that has no control.
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
+          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           contentContainerStyle={[styles.content, !footer && { paddingBottom }, contentStyle]}
         >
           {children}
@@ -64,7 +71,11 @@ export function Screen({
       ) : (
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
-      {footer ? <View style={[styles.footer, { paddingBottom }]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, isContentClipped && styles.dividedFooter, { paddingBottom }]}>
+          {footer}
+        </View>
+      ) : null}
     </KeyboardAvoidingArea>
   );
 }
@@ -80,6 +91,19 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingVertical: 12,
   },
   fill: { flex: 1 },
-  content: { flexGrow: 1, gap: 16, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
-  footer: { gap: 4, paddingHorizontal: GUTTER, paddingTop: 8 },
+  content: {
+    flexGrow: 1,
+    gap: 16,
+    paddingHorizontal: GUTTER,
+    paddingTop: 8,
+    paddingBottom: CONTENT_BOTTOM_PADDING,
+  },
+  footer: {
+    gap: 4,
+    paddingHorizontal: GUTTER,
+    paddingTop: 8,
+    borderTopWidth: 1,
+    borderTopColor: colors.background,
+  },
+  dividedFooter: { borderTopColor: colors.outline },
 }));

@@ -2,12 +2,12 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { getErrorMessage } from '../lib/error-messages';
 import { createShadow, createThemedStyles, GUTTER, radii, type Tone } from '../theme';
 import { IconCircle, type IconName } from './icon';
+import { useMapTopInset } from './map-top-bar';
 import { Text } from './text';
 
 export const TOAST_DURATION_MS = 4000;
@@ -21,12 +21,14 @@ const ICONS: Record<Tone, IconName> = {
   error: 'alert',
 };
 
-const useToastStore = create<{ toast?: { message: string; tone: Tone } }>(() => ({}));
+type Toast = { message: string; tone: Tone; detail?: string };
 
-/** Shows `message` at the top of the screen, in place of any earlier toast. */
-export function showToast(message: string, tone: Tone = 'neutral'): void {
-  useToastStore.setState({ toast: { message, tone } });
-  AccessibilityInfo.announceForAccessibility(message);
+const useToastStore = create<{ toast?: Toast }>(() => ({}));
+
+/** Shows `message`, with `detail` under it, below the screen's header, in place of any earlier toast. */
+export function showToast(message: string, tone: Tone = 'neutral', detail?: string): void {
+  useToastStore.setState({ toast: { message, tone, detail } });
+  AccessibilityInfo.announceForAccessibility(detail ? `${message}. ${detail}` : message);
 }
 
 export function showErrorToast(error: unknown): void {
@@ -40,7 +42,8 @@ export function hideToast(): void {
 /** Mounted once, inside ThemeProvider. */
 export function ToastHost() {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + 8;
+  // A screen's header is as high as a map's top bar, so Back and Menu stay visible on both.
+  const top = useMapTopInset();
   const toast = useToastStore((state) => state.toast);
 
   useEffect(() => {
@@ -58,9 +61,16 @@ export function ToastHost() {
       <View pointerEvents="none" style={[styles.host, { top }]}>
         <Animated.View role="alert" entering={FadeInUp.duration(200)} style={styles.toast}>
           <IconCircle icon={ICONS[toast.tone]} tone={toast.tone} size={32} />
-          <Text variant="label" color="onInverse" style={styles.message}>
-            {toast.message}
-          </Text>
+          <View style={styles.texts}>
+            <Text variant="label" color="onBanner">
+              {toast.message}
+            </Text>
+            {toast.detail !== undefined && (
+              <Text variant="caption" color="onBanner">
+                {toast.detail}
+              </Text>
+            )}
+          </View>
         </Animated.View>
       </View>
     </Portal>
@@ -75,8 +85,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 12,
     padding: 12,
     borderRadius: radii.card,
-    backgroundColor: colors.inverse,
+    backgroundColor: colors.banner,
     ...createShadow(colors),
   },
-  message: { flex: 1 },
+  texts: { flex: 1 },
 }));

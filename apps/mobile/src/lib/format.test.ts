@@ -2,7 +2,13 @@ import { formatPhone } from '@porukam/api/format';
 import fc from 'fast-check';
 
 import { i18n } from '../i18n';
-import { createFormatters, formatPlace, formatPrice, formatPriceChange, formatTimer } from './format';
+import {
+  createFormatters,
+  formatPlace,
+  formatPrice,
+  formatPriceChange,
+  formatTimer,
+} from './format';
 
 const english = createFormatters(i18n.getFixedT('en'), 'en');
 const russian = createFormatters(i18n.getFixedT('ru'), 'ru');

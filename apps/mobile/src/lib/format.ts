@@ -1,6 +1,7 @@
 import type { CardBrand, City, DriverSummary, Language, Place, Route } from '@porukam/api';
 import { formatCarColor, formatCityName } from '@porukam/api/format';
-import { format, isSameYear } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 import { enUS } from 'date-fns/locale/en-US';
 import { ru } from 'date-fns/locale/ru';
 import type { TFunction } from 'i18next';
@@ -99,6 +100,7 @@ export function createFormatters(t: TFunction, language: Language) {
     formatDistance,
     formatDuration,
     formatDate,
+    formatTime,
     formatCarColor: (carColor: string) => formatCarColor(carColor, language),
     formatDateTime: (timestamp: string, timeZone?: string) =>
       `${formatDate(timestamp, timeZone)}, ${formatTime(timestamp, timeZone)}`,

@@ -19,7 +19,7 @@ export function ConnectionBanner({ children }: { children: ReactNode }) {
     () => (isOnline ? insets : { ...insets, top: 0 }),
     [insets, isOnline],
   );
-  const isTopDark = isOnline ? dark : !dark;
+  const isTopDark = dark || !isOnline;
 
   return (
     <View style={styles.fill}>
@@ -46,8 +46,8 @@ function Banner({ topInset }: { topInset: number }) {
 
   return (
     <View role="alert" style={[styles.banner, { paddingTop: topInset + 8 }]}>
-      <Icon name="cloud-offline-outline" size={18} color="onInverse" />
-      <Text variant="label" color="onInverse">
+      <Icon name="cloud-offline-outline" size={18} color="onBanner" />
+      <Text variant="label" color="onBanner">
         {message}
       </Text>
     </View>
@@ -62,6 +62,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 6,
     paddingBottom: 10,
-    backgroundColor: colors.inverse,
+    backgroundColor: colors.banner,
   },
 }));

@@ -59,7 +59,7 @@ function usePushMessages() {
       void notifications.show({ title, body });
     } else if (tone) {
       playHaptic(tone === 'warning' ? 'warning' : 'success');
-      showToast(`${title}\n${body}`, tone);
+      showToast(title, tone, body);
     }
   });
 }

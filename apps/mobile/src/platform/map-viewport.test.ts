@@ -30,6 +30,15 @@ test.each([80, 300, 700])('every fitted coordinate lies inside an area %i high',
   fc.assert(property, { seed: 1 });
 });
 
+test('an area 120 high keeps 50 points above the fitted coordinates, for a pin', () => {
+  const north = { lat: 54.7, lon: 39.7 };
+  const area = { ...AREA, height: 120 };
+
+  const viewport = resolveCamera({ fit: [north, { lat: 54.6, lon: 39.7 }] }, area);
+
+  expect(viewport && area.height / 2 + getOffset(viewport, north).y).toBeGreaterThan(50);
+});
+
 test('one fitted coordinate gets a street-level zoom', () => {
   expect(resolveCamera({ fit: [{ lat: 54.6, lon: 39.7 }] }, AREA)?.zoom).toBe(16);
 });

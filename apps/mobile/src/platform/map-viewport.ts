@@ -11,7 +11,7 @@ const EQUATOR_LENGTH_M = 40_075_017;
 /** Space around fitted coordinates, in points. The top leaves room for a pin and its label. */
 const FIT_PADDING = { top: 72, bottom: 28, side: 56 };
 /** In a lower area, the vertical padding shrinks in proportion. */
-const FULL_PADDING_HEIGHT = 200;
+const FULL_PADDING_HEIGHT = 170;
 
 const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
 

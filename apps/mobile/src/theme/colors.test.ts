@@ -12,7 +12,7 @@ const TEXT_PAIRS: [ColorName, ColorName][] = [
   ...Object.values(tones).map((tone): [ColorName, ColorName] => [tone.foreground, tone.background]),
   ['onPrimary', 'primary'],
   ['onError', 'error'],
-  ['onInverse', 'inverse'],
+  ['onBanner', 'banner'],
   ['onBrandSecondary', 'brand'],
   ['onBrandSecondary', 'brandContainer'],
 ];

@@ -36,9 +36,9 @@ function createTheme(baseTheme: MD3Theme, colors: Colors): Theme {
       surfaceDisabled: colors.outline,
       onSurfaceDisabled: colors.textSecondary,
       outlineVariant: colors.outline,
-      inverseSurface: colors.inverse,
-      inverseOnSurface: colors.onInverse,
-      inversePrimary: colors.onInverse,
+      inverseSurface: colors.banner,
+      inverseOnSurface: colors.onBanner,
+      inversePrimary: colors.onBanner,
       scrim: colors.backdrop,
       elevation: {
         level0: 'transparent',

@@ -9,7 +9,7 @@ export const errors = {
   rateLimitedSeconds: 'Too many attempts. Try again in {{seconds}}\u00A0s.',
   rateLimitedMinutes: 'Too many attempts. Try again in {{minutes}}\u00A0min.',
   codes: {
-    network_error: 'Check your internet connection and try again.',
+    network_error: 'Check your connection and try again.',
     timeout: 'The server is taking too long. Try again.',
     validation_failed: 'Check what you entered and try again.',
     malformed_request: 'The request failed. Update the app and try again.',
@@ -74,7 +74,7 @@ export const errors = {
     invalid_licence_no: 'Enter the 10 characters of the licence number',
     not_an_image: 'Choose a JPEG or PNG photo',
     file_too_large: 'The photo is too large. The limit is {{maxMb}}\u00A0MB.',
-    off_road: 'There is no road near this point. Move it closer to one.',
+    off_road: 'There is no road near this point. Move it closer to a street.',
     no_route: 'There is no route between these points',
     same_place: 'The pickup and the destination are the same place',
     card_required: 'Link a card or pay in cash',

@@ -67,7 +67,7 @@ export const driver: Translation<typeof english> = {
     pricePerKm: '{{price}}/км',
     accept: 'Принять',
     counter: 'Своя цена',
-    offerSent: 'Вы предложили {{price}}',
+    offerSent: 'Ваша цена {{price}}',
     withdraw: 'Отозвать',
     declined: 'Пассажир отклонил {{price}}',
     taken: 'Заказ уже недоступен',

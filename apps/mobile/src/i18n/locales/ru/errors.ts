@@ -12,7 +12,7 @@ export const errors: Translation<typeof english> = {
   rateLimitedSeconds: 'Слишком много попыток. Повторите через {{seconds}}\u00A0с.',
   rateLimitedMinutes: 'Слишком много попыток. Повторите через {{minutes}}\u00A0мин.',
   codes: {
-    network_error: 'Проверьте интернет и попробуйте ещё раз.',
+    network_error: 'Проверьте интернет и повторите.',
     timeout: 'Сервер долго не отвечает. Попробуйте ещё раз.',
     validation_failed: 'Проверьте данные и попробуйте ещё раз.',
     malformed_request: 'Запрос не выполнен. Обновите приложение и повторите.',

@@ -1,6 +1,7 @@
 import type { DriverProfile } from '@porukam/api';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Button,
@@ -43,6 +44,7 @@ export function ApplicationStatusScreen({ profile }: { profile: DriverProfile })
     <Screen
       title=""
       headerLeft={<MenuButton />}
+      contentStyle={styles.content}
       footer={
         <>
           {state !== 'suspended' && (
@@ -57,6 +59,7 @@ export function ApplicationStatusScreen({ profile }: { profile: DriverProfile })
       }
     >
       <EmptyState
+        isCompact
         {...APPEARANCES[state]}
         title={t(`driver.status.${state}Title`)}
         message={t(`driver.status.${state}Message`)}
@@ -64,7 +67,7 @@ export function ApplicationStatusScreen({ profile }: { profile: DriverProfile })
       {profile.statusReason ? (
         <Notice tone="error" title={t('driver.status.reason')} message={profile.statusReason} />
       ) : null}
-      <Card style={{ paddingVertical: 4 }}>
+      <Card style={styles.card}>
         <ListRow
           title={formatCar(profile)}
           subtitle={t('driver.status.licence', { number: profile.licenceNo })}
@@ -74,3 +77,8 @@ export function ApplicationStatusScreen({ profile }: { profile: DriverProfile })
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  card: { paddingVertical: 4 },
+});

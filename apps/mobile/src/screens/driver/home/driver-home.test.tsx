@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { mockDriverProfile, mockFeed, renderDriverFlow } from '../../../../test/driver';
 import { createFakePlatform, RYAZAN_CENTER } from '../../../../test/fake-platform';

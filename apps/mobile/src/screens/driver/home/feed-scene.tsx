@@ -24,7 +24,9 @@ import { TodaySummary } from './today-summary';
 import { useFeedEntries } from './use-feed-entries';
 
 /** The height is fixed, so that a new order moves no card under a finger. */
-const LIST_HEIGHT_RATIO = 0.62;
+const LIST_HEIGHT_RATIO = 0.66;
+/** The camera's top padding is sized for a labelled pin, which is this much taller than a price. */
+const UNUSED_TOP_PADDING = 24;
 
 function FeedHeading({ orderCount }: { orderCount: number }) {
   const { t } = useTranslation();
@@ -41,8 +43,8 @@ function FeedFooter() {
   const { t } = useTranslation();
   return (
     <View style={styles.footer}>
-      <Icon name="radio-outline" size={28} color="success" />
-      <Text variant="caption" color="textSecondary" align="center">
+      <Icon name="radio-outline" size={20} color="success" />
+      <Text variant="caption" color="textSecondary" style={styles.footerText}>
         {t('driver.feed.moreOrders')}
       </Text>
     </View>
@@ -88,7 +90,7 @@ export function FeedScene({ onCounter, ...sceneProps }: Props) {
   const feed = query.data ?? [];
   const entries = useFeedEntries(query.data);
   const paddingBottom = useBottomPadding();
-  const topInset = useMapTopInset();
+  const topInset = useMapTopInset() - UNUSED_TOP_PADDING;
 
   if (entries.length === 0) {
     return (
@@ -122,5 +124,12 @@ export function FeedScene({ onCounter, ...sceneProps }: Props) {
 }
 
 const styles = StyleSheet.create({
-  footer: { alignItems: 'center', gap: 6, paddingTop: 32, paddingBottom: 12 },
+  footer: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingVertical: 20,
+  },
+  footerText: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import type { Order } from '@porukam/api';
 import { useTranslation } from 'react-i18next';
 
 import {
+  Button,
   MapScene,
   MapTopBar,
   MenuButton,
@@ -38,17 +39,24 @@ export function UnpaidOrderScene({ order }: { order: Order }) {
     <MapScene
       map={map}
       topBar={<MapTopBar left={<MenuButton variant="map" />} />}
-      footer={isDue && <DuePaymentActions order={order} />}
+      footer={
+        <>
+          {isDue && <DuePaymentActions order={order} />}
+          {phone && (
+            <Button
+              variant="text"
+              icon="call"
+              label={t('passenger.payment.callDriver')}
+              onPress={() => dialPhone(phone)}
+            />
+          )}
+        </>
+      }
     >
       <PaymentResult order={order} />
       <Notice
         tone={isDue ? 'error' : 'warning'}
         message={t(isDue ? 'passenger.payment.blockedByDue' : 'passenger.payment.blockedByPending')}
-        action={
-          phone
-            ? { label: t('passenger.payment.callDriver'), onPress: () => dialPhone(phone) }
-            : undefined
-        }
       />
     </MapScene>
   );

@@ -28,6 +28,28 @@ it("moves the car and updates the arrival time with the driver's position", asyn
   expect(getMapProps().cars).toMatchObject([position]);
 });
 
+it.each([
+  [17, 1],
+  [4, 0],
+])(
+  'with a drive of 2 min, a promise of %i min is shown %i times',
+  async (etaMin, expectedCount) => {
+    await renderOrder(buildTrip({ etaMin }));
+    await screen.findByText(/Arrives in/);
+
+    await emitServerEvent('driver:location', {
+      lat: 54.63,
+      lon: 39.74,
+      orderId: 'order-1',
+      recordedAt: getTimeFromNow(0),
+      route: { distanceM: 700, durationS: 120, polyline: '' },
+    });
+
+    await screen.findByText('Arrives in 2 min');
+    expect(screen.queryAllByText(/promised to come by \d\d:\d\d/)).toHaveLength(expectedCount);
+  },
+);
+
 it('shows the waiting timer after the driver has arrived', async () => {
   await renderOrder(buildTrip({ status: 'driver_arrived', arrivedAt: getTimeFromNow(-120) }));
 

@@ -113,6 +113,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceVariant,
   },
-  declineButton: { minWidth: '34%', flexShrink: 1 },
+  declineButton: { minWidth: '40%', flexShrink: 1 },
   acceptButton: { flexGrow: 1, flexShrink: 1 },
 }));

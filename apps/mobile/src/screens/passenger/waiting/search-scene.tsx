@@ -1,20 +1,18 @@
 import type { Order } from '@porukam/api';
-import { getBoundsOfDistance } from 'geolib';
 
 import { createPickupMarker, MapScene, type MapSceneProps } from '../../../components';
 import type { Coordinate, MapViewProps } from '../../../platform';
 import { useNearbyCars } from '../use-nearby-cars';
 
-/** The camera pads what it fits, so fitting this share of the radius shows the whole circle. */
-const FITTED_RADIUS_RATIO = 0.8;
+/** The circle spans a phone's width. A short map crops it, since fitting it would hide the streets. */
+const FULL_WIDTH = { zoom: 12.25, radiusM: 3000 };
 const CLOSE_UP = { zoom: 14, radiusM: 320 };
 
 type SearchView = Pick<MapViewProps, 'camera' | 'pulse'>;
 
 function getRadiusView(center: Coordinate, radiusM: number): SearchView {
-  const corners = getBoundsOfDistance(center, radiusM * FITTED_RADIUS_RATIO);
-  const fit = corners.map(({ latitude, longitude }) => ({ lat: latitude, lon: longitude }));
-  return { camera: { fit }, pulse: { center, radiusM } };
+  const zoom = FULL_WIDTH.zoom - Math.log2(radiusM / FULL_WIDTH.radiusM);
+  return { camera: { center, zoom }, pulse: { center, radiusM } };
 }
 
 function getCloseUpView(center: Coordinate): SearchView {

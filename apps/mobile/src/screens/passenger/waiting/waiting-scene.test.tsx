@@ -39,6 +39,18 @@ it('shows the real recipient count and radius', async () => {
   expect(screen.getByText('Searching within 6 km')).toBeOnTheScreen();
 });
 
+it.each([
+  [3000, 12.25],
+  [6000, 11.25],
+])('shows a radius of %i m at zoom %d, whatever the height of the map', async (radiusM, zoom) => {
+  const order = buildOrder({ radiusM });
+
+  await renderOrder(order);
+
+  await screen.findByText('Waiting for offers');
+  expect(screen.getByTestId('map').props.camera).toEqual({ center: order.pickup, zoom });
+});
+
 it('appends a better offer and marks it as the best', async () => {
   mockOffers([COUNTEROFFER]);
   await renderOrder(buildOrder());
@@ -111,7 +123,7 @@ it('raises the price by the suggested step', async () => {
   await pressControl('Raise price to 220 ₽');
 
   expect(getRequestBodies('post', '/orders/order-1/price')).toEqual([{ offeredPrice: 220 }]);
-  expect(await screen.findByText('Drivers see 220 ₽ now')).toBeOnTheScreen();
+  expect(await screen.findByText('New price. Drivers see 220 ₽ now')).toBeOnTheScreen();
 });
 
 it('refuses a new price that is not above the current one', async () => {
