@@ -95,6 +95,7 @@ scene('feed', async ({ backend, openApp, capture, texts }) => {
 
   await page.getByRole('button', { name: feed.counter }).first().click();
   await page.getByLabel(counteroffer.priceLabel).fill('700');
+  await page.getByLabel(counteroffer.priceLabel).blur();
   await capture(page, 'counteroffer-too-high');
   await page.getByRole('radio', { name: '260' }).click();
   await capture(page, 'counteroffer');

@@ -87,7 +87,13 @@ scene('ride paid by card', async ({ backend, openApp, capture, texts }) => {
   await capture(page, 'cancel-ride');
   await getButton(page, texts.common.cancelOrder.keep).click();
 
-  await readBody(driver.api.POST('/driver/position', { body: moveNorth(RYAZAN_CENTER, 60) }));
+  // The camera fits the car's last two positions.
+  for (const distanceM of [90, 60]) {
+    await backend.advanceClock(4);
+    await readBody(
+      driver.api.POST('/driver/position', { body: moveNorth(RYAZAN_CENTER, distanceM) }),
+    );
+  }
   await advanceTrip(driver, order, 'driver_arrived');
   await expect(page.getByText(ride.arrived.status)).toBeVisible();
   await capture(page, 'driver-arrived');

@@ -1,4 +1,5 @@
 import type { DriverProfile } from '@porukam/api';
+import { formatLicenceNo } from '@porukam/api/format';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -70,7 +71,7 @@ export function ApplicationStatusScreen({ profile }: { profile: DriverProfile })
       <Card style={styles.card}>
         <ListRow
           title={formatCar(profile)}
-          subtitle={t('driver.status.licence', { number: profile.licenceNo })}
+          subtitle={t('driver.status.licence', { number: formatLicenceNo(profile.licenceNo) })}
           right={<Plate plate={profile.plate} />}
         />
       </Card>

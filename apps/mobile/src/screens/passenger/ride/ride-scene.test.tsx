@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { buildTrip, getTimeFromNow } from '../../../../test/fixtures';
@@ -26,6 +26,25 @@ it("moves the car and updates the arrival time with the driver's position", asyn
 
   expect(await screen.findByText('Arrives in 2 min')).toBeOnTheScreen();
   expect(getMapProps().cars).toMatchObject([position]);
+});
+
+it('keeps the position from which the car glides in view', async () => {
+  await renderOrder(buildTrip());
+  await screen.findByText(/Arrives in/);
+  const location = { orderId: 'order-1', lon: 39.74, recordedAt: getTimeFromNow(0) };
+  await emitServerEvent('driver:location', { ...location, lat: 54.61 });
+  await waitFor(() => expect(getMapProps().cars).toMatchObject([{ lat: 54.61 }]));
+
+  await emitServerEvent('driver:location', {
+    ...location,
+    lat: 54.62,
+    recordedAt: getTimeFromNow(4),
+  });
+
+  await waitFor(() => expect(getMapProps().cars).toMatchObject([{ lat: 54.62 }]));
+  expect(getMapProps().camera).toEqual({
+    fit: expect.arrayContaining([expect.objectContaining({ lat: 54.61 })]),
+  });
 });
 
 it.each([

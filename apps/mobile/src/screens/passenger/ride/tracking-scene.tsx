@@ -1,4 +1,5 @@
 import type { DriverLocation, Order } from '@porukam/api';
+import { useState } from 'react';
 
 import {
   createDropoffMarker,
@@ -20,6 +21,15 @@ function getRemainingPolyline(order: Order, location: DriverLocation | null | un
   }
 }
 
+/** The location before `location`, from which the car glides. The camera must keep it in view. */
+function usePreviousLocation(location: DriverLocation | null | undefined) {
+  const [{ latest, previous }, setLocations] = useState({ latest: location, previous: location });
+  if (location !== latest) {
+    setLocations({ latest: location, previous: latest });
+  }
+  return previous;
+}
+
 /**
  * A MapScene that follows the driver's car. The sheet's content arrives as elements, so a new
  * position does not render it again.
@@ -29,6 +39,8 @@ export function TrackingScene({
   ...sceneProps
 }: Omit<MapSceneProps, 'map'> & { order: Order }) {
   const { data: location } = useDriverLocation(order.id);
+  const previousLocation = usePreviousLocation(location);
+  const glideStart = previousLocation ? [previousLocation] : [];
   const route = decodePolyline(getRemainingPolyline(order, location));
   const target =
     order.status === 'on_trip'
@@ -41,7 +53,7 @@ export function TrackingScene({
   return (
     <MapScene
       map={{
-        camera: { fit: [target.coordinate, ...cars, ...route] },
+        camera: { fit: [target.coordinate, ...glideStart, ...cars, ...route] },
         cameraKey: order.status,
         markers: [target],
         route,
