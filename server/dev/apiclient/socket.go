@@ -66,6 +66,11 @@ func (s *Socket) Emit(name string, arguments ...any) error {
 	return s.writeJSON(eventPrefix, append([]any{name}, arguments...))
 }
 
+// SendDisconnect leaves the namespace and keeps the connection.
+func (s *Socket) SendDisconnect() error {
+	return s.writePacket(disconnectPacket)
+}
+
 // Close drops the connection.
 func (s *Socket) Close() {
 	s.connection.Close()

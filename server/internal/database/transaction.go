@@ -21,6 +21,7 @@ type transaction struct {
 	tx          *gorm.DB
 	atCommit    pgx.Batch
 	afterCommit []func(context.Context)
+	isFinished  bool
 }
 
 func findTransaction(ctx context.Context) (*transaction, bool) {
@@ -62,6 +63,9 @@ func ExecAtCommit(tx *gorm.DB, statement string, args ...any) error {
 		_, err := tx.Statement.ConnPool.ExecContext(tx.Statement.Context, statement, args...)
 		return err
 	}
+	if current.isFinished {
+		return sql.ErrTxDone
+	}
 	current.atCommit.Queue(statement, args...)
 	return nil
 }
@@ -100,6 +104,7 @@ func (t *transaction) commit(ctx context.Context) error {
 
 // release rolls back unless the transaction has ended. If that fails, the pool discards the connection.
 func (t *transaction) release(ctx context.Context) {
+	t.isFinished = true
 	defer t.connection.Close()
 	_ = t.useDriver(func(connection *pgx.Conn) error {
 		const idleStatus = 'I'

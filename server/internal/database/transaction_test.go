@@ -2,6 +2,7 @@ package database_test
 
 import (
 	"context"
+	"database/sql"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -58,6 +59,17 @@ func TestUnfinishedTransactionChangesNothing(t *testing.T) {
 			assert.Equal(t, expectedFare, getFare(t, db))
 		})
 	}
+}
+
+func TestStatementQueuedAfterTheCommitIsRefused(t *testing.T) {
+	t.Parallel()
+	var committed *gorm.DB
+	require.NoError(t, testserver.Start(t).DB.Transact(t.Context(), func(tx *gorm.DB) error {
+		committed = tx
+		return nil
+	}))
+
+	assert.ErrorIs(t, database.ExecAtCommit(committed, raiseFares), sql.ErrTxDone)
 }
 
 func TestPanicReleasesTheLocksOfATransaction(t *testing.T) {

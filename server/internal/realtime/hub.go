@@ -60,6 +60,10 @@ func NewHub(authService *auth.Service, orders *order.Service, allowedOrigins *re
 
 // ServeHTTP serves /socket.io/.
 func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
+	if request.URL.Query().Has("sid") {
+		http.Error(writer, "sid is not supported: a socket starts as a WebSocket and is never upgraded", http.StatusBadRequest)
+		return
+	}
 	// The request's own context would keep the HTTP connection's state for the socket's lifetime.
 	h.handler.ServeHTTP(writer, request.WithContext(context.Background()))
 }

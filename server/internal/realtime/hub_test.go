@@ -176,6 +176,29 @@ func TestClientThatStopsReadingDelaysNoOther(t *testing.T) {
 	assert.Equal(t, []event.Name{event.PushMessage}, server.TakeEventNames(otherSocket))
 }
 
+func TestPingAfterADisconnectPacketClosesTheConnection(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	socket := server.CreateApprovedDriver().OpenSocket()
+	require.NoError(t, socket.SendDisconnect())
+	testserver.WaitUntil(t, "the server drops the socket", func() bool { return server.CountSockets() == 0 })
+
+	require.NoError(t, socket.SendPing(api.Position{Lat: 54, Lon: 39}))
+
+	socket.WaitForDisconnect()
+}
+
+func TestTransportUpgradeIsRefused(t *testing.T) {
+	t.Parallel()
+	request := apiclient.Request{Method: http.MethodGet, Path: "/socket.io/?EIO=4&transport=websocket&sid=any"}
+
+	response, err := testserver.Start(t).NewClient("").API.Send(t.Context(), request)
+
+	require.NoError(t, err)
+	assert.Equal(t, http.StatusBadRequest, response.Status)
+	assert.Contains(t, string(response.Body), "sid is not supported")
+}
+
 func TestPingFloodDisconnects(t *testing.T) {
 	t.Parallel()
 	socket := testserver.Start(t).CreateApprovedDriver().OpenSocket()

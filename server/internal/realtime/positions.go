@@ -15,11 +15,15 @@ const pingEventName = "driver:ping"
 func (h *Hub) receivePositions(client *socket.Socket, userID uuid.UUID) {
 	client.Conn().Transport().(*transport).handleEvent = func(event []byte) {
 		position, isValid := parsePing(event)
-		if !isValid {
+		switch {
+		case !client.Connected():
+			// The client sent DISCONNECT but kept its connection, which a sign-out would no longer find.
+			client.Conn().Close(false)
+		case !isValid:
 			client.Disconnect(true)
-			return
+		default:
+			h.orders.RecordPosition(userID, position)
 		}
-		h.orders.RecordPosition(userID, position)
 	}
 }
 
