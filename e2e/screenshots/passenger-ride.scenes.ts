@@ -106,8 +106,8 @@ scene('ride paid by card', async ({ backend, openApp, capture, texts }) => {
   await capture(page, 'safety');
 
   await advanceTrip(driver, order, 'completed');
-  await expect(page.getByText('4417')).toBeVisible();
   await page.getByRole('radio').nth(3).click();
+  await expect(page.getByText('4417')).toBeVisible();
   await capture(page, 'paid-and-rating');
 });
 
