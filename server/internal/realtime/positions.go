@@ -15,8 +15,9 @@ const pingEventName = "driver:ping"
 func (h *Hub) receivePositions(client *socket.Socket, userID uuid.UUID) {
 	client.Conn().Transport().(*transport).handleEvent = func(event []byte) {
 		position, isValid := parsePing(event)
+		_, isRegistered := h.server.Sockets().Sockets().Load(client.Id())
 		switch {
-		case !client.Connected():
+		case !isRegistered:
 			// The client sent DISCONNECT but kept its connection, which a sign-out would no longer find.
 			client.Conn().Close(false)
 		case !isValid:
