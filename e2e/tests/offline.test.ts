@@ -43,6 +43,21 @@ test('Acceptance check 12: offline, a banner shows and "Find driver" is disabled
   await expect(findDriverButton).toBeEnabled();
 });
 
+test('the map home keeps its pickup address across an offline restart', async ({
+  backend,
+  openApp,
+}) => {
+  const page = await openApp(await backend.createPassenger());
+  const pickupAddress = page.getByText('улица Ленина, 5');
+  await expect(pickupAddress).toBeVisible();
+  await page.waitForFunction(() => localStorage.getItem('query-cache')?.includes('lastAddress'));
+
+  await restartWithoutApi(page);
+
+  await expect(page.getByText('No connection', { exact: true })).toBeVisible();
+  await expect(pickupAddress).toBeVisible();
+});
+
 test('a trip that is completed offline, across a restart, settles once', async ({
   backend,
   openApp,

@@ -1,10 +1,14 @@
 import type { Place, SavedPlace } from '@porukam/api';
 import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { getDistance } from 'geolib';
 
 import { api, type Point } from '../lib/api';
 import { useUser } from './account';
-import { refetchQueries } from './client';
+import { queryClient, refetchQueries } from './client';
 import { queryKeys } from './keys';
+
+/** About the error of a GPS position. */
+const SAME_ADDRESS_RADIUS_M = 30;
 
 export function extractPoint({ lat, lon }: Point): Point {
   return { lat, lon };
@@ -26,12 +30,26 @@ export function usePlaceSearch(query: string, near?: Point) {
   });
 }
 
+async function fetchAddress(cityId: string, point: Point) {
+  const address = await api.places.reverseGeocode(cityId, point);
+  queryClient.setQueryData(queryKeys.lastAddress, extractPlace(address));
+  return address;
+}
+
+/** Returns the label of the last point that was looked up, even before a restart, if `point` is beside it. */
+export function findCachedLabel(point: Point) {
+  const address = queryClient.getQueryData<Place>(queryKeys.lastAddress);
+  return address && getDistance(address, point) <= SAME_ADDRESS_RADIUS_M
+    ? address.label
+    : undefined;
+}
+
 export function useReverseGeocode(position: Point | undefined) {
   const { cityId } = useUser();
   const point = position && extractPoint(position);
   return useQuery({
     queryKey: queryKeys.reverseGeocode(cityId, point),
-    queryFn: point ? () => api.places.reverseGeocode(cityId, point) : skipToken,
+    queryFn: point ? () => fetchAddress(cityId, point) : skipToken,
   });
 }
 

@@ -71,6 +71,16 @@ it('keeps the address of the newer pin when the older address arrives last', asy
   expect(screen.getByText(TEST_DROPOFF.label)).toBeOnTheScreen();
 });
 
+it('does not give the cached address to a distant pin when the lookup fails', async () => {
+  await renderPassengerFlow();
+  await screen.findByText(TEST_PICKUP.label);
+  server.onGet('/places/reverse').reply(500);
+
+  await dragMap(PIN);
+
+  expect(await screen.findByText('Point on the map', {}, { timeout: 10_000 })).toBeOnTheScreen();
+});
+
 it('orders a recent place in two taps at the suggested fare', async () => {
   server.onGet('/places/recent').reply(200, { items: [{ place: TEST_DROPOFF, lastPrice: 160 }] });
   await renderPassengerFlow();
