@@ -86,7 +86,7 @@ func New(options Options) (*App, error) {
 
 func newServices(options Options) httpapi.Services {
 	db, clock := options.DB, options.Clock
-	notifier := &push.Notifier{DB: db, Sender: options.Push}
+	notifier := &push.Notifier{Sender: options.Push}
 
 	var s httpapi.Services
 	s.Auth = &auth.Service{DB: db, Clock: clock, SMS: options.SMS, Config: options.Auth}

@@ -70,6 +70,12 @@ func ExecAtCommit(tx *gorm.DB, statement string, args ...any) error {
 	return nil
 }
 
+// ScanAtCommit is ExecAtCommit for a query of one value, which an AfterCommit callback can then read. tx must come from Transact.
+func ScanAtCommit(tx *gorm.DB, destination any, query string, args ...any) {
+	current, _ := findTransaction(tx.Statement.Context)
+	current.atCommit.Queue(query, args...).QueryRow(func(row pgx.Row) error { return row.Scan(destination) })
+}
+
 // AfterCommit runs callback once tx, which must come from Transact, has committed.
 func AfterCommit(tx *gorm.DB, callback func(ctx context.Context)) {
 	current, _ := findTransaction(tx.Statement.Context)

@@ -12,7 +12,6 @@ import (
 	"porukam/server/api"
 	"porukam/server/internal/database"
 	"porukam/server/internal/event"
-	"porukam/server/internal/model"
 )
 
 // Sender delivers a notification to a user's phone.
@@ -22,27 +21,20 @@ type Sender interface {
 
 // Notifier words notifications in the user's language.
 type Notifier struct {
-	DB     *database.DB
 	Sender Sender
 }
 
 // Notify sends the text of data.Kind, formatted with args, after tx commits.
 // A failure is only logged, because the app shows the same change when it is opened.
 func (n *Notifier) Notify(tx *gorm.DB, userID uuid.UUID, data api.PushData, args ...any) {
+	var language api.Language
+	database.ScanAtCommit(tx, &language, "SELECT language FROM users WHERE id = $1", userID)
 	database.AfterCommit(tx, func(ctx context.Context) {
-		if err := n.send(ctx, userID, data, args); err != nil {
+		text := textsByLanguage[language][data.Kind]
+		if err := n.Sender.Send(ctx, userID, text.title, fmt.Sprintf(text.bodyFormat, args...), data); err != nil {
 			slog.ErrorContext(ctx, "push notification failed", "kind", data.Kind, "error", err)
 		}
 	})
-}
-
-func (n *Notifier) send(ctx context.Context, userID uuid.UUID, data api.PushData, args []any) error {
-	var recipient model.User
-	if err := n.DB.WithContext(ctx).Select("language").Take(&recipient, userID).Error; err != nil {
-		return err
-	}
-	text := textsByLanguage[recipient.Language][data.Kind]
-	return n.Sender.Send(ctx, userID, text.title, fmt.Sprintf(text.bodyFormat, args...), data)
 }
 
 // SocketSender is the production Sender: it emits to the user's sockets, and the app raises a local notification.

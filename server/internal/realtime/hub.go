@@ -4,13 +4,14 @@ package realtime
 import (
 	"context"
 	"encoding/json"
+	"fmt"
 	"log/slog"
 	"net/http"
 	"regexp"
-	"strings"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/zishang520/socket.io/parsers/engine/v3/packet"
 	"github.com/zishang520/socket.io/servers/engine/v3"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
@@ -28,8 +29,9 @@ const (
 	handshakeTimeout  = 10 * time.Second
 	// The library arms the timeout after it sends a ping, so a fast pong can leave the timer running.
 	// With an interval below the timeout, the next ping resets that timer before it fires.
-	pingInterval = 15 * time.Second
-	pingTimeout  = 20 * time.Second
+	// Their sum, after which a client gives up on a silent connection, is Socket.IO's default.
+	pingInterval = 21 * time.Second
+	pingTimeout  = 24 * time.Second
 )
 
 // Hub holds the sockets of this process. Each socket is in the room of its user, and its data is the id of its session.
@@ -124,13 +126,13 @@ func (h *Hub) DeliverEvent(received event.Received) {
 		h.disconnectSession(received.Payload)
 		return
 	}
-	// This is Socket.IO's EVENT packet. Emit would parse the payload again for each socket, and
-	// a broadcast to the room would allocate an 8 KB frame.
-	packet := `2["` + string(received.Name) + `",` + received.Payload + `]`
+	// Emit and a broadcast would both parse and encode the payload again, once for each user.
+	frame := fmt.Appendf(nil, `%s["%s",%s]`, eventFramePrefix, received.Name, received.Payload)
+	options := &packet.Options{WsPreEncodedFrame: types.NewStringBuffer(frame)}
 	for _, userID := range received.UserIDs {
 		for _, socketID := range h.listRoomSockets(socket.Room(userID)) {
 			if client, isConnected := h.server.Sockets().Sockets().Load(socketID); isConnected {
-				client.Conn().Write(strings.NewReader(packet), nil, nil)
+				client.Conn().Write(nil, options, nil)
 			}
 		}
 	}

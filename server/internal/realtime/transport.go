@@ -107,10 +107,12 @@ func (t *transport) Send(packets []*packet.Packet) {
 	})
 }
 
-func (t *transport) writePacket(sent *packet.Packet) error {
-	frame, err := t.Parser().EncodePacket(sent, false)
-	if err != nil {
-		return err
+func (t *transport) writePacket(sent *packet.Packet) (err error) {
+	frame := sent.Options.WsPreEncodedFrame
+	if frame == nil {
+		if frame, err = t.Parser().EncodePacket(sent, false); err != nil {
+			return err
+		}
 	}
 	return t.connection.WriteMessage(websocket.TextMessage, frame.Bytes())
 }
