@@ -140,6 +140,16 @@ func TestRecipientLosesTheOrderWhileOfflineAndGetsItBack(t *testing.T) {
 	assert.Greater(t, testserver.WaitForEvent[api.FeedItem](socket, event.OrderNew).Version, removal.Version)
 }
 
+func TestRecipientWhoDrivesFarAwayKeepsTheOrder(t *testing.T) {
+	f := startFixture(t)
+	f.createOrder()
+
+	f.driver.GoOnline(getPlaceAt(30_000))
+	f.RunJobs()
+
+	assert.Len(t, listFeed(f.driver), 1)
+}
+
 func TestRadiusWidensTo6000MetresAfter60Seconds(t *testing.T) {
 	f := startFixture(t)
 	inside, outside := f.createDriverAt(6000), f.createDriverAt(6001)
