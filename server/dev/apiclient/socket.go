@@ -1,6 +1,7 @@
 package apiclient
 
 import (
+	"bytes"
 	"context"
 	"encoding/json"
 	"errors"
@@ -27,7 +28,7 @@ const (
 
 // SocketHandlers receive what happens on a socket, on one goroutine. A payload is JSON.
 type SocketHandlers struct {
-	OnEvent      func(name event.Name, payload []byte)
+	OnEvent      func(name event.Name, payload string)
 	OnDisconnect func()
 }
 
@@ -35,6 +36,7 @@ type SocketHandlers struct {
 type Socket struct {
 	connection *websocket.Conn
 	writeMutex sync.Mutex
+	readBuffer bytes.Buffer
 }
 
 // OpenSocket connects and waits for the handshake. A rejection's error text is the server's error code.
@@ -109,7 +111,7 @@ func (s *Socket) receiveEvents(handlers SocketHandlers) {
 		if body, isEvent := strings.CutPrefix(packet, eventPrefix); isEvent {
 			// The body is ["NAME",PAYLOAD].
 			name, payload, _ := strings.Cut(strings.TrimPrefix(body, `["`), `",`)
-			handlers.OnEvent(event.Name(name), []byte(strings.TrimSuffix(payload, "]")))
+			handlers.OnEvent(event.Name(name), strings.TrimSuffix(payload, "]"))
 		}
 	}
 }
@@ -117,9 +119,16 @@ func (s *Socket) receiveEvents(handlers SocketHandlers) {
 // readPacket answers heartbeats and returns the next other packet.
 func (s *Socket) readPacket() (string, error) {
 	for {
-		_, packet, err := s.connection.ReadMessage()
-		if err != nil || string(packet) != pingPacket {
-			return string(packet), err
+		_, frame, err := s.connection.NextReader()
+		if err != nil {
+			return "", err
+		}
+		s.readBuffer.Reset()
+		if _, err := s.readBuffer.ReadFrom(frame); err != nil {
+			return "", err
+		}
+		if packet := s.readBuffer.String(); packet != pingPacket {
+			return packet, nil
 		}
 		if err := s.writePacket(pongPacket); err != nil {
 			return "", err

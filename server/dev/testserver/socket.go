@@ -50,10 +50,10 @@ func (c *Client) TryOpenSocket() (*Socket, error) {
 	socket := &Socket{client: c}
 	var err error
 	socket.Socket, err = c.API.OpenSocket(c.t.Context(), apiclient.SocketHandlers{
-		OnEvent: func(name event.Name, payload []byte) {
+		OnEvent: func(name event.Name, payload string) {
 			socket.mutex.Lock()
 			defer socket.mutex.Unlock()
-			socket.unread = append(socket.unread, receivedEvent{Name: name, Payload: payload})
+			socket.unread = append(socket.unread, receivedEvent{Name: name, Payload: []byte(payload)})
 		},
 		OnDisconnect: func() { socket.isDisconnected.Store(true) },
 	})

@@ -47,7 +47,7 @@ type Options struct {
 	UploadDirectory string
 	Auth            auth.Config
 	HTTP            httpapi.Config
-	// SocketOrigins matches the browser origins, besides the server's own, that may open a socket. It may be nil.
+	// SocketOrigins matches the browser origins that may open a socket. When it is nil, only the server's own may.
 	SocketOrigins *regexp.Regexp
 }
 

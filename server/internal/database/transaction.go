@@ -3,6 +3,8 @@ package database
 import (
 	"context"
 	"database/sql"
+	"log/slog"
+	"slices"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -11,7 +13,16 @@ import (
 	"gorm.io/gorm"
 )
 
-const rollbackTimeout = 5 * time.Second
+const (
+	commitTimeout   = 30 * time.Second
+	rollbackTimeout = 5 * time.Second
+)
+
+// The transaction statuses that PostgreSQL reports for a connection.
+const (
+	idleStatus   = 'I'
+	failedStatus = 'E'
+)
 
 type transactionKey struct{}
 
@@ -20,7 +31,9 @@ type transaction struct {
 	connection  *sql.Conn
 	tx          *gorm.DB
 	atCommit    pgx.Batch
-	afterCommit []func(context.Context)
+	afterCommit pgx.Batch
+	callbacks   []func(context.Context)
+	isCommitted bool
 	isFinished  bool
 }
 
@@ -46,40 +59,73 @@ func (db *DB) Transact(ctx context.Context, body func(tx *gorm.DB) error) error 
 
 	current := &transaction{}
 	current.tx = db.gorm.WithContext(context.WithValue(ctx, transactionKey{}, current))
-	if err := current.run(ctx, db.Pool, body); err != nil {
+	err := current.run(ctx, db.Pool, body)
+	if !current.isCommitted {
 		return err
 	}
-	for _, callback := range current.afterCommit {
-		callback(context.WithoutCancel(ctx))
+	ctx = context.WithoutCancel(ctx)
+	if err != nil {
+		db.repeatStatements(ctx, current.afterCommit)
+	}
+	for _, callback := range current.callbacks {
+		callback(ctx)
 	}
 	return nil
 }
 
-// ExecAtCommit runs a statement with $N placeholders in the same round trip as the COMMIT of tx. Until then,
+// repeatStatements runs batch on another connection. A failure is only logged, because the transaction has committed.
+func (db *DB) repeatStatements(ctx context.Context, batch pgx.Batch) {
+	ctx, cancel := context.WithTimeout(ctx, commitTimeout)
+	defer cancel()
+	for _, queued := range batch.QueuedQueries {
+		if _, err := db.Pool.ExecContext(ctx, queued.SQL, queued.Arguments...); err != nil {
+			slog.ErrorContext(ctx, "a statement after COMMIT failed twice", "error", err)
+		}
+	}
+}
+
+// ExecAtCommit runs a statement with $N placeholders in the same round trip as the COMMIT of tx, just before it. Until then,
 // queries do not see its effect, and Transact returns its error. Outside a transaction it runs at once.
 func ExecAtCommit(tx *gorm.DB, statement string, args ...any) error {
 	current, exists := findTransaction(tx.Statement.Context)
 	if !exists {
-		_, err := tx.Statement.ConnPool.ExecContext(tx.Statement.Context, statement, args...)
-		return err
+		return execNow(tx, statement, args)
 	}
-	if current.isFinished {
-		return sql.ErrTxDone
-	}
-	current.atCommit.Queue(statement, args...)
-	return nil
+	_, err := current.queueStatement(&current.atCommit, statement, args)
+	return err
 }
 
 // ScanAtCommit is ExecAtCommit for a query of one value, which an AfterCommit callback can then read. tx must come from Transact.
-func ScanAtCommit(tx *gorm.DB, destination any, query string, args ...any) {
+func ScanAtCommit(tx *gorm.DB, destination any, query string, args ...any) error {
 	current, _ := findTransaction(tx.Statement.Context)
-	current.atCommit.Queue(query, args...).QueryRow(func(row pgx.Row) error { return row.Scan(destination) })
+	queued, err := current.queueStatement(&current.atCommit, query, args)
+	if err == nil {
+		queued.QueryRow(func(row pgx.Row) error { return row.Scan(destination) })
+	}
+	return err
+}
+
+// ExecAfterCommit runs a statement with $N placeholders in the same round trip as the COMMIT of tx, once that has succeeded.
+// PostgreSQL therefore runs it even if this process dies during the commit. After a failure it is sent once more, so it must be
+// harmless to repeat. Outside a transaction it runs at once.
+func ExecAfterCommit(tx *gorm.DB, statement string, args ...any) error {
+	current, exists := findTransaction(tx.Statement.Context)
+	if !exists {
+		return execNow(tx, statement, args)
+	}
+	_, err := current.queueStatement(&current.afterCommit, statement, args)
+	return err
+}
+
+func execNow(db *gorm.DB, statement string, args []any) error {
+	_, err := db.Statement.ConnPool.ExecContext(db.Statement.Context, statement, args...)
+	return err
 }
 
 // AfterCommit runs callback once tx, which must come from Transact, has committed.
 func AfterCommit(tx *gorm.DB, callback func(ctx context.Context)) {
 	current, _ := findTransaction(tx.Statement.Context)
-	current.afterCommit = append(current.afterCommit, callback)
+	current.callbacks = append(current.callbacks, callback)
 }
 
 func (t *transaction) run(ctx context.Context, pool *sql.DB, body func(tx *gorm.DB) error) (err error) {
@@ -94,18 +140,33 @@ func (t *transaction) run(ctx context.Context, pool *sql.DB, body func(tx *gorm.
 	if err := body(t.tx); err != nil {
 		return err
 	}
-	return t.commit(ctx)
+	return t.useDriver(func(connection *pgx.Conn) error { return t.commit(ctx, connection) })
 }
 
-func (t *transaction) commit(ctx context.Context) error {
-	t.atCommit.Queue("COMMIT").Exec(func(tag pgconn.CommandTag) error {
-		// PostgreSQL answers so, without an error, when an earlier statement has failed.
-		if tag.String() == "ROLLBACK" {
-			return pgx.ErrTxCommitRollback
-		}
+func (t *transaction) queueStatement(batch *pgx.Batch, statement string, args []any) (*pgx.QueuedQuery, error) {
+	if t.isFinished {
+		return nil, sql.ErrTxDone
+	}
+	return batch.Queue(statement, args...), nil
+}
+
+func (t *transaction) commit(ctx context.Context, connection *pgx.Conn) error {
+	// In a failed transaction, COMMIT rolls back without an error, and the statements after it would run.
+	if connection.PgConn().TxStatus() == failedStatus {
+		return pgx.ErrTxCommitRollback
+	}
+	if err := ctx.Err(); err != nil {
+		return err
+	}
+	// A caller who disconnects must not cancel the statements after COMMIT.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), commitTimeout)
+	defer cancel()
+
+	t.atCommit.Queue("COMMIT").Exec(func(pgconn.CommandTag) error {
+		t.isCommitted = true
 		return nil
 	})
-	return t.useDriver(func(connection *pgx.Conn) error { return connection.SendBatch(ctx, &t.atCommit).Close() })
+	return connection.SendBatch(ctx, &pgx.Batch{QueuedQueries: slices.Concat(t.atCommit.QueuedQueries, t.afterCommit.QueuedQueries)}).Close()
 }
 
 // release rolls back unless the transaction has ended. If that fails, the pool discards the connection.
@@ -113,7 +174,6 @@ func (t *transaction) release(ctx context.Context) {
 	t.isFinished = true
 	defer t.connection.Close()
 	_ = t.useDriver(func(connection *pgx.Conn) error {
-		const idleStatus = 'I'
 		if connection.PgConn().TxStatus() == idleStatus {
 			return nil
 		}

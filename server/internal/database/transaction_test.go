@@ -51,6 +51,7 @@ func TestUnfinishedTransactionChangesNothing(t *testing.T) {
 
 			err := db.Transact(ctx, func(tx *gorm.DB) error {
 				require.NoError(t, tx.Exec(raiseFares).Error)
+				require.NoError(t, database.ExecAfterCommit(tx, raiseFares))
 				database.AfterCommit(tx, func(context.Context) { t.Error("the AfterCommit callback ran") })
 				return endBody(tx, cancel)
 			})
@@ -59,6 +60,35 @@ func TestUnfinishedTransactionChangesNothing(t *testing.T) {
 			assert.Equal(t, expectedFare, getFare(t, db))
 		})
 	}
+}
+
+func TestStatementAfterCommitRunsOutsideTheTransaction(t *testing.T) {
+	t.Parallel()
+	db := testserver.Start(t).DB
+
+	err := db.Transact(t.Context(), func(tx *gorm.DB) error {
+		require.NoError(t, database.ExecAfterCommit(tx, "SELECT 1 / 0"))
+		return tx.Exec("UPDATE cities SET min_fare = 200").Error
+	})
+
+	require.NoError(t, err)
+	assert.Equal(t, 200, getFare(t, db))
+}
+
+func TestStatementAfterCommitSurvivesTheLossOfItsConnection(t *testing.T) {
+	t.Parallel()
+	db := testserver.Start(t).DB
+
+	err := db.Transact(t.Context(), func(tx *gorm.DB) error {
+		var processID int
+		require.NoError(t, tx.Raw("SELECT pg_backend_pid()").Scan(&processID).Error)
+		require.NoError(t, database.ExecAfterCommit(tx, "SELECT pg_terminate_backend($1) WHERE pg_backend_pid() = $1", processID))
+		require.NoError(t, database.ExecAfterCommit(tx, raiseFares))
+		return tx.Exec("UPDATE cities SET min_fare = 200").Error
+	})
+
+	require.NoError(t, err)
+	assert.Equal(t, 201, getFare(t, db))
 }
 
 func TestStatementQueuedAfterTheCommitIsRefused(t *testing.T) {

@@ -1,21 +1,23 @@
 package event
 
 import (
+	"bytes"
 	"encoding/json"
 	"fmt"
-	"io"
+	"iter"
 	"strings"
 )
 
-// Received is an Event as it arrives from the relay: Payload is JSON, and UserIDs are in text form.
+// Received is an Event as it arrives from the relay, with UserIDs in text form.
 type Received struct {
-	Name    Name
-	Payload string
+	Name Name
+	// Payload is JSON. The listener reuses its memory for the next batch.
+	Payload []byte
 	UserIDs []string
 }
 
 // encodeBatch writes one line per event, "NAME USER_ID,USER_ID PAYLOAD", so that a listener forwards payloads without parsing them.
-func encodeBatch(batch io.Writer, events []Event) error {
+func encodeBatch(batch *bytes.Buffer, events []Event) error {
 	encoder := json.NewEncoder(batch)
 	for _, event := range events {
 		fmt.Fprintf(batch, "%s %s ", event.Name, strings.Join(event.UserIDs.Strings(), ","))
@@ -26,12 +28,14 @@ func encodeBatch(batch io.Writer, events []Event) error {
 	return nil
 }
 
-func decodeBatch(batch string) []Received {
-	var events []Received
-	for line := range strings.Lines(batch) {
-		name, afterName, _ := strings.Cut(strings.TrimSuffix(line, "\n"), " ")
-		userIDs, payload, _ := strings.Cut(afterName, " ")
-		events = append(events, Received{Name: Name(name), Payload: payload, UserIDs: strings.Split(userIDs, ",")})
+func decodeBatch(batch []byte) iter.Seq[Received] {
+	return func(yield func(Received) bool) {
+		for line := range bytes.Lines(batch) {
+			name, afterName, _ := bytes.Cut(bytes.TrimSuffix(line, []byte("\n")), []byte(" "))
+			userIDs, payload, _ := bytes.Cut(afterName, []byte(" "))
+			if !yield(Received{Name: Name(name), Payload: payload, UserIDs: strings.Split(string(userIDs), ",")}) {
+				return
+			}
+		}
 	}
-	return events
 }

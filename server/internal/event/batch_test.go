@@ -1,8 +1,9 @@
 package event
 
 import (
+	"bytes"
 	"encoding/json"
-	"strings"
+	"slices"
 	"testing"
 
 	"github.com/google/uuid"
@@ -18,11 +19,11 @@ func TestBatchKeepsAnyTextInsideItsPayload(t *testing.T) {
 		userIDs := uuid.UUIDs{uuid.New(), uuid.New()}
 		payload, err := json.Marshal(text)
 		require.NoError(t, err)
-		expected := Received{Name: PushMessage, Payload: string(payload), UserIDs: userIDs.Strings()}
+		expected := Received{Name: PushMessage, Payload: payload, UserIDs: userIDs.Strings()}
 
-		var batch strings.Builder
+		var batch bytes.Buffer
 		require.NoError(t, encodeBatch(&batch, []Event{New(PushMessage, text, userIDs...), New(PushMessage, text, userIDs...)}))
 
-		require.Equal(t, []Received{expected, expected}, decodeBatch(batch.String()))
+		require.Equal(t, []Received{expected, expected}, slices.Collect(decodeBatch(batch.Bytes())))
 	})
 }

@@ -55,7 +55,10 @@ func NewSessionRevoked(sessionID uuid.UUID) Event {
 	return New(SessionRevoked, sessionID)
 }
 
-// Publish sends events, in order, if and when tx commits.
+// Publish sends events, in order, if and when tx commits. Those of two transactions can arrive in either order.
+//
+// NOTIFY follows COMMIT because PostgreSQL commits one notifying transaction at a time, disk flush included:
+// inside the transaction, it would make every request of every process wait for the flushes of the others.
 func Publish(tx *gorm.DB, events ...Event) error {
 	if len(events) == 0 {
 		return nil
@@ -66,5 +69,9 @@ func Publish(tx *gorm.DB, events ...Event) error {
 	if err := encodeBatch(batch, events); err != nil {
 		return err
 	}
-	return database.ExecAtCommit(tx, "SELECT pg_notify($1, chunk) FROM unnest($2::text[]) AS chunk", channel, splitIntoChunks(batch.Bytes()))
+	chunks := splitIntoChunks(batch.Bytes())
+	if len(chunks) == 1 { // The usual case spares the driver the copies of an array.
+		return database.ExecAfterCommit(tx, "SELECT pg_notify($1, $2)", channel, chunks[0])
+	}
+	return database.ExecAfterCommit(tx, "SELECT pg_notify($1, chunk) FROM unnest($2::text[]) AS chunk", channel, chunks)
 }

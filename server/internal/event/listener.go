@@ -64,11 +64,11 @@ func (l *Listener) HandleBacklog(context.Context, string, *pgx.Conn) error {
 
 // HandleNotification implements pgxlisten.Handler.
 func (l *Listener) HandleNotification(_ context.Context, notification *pgconn.Notification, _ *pgx.Conn) error {
-	batch, isComplete := l.joiner.addChunk(notification.Payload)
-	if !isComplete {
-		return nil
+	batch, err := l.joiner.addChunk(notification.Payload)
+	if err != nil {
+		return err
 	}
-	for _, event := range decodeBatch(batch) {
+	for event := range decodeBatch(batch) {
 		l.Subscriber.DeliverEvent(event)
 	}
 	return nil

@@ -23,7 +23,11 @@ func (l *IDList) Scan(value any) error {
 		return fmt.Errorf("cannot scan %T into IDList", value)
 	}
 	*l = nil
-	for element := range strings.FieldsFuncSeq(text, func(r rune) bool { return strings.ContainsRune("{,}", r) }) {
+	if text == "{}" {
+		return nil
+	}
+	*l = make(IDList, 0, strings.Count(text, ",")+1)
+	for element := range strings.SplitSeq(strings.Trim(text, "{}"), ",") {
 		id, err := uuid.Parse(element)
 		if err != nil {
 			return err

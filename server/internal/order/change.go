@@ -66,7 +66,7 @@ func (s *Service) getTime() time.Time {
 // LockOrder returns an order that no other transaction can change until tx ends.
 func LockOrder(tx *gorm.DB, orderID uuid.UUID) (*model.Order, error) {
 	var order model.Order
-	err := tx.Clauses(rowLock).Take(&order, "id = ?", orderID).Error
+	err := tx.Raw("SELECT * FROM orders WHERE id = ? FOR NO KEY UPDATE", orderID).Take(&order).Error
 	return &order, database.MapNotFound(err, "order")
 }
 
@@ -85,12 +85,12 @@ func (s *Service) SaveOrder(tx *gorm.DB, order *model.Order, entries ...model.Ti
 func (c *change) saveOrder(order *model.Order) (orderViews, error) {
 	order.Version++
 	err := database.ExecAtCommit(c.tx, `
-		UPDATE orders SET version = $2, status = $3, offered_price = $4, radius_m = $5, recipient_ids = $6, former_recipient_ids = $7,
-			driver_id = $8, eta_min = $9, final_price = $10, discount = $11, bonus_spent = $12, amount_due = $13,
-			payment_method = $14, payment_status = $15, is_switched_to_cash = $16, non_payment_reported_at = $17,
-			cancelled_by = $18, cancel_reason = $19, accepted_at = $20, arrived_at = $21, started_at = $22, finished_at = $23
+		UPDATE orders SET version = $2, status = $3, offered_price = $4,
+			driver_id = $5, eta_min = $6, final_price = $7, discount = $8, bonus_spent = $9, amount_due = $10,
+			payment_method = $11, payment_status = $12, is_switched_to_cash = $13, non_payment_reported_at = $14,
+			cancelled_by = $15, cancel_reason = $16, accepted_at = $17, arrived_at = $18, started_at = $19, finished_at = $20
 		WHERE id = $1`,
-		order.ID, order.Version, order.Status, order.OfferedPrice, order.RadiusM, database.NewArray(order.RecipientIDs), database.NewArray(order.FormerRecipientIDs),
+		order.ID, order.Version, order.Status, order.OfferedPrice,
 		order.DriverID, order.EtaMin, order.FinalPrice, order.Discount, order.BonusSpent, order.AmountDue,
 		order.PaymentMethod, order.PaymentStatus, order.IsSwitchedToCash, order.NonPaymentReportedAt,
 		order.CancelledBy, order.CancelReason, order.AcceptedAt, order.ArrivedAt, order.StartedAt, order.FinishedAt)
@@ -98,6 +98,17 @@ func (c *change) saveOrder(order *model.Order) (orderViews, error) {
 		return orderViews{}, err
 	}
 	return c.announceOrder(*order)
+}
+
+// saveRecipients is saveOrder for the columns that only dispatch changes.
+func (c *change) saveRecipients(order *model.Order) error {
+	order.Version++
+	err := database.ExecAtCommit(c.tx, "UPDATE orders SET version = $2, radius_m = $3, recipient_ids = $4, former_recipient_ids = $5 WHERE id = $1",
+		order.ID, order.Version, order.RadiusM, database.NewArray(order.RecipientIDs), database.NewArray(order.FormerRecipientIDs))
+	if err == nil {
+		_, err = c.announceOrder(*order)
+	}
+	return err
 }
 
 func (c *change) announceOrder(order model.Order) (orderViews, error) {

@@ -153,7 +153,7 @@ func (c *change) applyDispatchUpdate(order *model.Order, update dispatchUpdate) 
 	order.RadiusM = update.radiusM
 	order.RecipientIDs = append(removeIDs(order.RecipientIDs, update.removedIDs), addedIDs...)
 	order.FormerRecipientIDs = append(removeIDs(order.FormerRecipientIDs, addedIDs), update.removedIDs...)
-	if _, err := c.saveOrder(order); err != nil {
+	if err := c.saveRecipients(order); err != nil {
 		return err
 	}
 	c.addStatusEvent(*order, nil, update.removedIDs...)

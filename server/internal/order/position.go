@@ -43,7 +43,7 @@ func (b *positionBuffer) addReport(report positionReport) {
 func (b *positionBuffer) takeReports() []positionReport {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
-	reports := slices.Collect(maps.Values(b.reports))
+	reports := slices.AppendSeq(make([]positionReport, 0, len(b.reports)), maps.Values(b.reports))
 	clear(b.reports)
 	return reports
 }
@@ -65,13 +65,12 @@ func (s *Service) flushPositions(ctx context.Context) error {
 
 // storePositions writes the reports and sends driver:location to the parties of the affected trips.
 func (s *Service) storePositions(ctx context.Context, reports []positionReport) error {
-	var driverIDs []uuid.UUID
-	var lats, lons []float64
-	var headings []*float64
-	var times []time.Time
-	for _, report := range reports {
-		driverIDs, times = append(driverIDs, report.driverID), append(times, report.recordedAt)
-		lats, lons, headings = append(lats, report.position.Lat), append(lons, report.position.Lon), append(headings, report.position.Heading)
+	count := len(reports)
+	driverIDs, times := make([]uuid.UUID, count), make([]time.Time, count)
+	lats, lons, headings := make([]float64, count), make([]float64, count), make([]*float64, count)
+	for index, report := range reports {
+		driverIDs[index], times[index] = report.driverID, report.recordedAt
+		lats[index], lons[index], headings[index] = report.position.Lat, report.position.Lon, report.position.Heading
 	}
 
 	db := s.DB.WithContext(ctx)

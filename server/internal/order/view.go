@@ -36,6 +36,13 @@ type party struct {
 
 const partyColumns = "users.id AS user_id, name, phone, car_make, car_model, car_color, plate, rating, rating_count"
 
+// These use IN because there are nearly always one or two ids, and PostgreSQL plans ANY of an array anew every time.
+const (
+	selectParties  = "SELECT " + partyColumns + " FROM users LEFT JOIN driver_profiles ON user_id = users.id WHERE users.id IN ?"
+	selectPayments = "SELECT * FROM payments WHERE order_id IN ? ORDER BY id"
+	selectRatings  = "SELECT * FROM ratings WHERE order_id IN ?"
+)
+
 func (p party) toDriverSummary() api.DriverSummary {
 	return api.DriverSummary{
 		ID: p.UserID, Name: p.Name, CarMake: p.CarMake, CarModel: p.CarModel, CarColor: p.CarColor, Plate: p.Plate,
@@ -61,39 +68,40 @@ func buildViews(tx *gorm.DB, order model.Order) (orderViews, error) {
 	return related.buildViews(order), err
 }
 
-// loadRelatedRows runs no query for searching orders, and reads payments and ratings only for completed ones.
+// loadRelatedRows runs no query for searching orders, and reads payments and ratings only for those that can have them.
 func loadRelatedRows(tx *gorm.DB, orders ...model.Order) (relatedRows, error) {
-	var userIDs, completedIDs []uuid.UUID
+	var userIDs, completedIDs, chargedIDs []uuid.UUID
 	for _, order := range orders {
 		if order.DriverID != nil {
 			userIDs = append(userIDs, order.PassengerID, *order.DriverID)
 		}
 		if order.Status == api.OrderStatusCompleted {
 			completedIDs = append(completedIDs, order.ID)
+			if order.PaymentMethod == api.PaymentMethodCard || order.IsSwitchedToCash {
+				chargedIDs = append(chargedIDs, order.ID)
+			}
 		}
 	}
 
 	var related relatedRows
 	var err error
-	parties := tx.Table("users").Select(partyColumns).Joins("LEFT JOIN driver_profiles ON user_id = users.id")
-	if related.partiesByID, err = findByKey(parties, "users.id", userIDs, func(row party) uuid.UUID { return row.UserID }); err != nil {
+	if related.partiesByID, err = findByKey(tx, selectParties, userIDs, func(row party) uuid.UUID { return row.UserID }); err != nil {
 		return related, err
 	}
-	// The latest payment of an order is the last to be put in the map.
-	if related.paymentsByOrderID, err = findByKey(tx.Order("id"), "order_id", completedIDs, func(row model.Payment) uuid.UUID { return row.OrderID }); err != nil {
+	if related.paymentsByOrderID, err = findByKey(tx, selectPayments, chargedIDs, func(row model.Payment) uuid.UUID { return row.OrderID }); err != nil {
 		return related, err
 	}
-	related.ratingsByOrderID, err = findByKey(tx, "order_id", completedIDs, func(row model.Rating) uuid.UUID { return row.OrderID })
+	related.ratingsByOrderID, err = findByKey(tx, selectRatings, completedIDs, func(row model.Rating) uuid.UUID { return row.OrderID })
 	return related, err
 }
 
-// findByKey uses IN because keys is nearly always one or two ids, and PostgreSQL plans ANY of an array anew every time.
-func findByKey[Row any](query *gorm.DB, column string, keys []uuid.UUID, getKey func(Row) uuid.UUID) (map[uuid.UUID]Row, error) {
+// findByKey keeps the last row of each key.
+func findByKey[Row any](tx *gorm.DB, query string, keys []uuid.UUID, getKey func(Row) uuid.UUID) (map[uuid.UUID]Row, error) {
 	if len(keys) == 0 {
 		return nil, nil
 	}
 	var rows []Row
-	err := query.Find(&rows, column+" IN ?", keys).Error
+	err := tx.Raw(query, keys).Find(&rows).Error
 	rowsByKey := make(map[uuid.UUID]Row, len(rows))
 	for _, row := range rows {
 		rowsByKey[getKey(row)] = row

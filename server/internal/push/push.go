@@ -28,7 +28,10 @@ type Notifier struct {
 // A failure is only logged, because the app shows the same change when it is opened.
 func (n *Notifier) Notify(tx *gorm.DB, userID uuid.UUID, data api.PushData, args ...any) {
 	var language api.Language
-	database.ScanAtCommit(tx, &language, "SELECT language FROM users WHERE id = $1", userID)
+	if err := database.ScanAtCommit(tx, &language, "SELECT language FROM users WHERE id = $1", userID); err != nil {
+		slog.ErrorContext(tx.Statement.Context, "push notification failed", "kind", data.Kind, "error", err)
+		return
+	}
 	database.AfterCommit(tx, func(ctx context.Context) {
 		text := textsByLanguage[language][data.Kind]
 		if err := n.Sender.Send(ctx, userID, text.title, fmt.Sprintf(text.bodyFormat, args...), data); err != nil {

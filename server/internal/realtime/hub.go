@@ -6,12 +6,11 @@ import (
 	"encoding/json"
 	"fmt"
 	"log/slog"
-	"net/http"
 	"regexp"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/zishang520/socket.io/parsers/engine/v3/packet"
+	"github.com/gorilla/websocket"
 	"github.com/zishang520/socket.io/servers/engine/v3"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
@@ -36,13 +35,13 @@ const (
 
 // Hub holds the sockets of this process. Each socket is in the room of its user, and its data is the id of its session.
 type Hub struct {
-	auth    *auth.Service
-	orders  *order.Service
-	server  *socket.Server
-	handler http.Handler
+	auth     *auth.Service
+	orders   *order.Service
+	server   *socket.Server
+	upgrader *websocket.Upgrader
 }
 
-// NewHub returns a hub. Browsers must be on the server's own origin, or on one that allowedOrigins, if given, matches.
+// NewHub returns a hub. A browser's origin must match allowedOrigins or, when that is nil, be the server's own.
 func NewHub(authService *auth.Service, orders *order.Service, allowedOrigins *regexp.Regexp) *Hub {
 	options := socket.DefaultServerOptions()
 	options.SetTransports(types.NewSet[engine.TransportCtor](&transportBuilder{}))
@@ -50,24 +49,11 @@ func NewHub(authService *auth.Service, orders *order.Service, allowedOrigins *re
 	options.SetConnectTimeout(handshakeTimeout)
 	options.SetPingInterval(pingInterval)
 	options.SetPingTimeout(pingTimeout)
-	if allowedOrigins != nil {
-		options.SetCors(&types.Cors{Origin: allowedOrigins})
-	}
 
-	hub := &Hub{auth: authService, orders: orders, server: socket.NewServer(nil, options)}
+	hub := &Hub{auth: authService, orders: orders, server: socket.NewServer(nil, options), upgrader: newUpgrader(allowedOrigins)}
 	hub.server.Use(hub.authenticateSocket)
-	hub.handler = hub.server.ServeHandler(nil)
+	hub.server.ServeHandler(nil) // Creates the engine.
 	return hub
-}
-
-// ServeHTTP serves /socket.io/.
-func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
-	if request.URL.Query().Has("sid") {
-		http.Error(writer, "sid is not supported: a socket starts as a WebSocket and is never upgraded", http.StatusBadRequest)
-		return
-	}
-	// The request's own context would keep the HTTP connection's state for the socket's lifetime.
-	h.handler.ServeHTTP(writer, request.WithContext(context.Background()))
 }
 
 // authenticateSocket rejects a handshake with an error code as the message. Clients retry all but unauthorized.
@@ -128,11 +114,10 @@ func (h *Hub) DeliverEvent(received event.Received) {
 	}
 	// Emit and a broadcast would both parse and encode the payload again, once for each user.
 	frame := fmt.Appendf(nil, `%s["%s",%s]`, eventFramePrefix, received.Name, received.Payload)
-	options := &packet.Options{WsPreEncodedFrame: types.NewStringBuffer(frame)}
 	for _, userID := range received.UserIDs {
 		for _, socketID := range h.listRoomSockets(socket.Room(userID)) {
 			if client, isConnected := h.server.Sockets().Sockets().Load(socketID); isConnected {
-				client.Conn().Write(nil, options, nil)
+				getTransport(client).writer.queueFrame(frame)
 			}
 		}
 	}
@@ -157,9 +142,9 @@ func (h *Hub) Close() {
 	h.server.Close(nil)
 }
 
-func (h *Hub) disconnectSession(payload string) {
+func (h *Hub) disconnectSession(payload []byte) {
 	var sessionID uuid.UUID
-	if err := json.Unmarshal([]byte(payload), &sessionID); err != nil {
+	if err := json.Unmarshal(payload, &sessionID); err != nil {
 		slog.Error("revoked session id is invalid", "error", err)
 		return
 	}

@@ -1,9 +1,8 @@
 package realtime
 
 import (
-	"encoding/json"
-
 	"github.com/google/uuid"
+	"github.com/tidwall/gjson"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 
 	"porukam/server/api"
@@ -13,7 +12,7 @@ const pingEventName = "driver:ping"
 
 // receivePositions records the client's pings. Any other event disconnects the client.
 func (h *Hub) receivePositions(client *socket.Socket, userID uuid.UUID) {
-	client.Conn().Transport().(*transport).handleEvent = func(event []byte) {
+	getTransport(client).handleEvent = func(event []byte) {
 		position, isValid := parsePing(event)
 		_, isRegistered := h.server.Sockets().Sockets().Load(client.Id())
 		switch {
@@ -29,19 +28,20 @@ func (h *Hub) receivePositions(client *socket.Socket, userID uuid.UUID) {
 }
 
 func parsePing(event []byte) (position api.Position, isValid bool) {
-	var name string
-	var payload struct{ Lat, Lon, Heading *float64 }
-	if json.Unmarshal(event, &[]any{&name, &payload}) != nil || name != pingEventName {
+	ping := gjson.ParseBytes(event)
+	if !gjson.Valid(ping.Raw) || !ping.IsArray() || ping.Get("0").Str != pingEventName {
 		return api.Position{}, false
 	}
-	if !isInRange("lat", payload.Lat) || !isInRange("lon", payload.Lon) || (payload.Heading != nil && !isInRange("heading", payload.Heading)) {
-		return api.Position{}, false
+	lat, lon, heading := ping.Get("1.lat"), ping.Get("1.lon"), ping.Get("1.heading")
+	position = api.Position{Lat: lat.Num, Lon: lon.Num}
+	if heading.Type != gjson.Null {
+		position.Heading = new(heading.Num)
 	}
-	return api.Position{Lat: *payload.Lat, Lon: *payload.Lon, Heading: payload.Heading}, true
+	return position, isInRange("lat", lat) && isInRange("lon", lon) && (position.Heading == nil || isInRange("heading", heading))
 }
 
 // isInRange reads the range from the Position schema itself, because the generic validator costs more than the rest of a ping.
-func isInRange(property string, value *float64) bool {
+func isInRange(property string, value gjson.Result) bool {
 	schema := api.GetSchema("Position").Properties[property].Value
-	return value != nil && *value >= *schema.Min && *value <= *schema.Max
+	return value.Type == gjson.Number && value.Num >= *schema.Min && value.Num <= *schema.Max
 }

@@ -9,6 +9,7 @@ import (
 	"github.com/panjf2000/ants/v2"
 	"github.com/zishang520/socket.io/parsers/engine/v3/packet"
 	"github.com/zishang520/socket.io/servers/engine/v3/transports"
+	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
 	"golang.org/x/time/rate"
 )
@@ -22,37 +23,40 @@ const (
 // eventFramePrefix is an Engine.IO MESSAGE that holds a Socket.IO EVENT.
 var eventFramePrefix = []byte("42")
 
-// transport replaces the library's WebSocket transport, which starts a goroutine for every packet. While the garbage
-// collector runs, each new goroutine owes it about 0.5 ms of work, and at peak hour that stalls every request.
-// Pooled goroutines pay once, and keep the stack of each socket's reader small.
+var frameBuffers = sync.Pool{New: func() any { return new(bytes.Buffer) }}
+
+// transport replaces the library's WebSocket transport so that events, which are nearly all of the traffic, skip
+// the library's parser and packet queues in both directions. The library keeps handshakes, heartbeats and rooms.
 type transport struct {
 	transports.Transport
-	connection *types.WebSocketConn
+	connection *websocket.Conn
+	writer     frameWriter
 	limiter    *rate.Limiter
 	// handleEvent, once set, takes the client's events in place of the library: each is a JSON array of a name and arguments.
 	handleEvent func(event []byte)
+	// The library's listeners. Its own emitter would hold 2 KB for each socket, which every garbage collection scans.
+	onPacket, onDrain, onClose types.EventListener
 }
 
 type transportBuilder struct {
 	transports.WebSocketBuilder
 }
 
-// New implements transports.TransportCtor.
+// New implements transports.TransportCtor. The caller starts readFrames once the library has registered its listeners.
 func (*transportBuilder) New(ctx *types.HttpContext) transports.Transport {
-	t := &transport{Transport: transports.MakeTransport(), connection: ctx.Websocket, limiter: rate.NewLimiter(maxFramesPerSecond, maxFrameBurst)}
+	connection := ctx.Websocket.Conn
+	t := &transport{
+		Transport: transports.MakeTransport(), connection: connection, writer: frameWriter{connection: connection},
+		limiter: rate.NewLimiter(maxFramesPerSecond, maxFrameBurst),
+	}
 	t.Prototype(t)
 	t.Construct(ctx)
 	t.SetWritable(true)
-
-	// The library keeps the request, and copies of it, for the socket's lifetime.
-	ctx.Request().Header = nil
-	ctx.Headers().Replace(nil)
-	ctx.Query().Replace(nil)
-	ctx.ResponseHeaders().Replace(nil)
-
-	// A new goroutine lets the library's own end and free what it holds.
-	transports.StartReader(t, ctx.TransportReadPermission(), func() { go t.readFrames() })
 	return t
+}
+
+func getTransport(client *socket.Socket) *transport {
+	return client.Conn().Transport().(*transport)
 }
 
 // Name implements transports.Transport.
@@ -60,61 +64,69 @@ func (*transport) Name() string {
 	return transports.WEBSOCKET
 }
 
-// readFrames closes the connection on a binary frame, an oversized one or too many.
+// On implements transports.Transport. The library registers one listener for each event, and the other events never occur.
+func (t *transport) On(name types.EventName, listeners ...types.EventListener) error {
+	switch name {
+	case "packet":
+		t.onPacket = listeners[0]
+	case "drain":
+		t.onDrain = listeners[0]
+	case "close":
+		t.onClose = listeners[0]
+	}
+	return nil
+}
+
+// Once implements transports.Transport. The library uses it for close, which occurs once.
+func (t *transport) Once(name types.EventName, listeners ...types.EventListener) error {
+	return t.On(name, listeners...)
+}
+
+// readFrames ends on a closed connection, a binary frame, an oversized one or too many.
+//
+// Each frame is awaited by a new goroutine: during a garbage collection, a goroutine's first allocation takes 64 KB of the
+// collector's credit, which only its exit returns. A pooled goroutine handles the frame, so that waiting stacks stay small.
 func (t *transport) readFrames() {
-	defer t.OnClose()
-	var handling sync.WaitGroup
-	for {
-		frameType, frame, err := t.connection.NextReader()
-		if err != nil || frameType != websocket.TextMessage {
+	frameType, frame, err := t.connection.NextReader()
+	runOnPool(func() {
+		if err == nil && frameType == websocket.TextMessage && t.limiter.Allow() && t.handleFrame(frame) == nil {
+			go t.readFrames()
 			return
 		}
-		handling.Add(1)
-		runOnPool(func() {
-			defer handling.Done()
-			t.handleFrame(frame)
-		})
-		handling.Wait()
-	}
-}
-
-func (t *transport) handleFrame(frame io.Reader) {
-	text, err := io.ReadAll(frame)
-	if err != nil || !t.limiter.Allow() {
-		t.Close()
-		return
-	}
-	if event, isEvent := bytes.CutPrefix(text, eventFramePrefix); isEvent && t.handleEvent != nil {
-		t.handleEvent(event)
-		return
-	}
-	t.OnData(types.NewStringBuffer(text))
-}
-
-// Send implements transports.Transport. The library buffers further packets until the transport is ready again.
-func (t *transport) Send(packets []*packet.Packet) {
-	t.SetWritable(false)
-	runOnPool(func() {
-		for _, sent := range packets {
-			if err := t.writePacket(sent); err != nil {
-				t.OnError("websocket write failed", err)
-				return
-			}
-		}
-		t.Emit("drain")
-		t.SetWritable(true)
-		t.Emit("ready")
+		t.connection.Close()
+		t.onClose()
 	})
 }
 
-func (t *transport) writePacket(sent *packet.Packet) (err error) {
-	frame := sent.Options.WsPreEncodedFrame
-	if frame == nil {
-		if frame, err = t.Parser().EncodePacket(sent, false); err != nil {
-			return err
-		}
+func (t *transport) handleFrame(frame io.Reader) error {
+	text := frameBuffers.Get().(*bytes.Buffer)
+	defer frameBuffers.Put(text)
+	text.Reset()
+	if _, err := text.ReadFrom(frame); err != nil {
+		return err
 	}
-	return t.connection.WriteMessage(websocket.TextMessage, frame.Bytes())
+	if event, isEvent := bytes.CutPrefix(text.Bytes(), eventFramePrefix); isEvent && t.handleEvent != nil {
+		t.handleEvent(event)
+		return nil
+	}
+	received, err := t.Parser().DecodePacket(types.NewStringBufferString(text.String()))
+	if err == nil {
+		t.onPacket(received)
+	}
+	return err
+}
+
+// Send implements transports.Transport. The writer has its own queue, so the transport stays writable.
+func (t *transport) Send(packets []*packet.Packet) {
+	for _, sent := range packets {
+		frame, err := t.Parser().EncodePacket(sent, false)
+		if err != nil {
+			t.connection.Close()
+			return
+		}
+		t.writer.queueFrame(frame.Bytes())
+	}
+	t.onDrain()
 }
 
 // DoClose implements transports.Transport. Closing the connection ends readFrames.
@@ -122,12 +134,6 @@ func (t *transport) DoClose(onClosed types.Callable) {
 	if onClosed != nil {
 		onClosed()
 	}
-	t.connection.Close()
-}
-
-// OnClose implements transports.Transport.
-func (t *transport) OnClose() {
-	t.Transport.OnClose()
 	t.connection.Close()
 }
 

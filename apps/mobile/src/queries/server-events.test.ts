@@ -43,6 +43,22 @@ test('an order that another driver took leaves the feed', async () => {
   expect(getFeed()).toMatchObject([{ id: 'order-2' }]);
 });
 
+test('an order that left the feed does not return with an older version', async () => {
+  await emitServerEvent('order:status', { orderId: 'order-1', status: 'accepted', version: 4 });
+
+  await emitServerEvent('order:new', buildFeedItem({ version: 3 }));
+
+  expect(getFeed()).toMatchObject([{ id: 'order-2' }]);
+});
+
+test('an order that left the feed returns with a newer version', async () => {
+  await emitServerEvent('order:status', { orderId: 'order-1', status: 'searching', version: 3 });
+
+  await emitServerEvent('order:new', buildFeedItem({ version: 4 }));
+
+  expect(getFeed()).toMatchObject([{ id: 'order-2' }, { id: 'order-1' }]);
+});
+
 test('an older status event does not remove a feed item', async () => {
   await emitServerEvent('order:status', { orderId: 'order-1', status: 'searching', version: 1 });
 

@@ -28,7 +28,17 @@ function updateFeed(update: (feed: FeedItem[]) => FeedItem[]) {
   }
 }
 
+/** The version at which each order left the feed, since an older `order:new` can arrive later. */
+const removalVersionsByOrderId = new Map<string, number>();
+
+function wasRemovedAfter(orderId: string, version: number) {
+  return (removalVersionsByOrderId.get(orderId) ?? 0) > version;
+}
+
 function handleNewOrder(item: FeedItem) {
+  if (wasRemovedAfter(item.id, item.version)) {
+    return;
+  }
   updateFeed((feed) =>
     feed.some(({ id }) => id === item.id)
       ? feed.map((cached) =>
@@ -39,6 +49,9 @@ function handleNewOrder(item: FeedItem) {
 }
 
 function handleOrderStatus({ orderId, version, order }: OrderStatusEvent) {
+  if (!wasRemovedAfter(orderId, version)) {
+    removalVersionsByOrderId.set(orderId, version);
+  }
   updateFeed((feed) => feed.filter((item) => item.id !== orderId || item.version > version));
   if (!order) {
     return;
@@ -90,5 +103,8 @@ export function subscribeCacheToServerEvents() {
       refetchQueries(...RESOURCE_KEYS[resource]),
     ),
   ];
-  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+  return () => {
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    removalVersionsByOrderId.clear();
+  };
 }

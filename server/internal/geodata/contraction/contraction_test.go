@@ -111,7 +111,26 @@ func TestPathConsistsOfInputArcsThatSumToItsWeight(t *testing.T) {
 	})
 }
 
-func TestSearcherKeepsNoStateBetweenQueries(t *testing.T) {
+func TestRepeatedTargetsGiveTheWeightsOfDijkstra(t *testing.T) {
+	property.Check(t, 100, func(t *rapid.T) {
+		p := drawProblem(t)
+		searcher := NewSearcher(Build(p.vertexCount, p.arcs))
+
+		for vertex := range int32(p.vertexCount) {
+			p.sources = []Endpoint{{Vertex: vertex}}
+			expectedWeight := findWeightByDijkstra(p)
+
+			path, isFound := searcher.FindPath(p.sources, p.targets)
+
+			require.Equal(t, expectedWeight != infiniteWeight, isFound)
+			if isFound {
+				require.Equal(t, expectedWeight, path.Weight)
+			}
+		}
+	})
+}
+
+func TestSearcherKeepsNoStateForOtherTargets(t *testing.T) {
 	searcher := NewSearcher(Build(3, []Arc{{From: 0, To: 1, Weight: 5}, {From: 1, To: 2, Weight: 5}}))
 	_, isFound := searcher.FindPath([]Endpoint{{Vertex: 0}}, []Endpoint{{Vertex: 2}})
 	require.True(t, isFound)

@@ -23,6 +23,8 @@ type Searcher struct {
 	bestWeight        int32
 	meetingRank       int32
 	ranks, vertices   []int32
+	// targets are those from which the backward search has run.
+	targets []Endpoint
 }
 
 // direction is one half of the bidirectional search.
@@ -45,7 +47,11 @@ func NewSearcher(hierarchy *Hierarchy) *Searcher {
 func (s *Searcher) FindPath(sources, targets []Endpoint) (Path, bool) {
 	s.bestWeight, s.meetingRank = infiniteWeight, noVertex
 	s.startSearch(&s.forward, sources)
-	s.startSearch(&s.backward, targets)
+	// Dispatch routes many drivers to one pickup. The forward search also meets the vertices that an earlier backward search settled.
+	if !slices.Equal(targets, s.targets) {
+		s.targets = append(s.targets[:0], targets...)
+		s.startSearch(&s.backward, targets)
+	}
 	for {
 		forwardWeight, backwardWeight := s.forward.queue.getMinimumPriority(), s.backward.queue.getMinimumPriority()
 		if min(forwardWeight, backwardWeight) >= s.bestWeight {
