@@ -49,12 +49,13 @@ func TestUnsupportedQueryIsRefused(t *testing.T) {
 	}
 }
 
+// The origins in these tests are local, because the dev entry itself refuses others.
 func TestBrowserMustBeOnTheOriginOfTheServer(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t, func(options *app.Options) { options.SocketOrigins = nil })
 
 	ownStatus, _ := requestUpgrade(t, server, validQuery, http.Header{"Origin": {server.URL}})
-	foreignStatus, _ := requestUpgrade(t, server, validQuery, http.Header{"Origin": {"https://example.com"}})
+	foreignStatus, _ := requestUpgrade(t, server, validQuery, http.Header{"Origin": {"http://localhost:2"}})
 
 	assert.Equal(t, http.StatusSwitchingProtocols, ownStatus)
 	assert.Equal(t, http.StatusForbidden, foreignStatus)
@@ -62,10 +63,10 @@ func TestBrowserMustBeOnTheOriginOfTheServer(t *testing.T) {
 
 func TestSocketOriginsSelectsTheAllowedBrowsers(t *testing.T) {
 	t.Parallel()
-	server := testserver.Start(t, func(options *app.Options) { options.SocketOrigins = regexp.MustCompile(`^https://example\.org$`) })
+	server := testserver.Start(t, func(options *app.Options) { options.SocketOrigins = regexp.MustCompile(`^http://localhost:1$`) })
 
-	allowedStatus, _ := requestUpgrade(t, server, validQuery, http.Header{"Origin": {"https://example.org"}})
-	foreignStatus, _ := requestUpgrade(t, server, validQuery, http.Header{"Origin": {"https://example.com"}})
+	allowedStatus, _ := requestUpgrade(t, server, validQuery, http.Header{"Origin": {"http://localhost:1"}})
+	foreignStatus, _ := requestUpgrade(t, server, validQuery, http.Header{"Origin": {"http://localhost:2"}})
 
 	assert.Equal(t, http.StatusSwitchingProtocols, allowedStatus)
 	assert.Equal(t, http.StatusForbidden, foreignStatus)
