@@ -100,15 +100,11 @@ func (c *change) saveOrder(order *model.Order) (orderViews, error) {
 	return c.announceOrder(*order)
 }
 
-// saveRecipients is saveOrder for the columns that only dispatch changes.
+// saveRecipients stores the columns that only dispatch changes, as the order's next version.
 func (c *change) saveRecipients(order *model.Order) error {
 	order.Version++
-	err := database.ExecAtCommit(c.tx, "UPDATE orders SET version = $2, radius_m = $3, recipient_ids = $4, former_recipient_ids = $5 WHERE id = $1",
+	return database.ExecAtCommit(c.tx, "UPDATE orders SET version = $2, radius_m = $3, recipient_ids = $4, former_recipient_ids = $5 WHERE id = $1",
 		order.ID, order.Version, order.RadiusM, database.NewArray(order.RecipientIDs), database.NewArray(order.FormerRecipientIDs))
-	if err == nil {
-		_, err = c.announceOrder(*order)
-	}
-	return err
 }
 
 func (c *change) announceOrder(order model.Order) (orderViews, error) {

@@ -149,12 +149,19 @@ func (c *change) applyDispatchUpdate(order *model.Order, update dispatchUpdate) 
 	if update.radiusM != order.RadiusM {
 		c.addTimelineEntry(order.ID, model.TimelineEntry{Kind: api.TimelineKindRadiusWidened, Actor: api.ActorSystem, Amount: &update.radiusM})
 	}
+	// The passenger sees the radius and the number of recipients, not who they are.
+	isVisibleToPassenger := update.radiusM != order.RadiusM || len(update.added) != len(update.removedIDs)
 	addedIDs := listDriverIDs(update.added)
 	order.RadiusM = update.radiusM
 	order.RecipientIDs = append(removeIDs(order.RecipientIDs, update.removedIDs), addedIDs...)
 	order.FormerRecipientIDs = append(removeIDs(order.FormerRecipientIDs, addedIDs), update.removedIDs...)
 	if err := c.saveRecipients(order); err != nil {
 		return err
+	}
+	if isVisibleToPassenger {
+		if _, err := c.announceOrder(*order); err != nil {
+			return err
+		}
 	}
 	c.addStatusEvent(*order, nil, update.removedIDs...)
 	return c.sendFeedItems(*order, update.added)

@@ -140,6 +140,30 @@ func TestRecipientLosesTheOrderWhileOfflineAndGetsItBack(t *testing.T) {
 	assert.Greater(t, testserver.WaitForEvent[api.FeedItem](socket, event.OrderNew).Version, removal.Version)
 }
 
+func TestPassengerIsToldOfANewRecipient(t *testing.T) {
+	f := startFixture(t)
+	f.createOrder()
+	socket := f.passenger.OpenSocket()
+
+	f.CreateOnlineDriver()
+	f.RunJobs()
+
+	assert.Equal(t, 2, testserver.WaitForEvent[api.OrderStatusEvent](socket, event.OrderStatus).Order.RecipientCount)
+}
+
+func TestPassengerIsNotToldWhenOneRecipientReplacesAnother(t *testing.T) {
+	f := startFixture(t)
+	f.createOrder()
+	socket := f.passenger.OpenSocket()
+
+	goOffline(f.driver)
+	replacement := f.CreateOnlineDriver()
+	f.RunJobs()
+
+	assert.Len(t, listFeed(replacement), 1)
+	assert.Empty(t, f.TakeEventNames(socket))
+}
+
 func TestRecipientWhoDrivesFarAwayKeepsTheOrder(t *testing.T) {
 	f := startFixture(t)
 	f.createOrder()
