@@ -1,4 +1,5 @@
 import type { APIRequestContext, Page } from '@playwright/test';
+import type { OperatorDriverDetail } from '@porukam/api';
 
 import * as en from '../../apps/mobile/src/i18n/locales/en';
 import type * as ru from '../../apps/mobile/src/i18n/locales/ru';
@@ -32,5 +33,12 @@ export async function restrictDriver(
   const operator = (await backend.listLogins()).find(({ role }) => role === 'operator');
   const post = (url: string, data: object) => request.post(url, { data, failOnStatusCode: true });
   await post('/operator/session', { login: operator?.login, password: operator?.password });
-  await post(`/operator/drivers/${driver.user.id}/${action}`, { reason });
+  const driverPath = `/operator/drivers/${driver.user.id}`;
+  if (action === 'suspend') {
+    await post(`${driverPath}/suspend`, { reason });
+    return;
+  }
+  const response = await request.get(driverPath, { failOnStatusCode: true });
+  const detail = (await response.json()) as OperatorDriverDetail;
+  await post(`${driverPath}/reject`, { submittedAt: detail.driver.submittedAt, reason });
 }

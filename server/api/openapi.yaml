@@ -1071,7 +1071,7 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/ReasonRequest' }
+            schema: { $ref: '#/components/schemas/RejectionRequest' }
       responses:
         '204':
           description: Done.
@@ -2529,19 +2529,30 @@ components:
         auditLog:
           type: array
           items: { $ref: '#/components/schemas/AuditEntry' }
+    ReviewedSubmissionTime:
+      description: The `submittedAt` of the application that the operator saw. A newer one gets `application_changed`.
+      type: string
+      format: date-time
+    DecisionReason:
+      type: string
+      minLength: 1
+      maxLength: 500
     ApprovalRequest:
       type: object
       required: [submittedAt]
       properties:
-        submittedAt:
-          description: Of the application that the operator saw. A newer one gets `application_changed`.
-          type: string
-          format: date-time
+        submittedAt: { $ref: '#/components/schemas/ReviewedSubmissionTime' }
+    RejectionRequest:
+      type: object
+      required: [submittedAt, reason]
+      properties:
+        submittedAt: { $ref: '#/components/schemas/ReviewedSubmissionTime' }
+        reason: { $ref: '#/components/schemas/DecisionReason' }
     ReasonRequest:
       type: object
       required: [reason]
       properties:
-        reason: { type: string, minLength: 1, maxLength: 500 }
+        reason: { $ref: '#/components/schemas/DecisionReason' }
     OperatorRating:
       type: object
       required: [rating, orderNumber, driverName, passengerName, cityId]

@@ -11,7 +11,7 @@ func (h *Handlers) ApproveDriver(ctx context.Context, request ApproveDriverReque
 }
 
 func (h *Handlers) RejectDriver(ctx context.Context, request RejectDriverRequestObject) (RejectDriverResponseObject, error) {
-	return RejectDriver204Response{}, h.Operators.RejectDriver(ctx, getOperatorID(ctx), request.ID, request.Body.Reason)
+	return RejectDriver204Response{}, h.Operators.RejectDriver(ctx, getOperatorID(ctx), request.ID, request.Body.SubmittedAt, request.Body.Reason)
 }
 
 func (h *Handlers) SuspendDriver(ctx context.Context, request SuspendDriverRequestObject) (SuspendDriverResponseObject, error) {

@@ -10,6 +10,7 @@ import (
 	"porukam/server/api"
 	"porukam/server/internal/apperror"
 	"porukam/server/internal/driver"
+	"porukam/server/internal/model"
 	"porukam/server/internal/usertext"
 )
 
@@ -19,25 +20,22 @@ var errNotAwaitingReview = apperror.New(api.ErrorCodeDriverStatusConflict, "the 
 func (s *Service) ApproveDriver(ctx context.Context, operatorID, driverID uuid.UUID, submittedAt time.Time) error {
 	entry := auditEntry{OperatorID: operatorID, Action: api.AuditActionApproveDriver, SubjectID: driverID.String()}
 	return s.runAudited(ctx, entry, func(tx *gorm.DB) error {
-		profile, err := driver.LockProfile(tx, driverID)
-		switch {
-		case err != nil:
+		profile, err := lockReviewedApplication(tx, driverID, submittedAt)
+		if err != nil {
 			return err
-		case !profile.SubmittedAt.Equal(submittedAt):
-			return apperror.New(api.ErrorCodeApplicationChanged, "submittedAt is %s; the driver has changed the application", profile.SubmittedAt.UTC().Format(time.RFC3339Nano))
-		case profile.LicencePhoto == nil:
-			return errNotAwaitingReview
-		default:
-			return s.Drivers.Approve(tx, driverID)
 		}
+		if profile.LicencePhoto == nil {
+			return errNotAwaitingReview
+		}
+		return s.Drivers.Approve(tx, driverID)
 	})
 }
 
-// RejectDriver returns an application to the driver, who sees the reason.
-func (s *Service) RejectDriver(ctx context.Context, operatorID, driverID uuid.UUID, reason string) error {
+// RejectDriver returns the application submitted at submittedAt to the driver, who sees the reason.
+func (s *Service) RejectDriver(ctx context.Context, operatorID, driverID uuid.UUID, submittedAt time.Time, reason string) error {
 	entry := auditEntry{OperatorID: operatorID, Action: api.AuditActionRejectDriver, SubjectID: driverID.String(), Reason: &reason}
 	return s.runAudited(ctx, entry, func(tx *gorm.DB) error {
-		profile, err := driver.LockProfile(tx, driverID)
+		profile, err := lockReviewedApplication(tx, driverID, submittedAt)
 		if err != nil {
 			return err
 		}
@@ -46,6 +44,19 @@ func (s *Service) RejectDriver(ctx context.Context, operatorID, driverID uuid.UU
 		}
 		return s.Drivers.Reject(tx, driverID, reason)
 	})
+}
+
+// lockReviewedApplication locks the driver's profile, and fails unless its application is the one submitted at submittedAt.
+func lockReviewedApplication(tx *gorm.DB, driverID uuid.UUID, submittedAt time.Time) (model.DriverProfile, error) {
+	profile, err := driver.LockProfile(tx, driverID)
+	if err != nil {
+		return model.DriverProfile{}, err
+	}
+	if !profile.SubmittedAt.Equal(submittedAt) {
+		return model.DriverProfile{}, apperror.New(api.ErrorCodeApplicationChanged,
+			"submittedAt is %s; the driver has changed the application", profile.SubmittedAt.UTC().Format(time.RFC3339Nano))
+	}
+	return profile, nil
 }
 
 // SuspendDriver takes a driver offline until ReinstateDriver. The driver sees the reason.

@@ -17,6 +17,11 @@ func (c console) approve(driver *testserver.Client) testserver.Response {
 	return c.operator.Post(getDriverPath(driver, "/approve"), api.ApprovalRequest{SubmittedAt: c.getDriver(driver).Driver.SubmittedAt})
 }
 
+func (c console) reject(driver *testserver.Client, reason string) testserver.Response {
+	request := api.RejectionRequest{SubmittedAt: c.getDriver(driver).Driver.SubmittedAt, Reason: reason}
+	return c.operator.Post(getDriverPath(driver, "/reject"), request)
+}
+
 func TestApprovalLetsTheDriverGoOnline(t *testing.T) {
 	t.Parallel()
 	c := startConsole(t)
@@ -53,18 +58,31 @@ func TestRejectionShowsTheDriverItsReason(t *testing.T) {
 	c := startConsole(t)
 	driver := c.createApplicant()
 
-	c.operator.Post(getDriverPath(driver, "/reject"), testReason).RequireSuccess()
+	c.reject(driver, testReason.Reason).RequireSuccess()
 
 	assert.Equal(t, &testReason.Reason, driver.GetDriverProfile().StatusReason)
+}
+
+func TestApplicationChangedDuringReviewIsNotRejected(t *testing.T) {
+	t.Parallel()
+	c := startConsole(t)
+	driver := c.createApplicant()
+	reviewed := api.RejectionRequest{SubmittedAt: c.getDriver(driver).Driver.SubmittedAt, Reason: testReason.Reason}
+	c.Clock.Advance(time.Second)
+	driver.Put("/driver/profile", testserver.NewDriverProfileRequest()).RequireSuccess()
+
+	c.operator.Post(getDriverPath(driver, "/reject"), reviewed).RequireError(http.StatusConflict, api.ErrorCodeApplicationChanged)
+
+	assert.Nil(t, driver.GetDriverProfile().StatusReason)
 }
 
 func TestSecondRejectionIsAConflict(t *testing.T) {
 	t.Parallel()
 	c := startConsole(t)
-	path := getDriverPath(c.createApplicant(), "/reject")
-	c.operator.Post(path, testReason).RequireSuccess()
+	driver := c.createApplicant()
+	c.reject(driver, testReason.Reason).RequireSuccess()
 
-	c.operator.Post(path, testReason).RequireError(http.StatusConflict, api.ErrorCodeDriverStatusConflict)
+	c.reject(driver, testReason.Reason).RequireError(http.StatusConflict, api.ErrorCodeDriverStatusConflict)
 }
 
 func TestSuspendedDriverIsOfflineAndReceivesNoOrder(t *testing.T) {
@@ -100,7 +118,8 @@ func TestBlankReasonIsRefused(t *testing.T) {
 	c := startConsole(t)
 	driver, order := c.CreateApprovedDriver(), c.CreatePassenger().CreateOrder(testserver.NewOrderRequest(200))
 
-	for _, path := range []string{getDriverPath(driver, "/reject"), getDriverPath(driver, "/suspend"), getDriverPath(driver, "/reinstate"), getOrderPath(order, "/close")} {
+	c.reject(driver, " \t").RequireFieldError("reason", api.FieldErrorCodeRequired)
+	for _, path := range []string{getDriverPath(driver, "/suspend"), getDriverPath(driver, "/reinstate"), getOrderPath(order, "/close")} {
 		c.operator.Post(path, api.ReasonRequest{Reason: " \t"}).RequireFieldError("reason", api.FieldErrorCodeRequired)
 	}
 }

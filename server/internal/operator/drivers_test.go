@@ -57,7 +57,7 @@ func TestEachFilterSelectsItsDrivers(t *testing.T) {
 	c := startConsole(t)
 	c.CreatePendingDriver()
 	applicant, rejected, suspended := c.createApplicant(), c.createApplicant(), c.CreateApprovedDriver()
-	c.operator.Post(getDriverPath(rejected, "/reject"), testReason).RequireSuccess()
+	c.reject(rejected, testReason.Reason).RequireSuccess()
 	c.operator.Post(getDriverPath(suspended, "/suspend"), testReason).RequireSuccess()
 	stale := c.CreateOnlineDriver()
 	c.Clock.Advance(time.Minute)
@@ -74,7 +74,7 @@ func TestOnlyApplicationsThatAwaitReviewAreCounted(t *testing.T) {
 	t.Parallel()
 	c := startConsole(t)
 	c.CreatePendingDriver()
-	c.operator.Post(getDriverPath(c.createApplicant(), "/reject"), testReason).RequireSuccess()
+	c.reject(c.createApplicant(), testReason.Reason).RequireSuccess()
 	c.createApplicant()
 
 	assert.Equal(t, 1, c.getCounters().ApplicationCount)

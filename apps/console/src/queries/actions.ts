@@ -1,11 +1,21 @@
-import type { ApprovalRequest, CityUpdate, PayoutRequest, ReasonRequest } from '@porukam/api';
+import type {
+  ApprovalRequest,
+  CityUpdate,
+  PayoutRequest,
+  ReasonRequest,
+  RejectionRequest,
+} from '@porukam/api';
 
 import { api, readBody } from '../lib/api';
 
-export type DriverDecision = 'reject' | 'suspend' | 'reinstate';
+export type DriverDecision = 'suspend' | 'reinstate';
 
 export function approveDriver(id: string, body: ApprovalRequest) {
   return readBody(api.POST('/operator/drivers/{id}/approve', { params: { path: { id } }, body }));
+}
+
+export function rejectDriver(id: string, body: RejectionRequest) {
+  return readBody(api.POST('/operator/drivers/{id}/reject', { params: { path: { id } }, body }));
 }
 
 export function decideOnDriver(id: string, decision: DriverDecision, body: ReasonRequest) {

@@ -6,10 +6,15 @@ import { useTranslation } from 'react-i18next';
 import { ActionDialog } from '../../components/action-dialog';
 import { Button } from '../../components/button';
 import { ReasonDialog } from '../../components/reason-dialog';
-import { approveDriver, decideOnDriver, type DriverDecision } from '../../queries/actions';
+import {
+  approveDriver,
+  decideOnDriver,
+  rejectDriver,
+  type DriverDecision,
+} from '../../queries/actions';
 import { getDriverState, type DriverState } from './driver-state';
 
-type DecisionKind = DriverDecision | 'approve';
+type DecisionKind = DriverDecision | 'approve' | 'reject';
 
 /** Holds the driver as the operator saw them, which a refresh of the page does not change. */
 export type Decision = { kind: DecisionKind; driver: OperatorDriver };
@@ -59,6 +64,15 @@ export function DecisionDialog({ kind, driver, onClose }: Decision & { onClose: 
       <ActionDialog
         handleSubmit={handleSubmit}
         runAction={() => approveDriver(profile.userId, { submittedAt })}
+        {...dialogProps}
+      />
+    );
+  }
+  if (kind === 'reject') {
+    return (
+      <ReasonDialog
+        submitVariant="danger"
+        runAction={({ reason }) => rejectDriver(profile.userId, { submittedAt, reason })}
         {...dialogProps}
       />
     );
