@@ -96,9 +96,9 @@ func revokeSessions(tx *gorm.DB, conditions ...any) error {
 	if err := tx.Clauses(clause.Returning{}).Delete(&sessions, conditions...).Error; err != nil {
 		return err
 	}
-	var events []event.Event
+	var sessionIDs []uuid.UUID
 	for _, revoked := range sessions {
-		events = append(events, event.NewSessionRevoked(revoked.ID))
+		sessionIDs = append(sessionIDs, revoked.ID)
 	}
-	return event.Publish(tx, events...)
+	return event.PublishRevocations(tx, sessionIDs)
 }

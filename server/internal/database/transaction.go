@@ -28,13 +28,13 @@ type transactionKey struct{}
 
 // transaction sends BEGIN and COMMIT itself, because sql.Tx cannot send other statements along with COMMIT.
 type transaction struct {
-	connection  *sql.Conn
-	tx          *gorm.DB
-	atCommit    pgx.Batch
-	afterCommit pgx.Batch
-	callbacks   []func(context.Context)
-	isCommitted bool
-	isFinished  bool
+	connection            *sql.Conn
+	tx                    *gorm.DB
+	atCommitStatements    pgx.Batch
+	afterCommitStatements pgx.Batch
+	afterCommitCallbacks  []func(context.Context)
+	isCommitted           bool
+	isFinished            bool
 }
 
 func findTransaction(ctx context.Context) (*transaction, bool) {
@@ -65,9 +65,9 @@ func (db *DB) Transact(ctx context.Context, body func(tx *gorm.DB) error) error 
 	}
 	ctx = context.WithoutCancel(ctx)
 	if err != nil {
-		db.repeatStatements(ctx, current.afterCommit)
+		db.repeatStatements(ctx, current.afterCommitStatements)
 	}
-	for _, callback := range current.callbacks {
+	for _, callback := range current.afterCommitCallbacks {
 		callback(ctx)
 	}
 	return nil
@@ -91,14 +91,14 @@ func ExecAtCommit(tx *gorm.DB, statement string, args ...any) error {
 	if !exists {
 		return execNow(tx, statement, args)
 	}
-	_, err := current.queueStatement(&current.atCommit, statement, args)
+	_, err := current.queueStatement(&current.atCommitStatements, statement, args)
 	return err
 }
 
 // ScanAtCommit is ExecAtCommit for a query of one value, which an AfterCommit callback can then read. tx must come from Transact.
 func ScanAtCommit(tx *gorm.DB, destination any, query string, args ...any) error {
 	current, _ := findTransaction(tx.Statement.Context)
-	queued, err := current.queueStatement(&current.atCommit, query, args)
+	queued, err := current.queueStatement(&current.atCommitStatements, query, args)
 	if err == nil {
 		queued.QueryRow(func(row pgx.Row) error { return row.Scan(destination) })
 	}
@@ -113,7 +113,7 @@ func ExecAfterCommit(tx *gorm.DB, statement string, args ...any) error {
 	if !exists {
 		return execNow(tx, statement, args)
 	}
-	_, err := current.queueStatement(&current.afterCommit, statement, args)
+	_, err := current.queueStatement(&current.afterCommitStatements, statement, args)
 	return err
 }
 
@@ -125,7 +125,7 @@ func execNow(db *gorm.DB, statement string, args []any) error {
 // AfterCommit runs callback once tx, which must come from Transact, has committed.
 func AfterCommit(tx *gorm.DB, callback func(ctx context.Context)) {
 	current, _ := findTransaction(tx.Statement.Context)
-	current.callbacks = append(current.callbacks, callback)
+	current.afterCommitCallbacks = append(current.afterCommitCallbacks, callback)
 }
 
 func (t *transaction) run(ctx context.Context, pool *sql.DB, body func(tx *gorm.DB) error) (err error) {
@@ -162,11 +162,11 @@ func (t *transaction) commit(ctx context.Context, connection *pgx.Conn) error {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), commitTimeout)
 	defer cancel()
 
-	t.atCommit.Queue("COMMIT").Exec(func(pgconn.CommandTag) error {
+	t.atCommitStatements.Queue("COMMIT").Exec(func(pgconn.CommandTag) error {
 		t.isCommitted = true
 		return nil
 	})
-	return connection.SendBatch(ctx, &pgx.Batch{QueuedQueries: slices.Concat(t.atCommit.QueuedQueries, t.afterCommit.QueuedQueries)}).Close()
+	return connection.SendBatch(ctx, &pgx.Batch{QueuedQueries: slices.Concat(t.atCommitStatements.QueuedQueries, t.afterCommitStatements.QueuedQueries)}).Close()
 }
 
 // release rolls back unless the transaction has ended. If that fails, the pool discards the connection.

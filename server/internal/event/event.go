@@ -50,16 +50,25 @@ func NewAccountChanged(userID uuid.UUID, resource api.AccountResource) Event {
 	return New(AccountChanged, api.AccountChangedEvent{Resource: resource}, userID)
 }
 
-// NewSessionRevoked returns the event that disconnects a session's sockets in every process.
-func NewSessionRevoked(sessionID uuid.UUID) Event {
-	return New(SessionRevoked, sessionID)
-}
-
 // Publish sends events, in order, if and when tx commits. Those of two transactions can arrive in either order.
 //
 // NOTIFY follows COMMIT because PostgreSQL commits one notifying transaction at a time, disk flush included:
 // inside the transaction, it would make every request of every process wait for the flushes of the others.
 func Publish(tx *gorm.DB, events ...Event) error {
+	return notify(tx, database.ExecAfterCommit, events)
+}
+
+// PublishRevocations disconnects the sockets of sessionIDs in every process. Unlike Publish, it notifies inside tx:
+// no refetch makes up for a lost revocation, so the two must fail together.
+func PublishRevocations(tx *gorm.DB, sessionIDs []uuid.UUID) error {
+	var events []Event
+	for _, sessionID := range sessionIDs {
+		events = append(events, New(SessionRevoked, sessionID))
+	}
+	return notify(tx, database.ExecAtCommit, events)
+}
+
+func notify(tx *gorm.DB, exec func(tx *gorm.DB, statement string, args ...any) error, events []Event) error {
 	if len(events) == 0 {
 		return nil
 	}
@@ -71,7 +80,7 @@ func Publish(tx *gorm.DB, events ...Event) error {
 	}
 	chunks := splitIntoChunks(batch.Bytes())
 	if len(chunks) == 1 { // The usual case spares the driver the copies of an array.
-		return database.ExecAfterCommit(tx, "SELECT pg_notify($1, $2)", channel, chunks[0])
+		return exec(tx, "SELECT pg_notify($1, $2)", channel, chunks[0])
 	}
-	return database.ExecAfterCommit(tx, "SELECT pg_notify($1, chunk) FROM unnest($2::text[]) AS chunk", channel, chunks)
+	return exec(tx, "SELECT pg_notify($1, chunk) FROM unnest($2::text[]) AS chunk", channel, chunks)
 }

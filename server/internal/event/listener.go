@@ -18,7 +18,7 @@ const reconnectDelay = 250 * time.Millisecond
 // Subscriber takes the events of all processes.
 type Subscriber interface {
 	DeliverEvent(event Received)
-	// HandleMissedEvents is called after each connect: events published before it are lost.
+	// HandleMissedEvents is called after each connect and each undecodable batch: events published before it may be lost.
 	HandleMissedEvents()
 }
 
@@ -66,6 +66,7 @@ func (l *Listener) HandleBacklog(context.Context, string, *pgx.Conn) error {
 func (l *Listener) HandleNotification(_ context.Context, notification *pgconn.Notification, _ *pgx.Conn) error {
 	batch, err := l.joiner.addChunk(notification.Payload)
 	if err != nil {
+		l.Subscriber.HandleMissedEvents()
 		return err
 	}
 	for event := range decodeBatch(batch) {

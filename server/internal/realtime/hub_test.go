@@ -138,6 +138,16 @@ func TestLostListenConnectionMakesClientsReconnect(t *testing.T) {
 	assert.Equal(t, []event.Name{event.PushMessage}, server.TakeEventNames(reopened))
 }
 
+func TestUndecodableBatchMakesClientsReconnect(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t)
+	socket := server.CreatePassenger().OpenSocket()
+
+	require.NoError(t, server.DB.WithContext(t.Context()).Exec("NOTIFY porukam_events, '1 end not base64'").Error)
+
+	socket.WaitForDisconnect()
+}
+
 func TestMalformedEventDisconnects(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)

@@ -29,7 +29,7 @@ func (h *Hub) receivePositions(client *socket.Socket, userID uuid.UUID) {
 
 func parsePing(event []byte) (position api.Position, isValid bool) {
 	ping := gjson.ParseBytes(event)
-	if !gjson.Valid(ping.Raw) || !ping.IsArray() || ping.Get("0").Str != pingEventName {
+	if !gjson.ValidBytes(event) || !ping.IsArray() || ping.Get("0").Str != pingEventName {
 		return api.Position{}, false
 	}
 	lat, lon, heading := ping.Get("1.lat"), ping.Get("1.lon"), ping.Get("1.heading")

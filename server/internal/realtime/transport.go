@@ -42,7 +42,7 @@ type transportBuilder struct {
 	transports.WebSocketBuilder
 }
 
-// New implements transports.TransportCtor. The caller starts readFrames once the library has registered its listeners.
+// New implements transports.TransportCtor. The caller starts readNextFrame once the library has registered its listeners.
 func (*transportBuilder) New(ctx *types.HttpContext) transports.Transport {
 	connection := ctx.Websocket.Conn
 	t := &transport{
@@ -82,15 +82,15 @@ func (t *transport) Once(name types.EventName, listeners ...types.EventListener)
 	return t.On(name, listeners...)
 }
 
-// readFrames ends on a closed connection, a binary frame, an oversized one or too many.
+// readNextFrame handles one frame and then starts over. It stops on a closed connection, a binary frame, an oversized one or too many.
 //
 // Each frame is awaited by a new goroutine: during a garbage collection, a goroutine's first allocation takes 64 KB of the
 // collector's credit, which only its exit returns. A pooled goroutine handles the frame, so that waiting stacks stay small.
-func (t *transport) readFrames() {
+func (t *transport) readNextFrame() {
 	frameType, frame, err := t.connection.NextReader()
 	runOnPool(func() {
 		if err == nil && frameType == websocket.TextMessage && t.limiter.Allow() && t.handleFrame(frame) == nil {
-			go t.readFrames()
+			go t.readNextFrame()
 			return
 		}
 		t.connection.Close()
@@ -129,7 +129,7 @@ func (t *transport) Send(packets []*packet.Packet) {
 	t.onDrain()
 }
 
-// DoClose implements transports.Transport. Closing the connection ends readFrames.
+// DoClose implements transports.Transport. Closing the connection ends readNextFrame.
 func (t *transport) DoClose(onClosed types.Callable) {
 	if onClosed != nil {
 		onClosed()

@@ -37,6 +37,12 @@ test('an older version of a feed item is ignored', async () => {
   expect(getFeed()?.[0]?.offeredPrice).toBe(200);
 });
 
+test('a late event does not replace a refetched feed item of the same version', async () => {
+  await emitServerEvent('order:new', buildFeedItem({ version: 2, canAccept: false }));
+
+  expect(getFeed()?.[0]?.canAccept).toBe(true);
+});
+
 test('an order that another driver took leaves the feed', async () => {
   await emitServerEvent('order:status', { orderId: 'order-1', status: 'accepted', version: 3 });
 

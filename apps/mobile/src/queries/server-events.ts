@@ -42,7 +42,7 @@ function handleNewOrder(item: FeedItem) {
   updateFeed((feed) =>
     feed.some(({ id }) => id === item.id)
       ? feed.map((cached) =>
-          cached.id === item.id && cached.version <= item.version ? item : cached,
+          cached.id === item.id && cached.version < item.version ? item : cached,
         )
       : [...feed, item],
   );
