@@ -50,6 +50,8 @@ scene('sign-in and list states', async ({ backend, page, capture, language }) =>
   await page.goto('/console/orders/detail/');
   await expect(page.getByText(common.errorCodes.not_found)).toBeVisible();
   await capture(page, 'not-found');
+  await openPage(page, 'unknown/');
+  await capture(page, 'unknown-address');
 
   await openPage(page, 'drivers/');
   await page.context().setOffline(true);

@@ -78,6 +78,20 @@ test('a record that does not exist offers no retry', async ({ backend, page }) =
   await expect(page.getByRole('button', { name: 'Try again' })).toBeHidden();
 });
 
+test('an unknown address gives a 404 page that links to the overview', async ({
+  backend,
+  page,
+}) => {
+  await openConsole(page, backend);
+
+  const response = await page.goto('/console/unknown/');
+
+  expect(response?.status()).toBe(404);
+  expect(response?.headers()['content-security-policy']).toContain("default-src 'self'");
+  await page.getByRole('link', { name: 'Go to the overview' }).click();
+  await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
+});
+
 test('a driver applies, the operator approves, and the app moves on without a restart', async ({
   backend,
   openApp,

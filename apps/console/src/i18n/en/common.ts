@@ -61,6 +61,14 @@ export const signIn = {
   passwordRequired: 'Enter your password',
 };
 
+export const notFound = {
+  title: 'Page not found',
+  subtitle: 'Error 404',
+  message: 'There is nothing at this address',
+  hint: 'Check that the link was copied whole, or start from the overview.',
+  openOverview: 'Go to the overview',
+};
+
 export const audit = {
   title: 'Operator actions',
   empty: 'No actions yet.',

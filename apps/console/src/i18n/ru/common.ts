@@ -62,6 +62,14 @@ export const signIn: typeof en.signIn = {
   passwordRequired: 'Введите пароль',
 };
 
+export const notFound: typeof en.notFound = {
+  title: 'Страница не найдена',
+  subtitle: 'Ошибка 404',
+  message: 'По этому адресу ничего нет',
+  hint: 'Проверьте, что ссылка скопирована целиком, или начните с обзора.',
+  openOverview: 'Перейти к обзору',
+};
+
 export const audit: typeof en.audit = {
   title: 'Действия операторов',
   empty: 'Действий пока не было.',

@@ -1,0 +1,3 @@
+'use client';
+
+export { NotFoundScreen as default } from '../screens/not-found-screen';
