@@ -2192,8 +2192,9 @@ components:
           type: array
           items: { $ref: '#/components/schemas/PaymentCard' }
     CardSessionStatus:
+      description: The provider refused a `rejected` card. With `limit_reached` it accepted the card, but the user already has five.
       type: string
-      enum: [pending, linked, rejected]
+      enum: [pending, linked, rejected, limit_reached]
     CardSession:
       type: object
       required: [id, formUrl, status]

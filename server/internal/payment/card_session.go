@@ -158,7 +158,7 @@ func (s *Service) addCard(tx *gorm.DB, session cardSession, card Card) error {
 
 // rejectLinkedCard removes card at the provider and closes session, so that a repeated result cannot store the removed token.
 func (s *Service) rejectLinkedCard(tx *gorm.DB, session cardSession, card Card) error {
-	closed := cardSession{Status: api.CardSessionStatusRejected, ProviderRef: closedRefPrefix + session.ProviderRef}
+	closed := cardSession{Status: api.CardSessionStatusLimitReached, ProviderRef: closedRefPrefix + session.ProviderRef}
 	if err := tx.Model(&session).Updates(closed).Error; err != nil {
 		return err
 	}

@@ -184,7 +184,7 @@ func TestSixthCardFromAnOpenFormIsRejected(t *testing.T) {
 
 	passenger.SubmitCardForm(session, fakebank.SecondApproveToken)
 
-	assert.Equal(t, api.CardSessionStatusRejected, passenger.GetCardSessionStatus(session))
+	assert.Equal(t, api.CardSessionStatusLimitReached, passenger.GetCardSessionStatus(session))
 	assert.Len(t, passenger.ListCards(), 5)
 }
 

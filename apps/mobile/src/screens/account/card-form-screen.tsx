@@ -50,6 +50,17 @@ export function CardFormScreen() {
         />
       );
     }
+    if (status === 'limit_reached') {
+      return (
+        <EmptyState
+          icon="card-outline"
+          tone="error"
+          title={t('account.cards.rejectedTitle')}
+          message={t('errors.codes.card_limit_reached')}
+          action={{ label: t('common.close'), onPress: navigation.goBack }}
+        />
+      );
+    }
     return session ? <HostedForm key={session.id} url={session.formUrl} /> : <FormSkeleton />;
   }
 

@@ -99,6 +99,14 @@ describe('card form', () => {
     expect(getRequests('post', '/card-sessions')).toHaveLength(2);
   });
 
+  test('a card beyond the limit is explained by the limit', async () => {
+    server.onGet('/card-sessions/session-1').reply(200, { ...session, status: 'limit_reached' });
+
+    await renderScreen(<CardFormScreen />);
+
+    expect(await screen.findByText(/maximum number of cards/)).toBeOnTheScreen();
+  });
+
   test('a form that fails to load says so', async () => {
     await renderScreen(<CardFormScreen />);
 
