@@ -19,6 +19,7 @@ import (
 	"porukam/server/internal/geodata"
 	"porukam/server/internal/httpapi"
 	"porukam/server/internal/kannel"
+	"porukam/server/internal/memory"
 	"porukam/server/internal/push"
 	"porukam/server/internal/smtp"
 	"porukam/server/internal/tbank"
@@ -48,6 +49,7 @@ func serve(ctx context.Context, _ *cli.Command) error {
 	if err != nil {
 		return err
 	}
+	server.Jobs = append(server.Jobs, memory.ListJobs()...)
 
 	listener, err := net.Listen("tcp", config.HTTPAddress)
 	if err != nil {

@@ -26,11 +26,6 @@ const (
 	maxPayloadSize    = 2048
 	maxSocketsPerUser = 5
 	handshakeTimeout  = 10 * time.Second
-	// The library arms the timeout after it sends a ping, so a fast pong can leave the timer running.
-	// With an interval below the timeout, the next ping resets that timer before it fires.
-	// Their sum, after which a client gives up on a silent connection, is Socket.IO's default.
-	pingInterval = 21 * time.Second
-	pingTimeout  = 24 * time.Second
 )
 
 // Hub holds the sockets of this process. Each socket is in the room of its user, and its data is the id of its session.
@@ -47,12 +42,16 @@ func NewHub(authService *auth.Service, orders *order.Service, allowedOrigins *re
 	options.SetTransports(types.NewSet[engine.TransportCtor](&transportBuilder{}))
 	options.SetMaxHttpBufferSize(maxPayloadSize)
 	options.SetConnectTimeout(handshakeTimeout)
-	options.SetPingInterval(pingInterval)
-	options.SetPingTimeout(pingTimeout)
+	options.SetPingInterval(heartbeatInterval)
+	options.SetPingTimeout(heartbeatInterval)
 
 	hub := &Hub{auth: authService, orders: orders, server: socket.NewServer(nil, options), upgrader: newUpgrader(allowedOrigins)}
 	hub.server.Use(hub.authenticateSocket)
-	hub.server.ServeHandler(nil) // Creates the engine.
+	hub.server.ServeHandler(nil)                                 // Creates the engine.
+	_ = hub.server.Engine().On("connection", func(args ...any) { // Never fails.
+		// This callback would start the library's heartbeat.
+		args[0].(engine.Socket).Request().TakeTransportReady()
+	})
 	return hub
 }
 

@@ -234,6 +234,21 @@ func TestPingFloodDisconnects(t *testing.T) {
 }
 
 // Not parallel: it counts the goroutines of the whole process.
+func TestIdleSocketHoldsOneGoroutine(t *testing.T) {
+	const socketCount, goroutinesPerClient, tolerance = 50, 1, 25
+	server := testserver.Start(t)
+	baselineCount := runtime.NumGoroutine()
+
+	for range socketCount {
+		server.CreatePassenger().OpenSocket()
+	}
+
+	testserver.WaitUntil(t, "only the readers remain", func() bool {
+		return runtime.NumGoroutine() <= baselineCount+socketCount*(1+goroutinesPerClient)+tolerance
+	})
+}
+
+// Not parallel: it counts the goroutines of the whole process.
 func TestThousandConnectionsLeaveNoGoroutineOrMemory(t *testing.T) {
 	server := testserver.Start(t)
 	passenger := server.CreatePassenger()

@@ -26,11 +26,12 @@ var eventFramePrefix = []byte("42")
 var frameBuffers = sync.Pool{New: func() any { return new(bytes.Buffer) }}
 
 // transport replaces the library's WebSocket transport so that events, which are nearly all of the traffic, skip
-// the library's parser and packet queues in both directions. The library keeps handshakes, heartbeats and rooms.
+// the library's parser and packet queues in both directions. The library keeps handshakes, sockets and rooms.
 type transport struct {
 	transports.Transport
 	connection *websocket.Conn
 	writer     frameWriter
+	heartbeat  heartbeat
 	limiter    *rate.Limiter
 	// handleEvent, once set, takes the client's events in place of the library: each is a JSON array of a name and arguments.
 	handleEvent func(event []byte)
@@ -42,7 +43,7 @@ type transportBuilder struct {
 	transports.WebSocketBuilder
 }
 
-// New implements transports.TransportCtor. The caller starts readNextFrame once the library has registered its listeners.
+// New implements transports.TransportCtor. The caller calls start once the library has registered its listeners.
 func (*transportBuilder) New(ctx *types.HttpContext) transports.Transport {
 	connection := ctx.Websocket.Conn
 	t := &transport{
@@ -82,6 +83,11 @@ func (t *transport) Once(name types.EventName, listeners ...types.EventListener)
 	return t.On(name, listeners...)
 }
 
+func (t *transport) start() {
+	t.heartbeat.start(func() { t.writer.queueFrame(pingFrame) }, func() { t.connection.Close() })
+	go t.readNextFrame()
+}
+
 // readNextFrame handles one frame and then starts over. It stops on a closed connection, a binary frame, an oversized one or too many.
 //
 // Each frame is awaited by a new goroutine: during a garbage collection, a goroutine's first allocation takes 64 KB of the
@@ -93,6 +99,7 @@ func (t *transport) readNextFrame() {
 			go t.readNextFrame()
 			return
 		}
+		t.heartbeat.stop()
 		t.connection.Close()
 		t.onClose()
 	})
@@ -104,6 +111,10 @@ func (t *transport) handleFrame(frame io.Reader) error {
 	text.Reset()
 	if _, err := text.ReadFrom(frame); err != nil {
 		return err
+	}
+	if bytes.Equal(text.Bytes(), pongFrame) {
+		t.heartbeat.recordPong()
+		return nil
 	}
 	if event, isEvent := bytes.CutPrefix(text.Bytes(), eventFramePrefix); isEvent && t.handleEvent != nil {
 		t.handleEvent(event)

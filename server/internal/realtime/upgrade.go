@@ -56,5 +56,5 @@ func (h *Hub) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 	// Only the handshake uses these.
 	ctx.Websocket.Clear()
 	ctx.Query().Replace(nil)
-	go accepted.(*transport).readNextFrame()
+	accepted.(*transport).start()
 }
