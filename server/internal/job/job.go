@@ -14,7 +14,7 @@ import (
 
 const runTimeout = 2 * time.Minute
 
-// Job is periodic work. Every server process runs it, so Run must claim the rows that it works on.
+// Job is periodic work. Every server process runs it, so Run must claim any rows that it works on.
 type Job struct {
 	Name string
 	// Interval is a whole number of seconds.

@@ -19,6 +19,7 @@ type heartbeat struct {
 	mutex          sync.Mutex
 	timer          *time.Timer
 	isAwaitingPong bool
+	isStopped      bool
 }
 
 // start calls sendPing at every interval, or onTimeout if the previous ping has no answer. Neither may block.
@@ -28,13 +29,15 @@ func (h *heartbeat) start(sendPing, onTimeout func()) {
 	h.timer = time.AfterFunc(heartbeatInterval, func() {
 		h.mutex.Lock()
 		defer h.mutex.Unlock()
-		if h.isAwaitingPong {
+		switch {
+		case h.isStopped:
+		case h.isAwaitingPong:
 			onTimeout()
-			return
+		default:
+			h.isAwaitingPong = true
+			sendPing()
+			h.timer.Reset(heartbeatInterval)
 		}
-		h.isAwaitingPong = true
-		sendPing()
-		h.timer.Reset(heartbeatInterval)
 	})
 }
 
@@ -47,5 +50,6 @@ func (h *heartbeat) recordPong() {
 func (h *heartbeat) stop() {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
+	h.isStopped = true
 	h.timer.Stop()
 }

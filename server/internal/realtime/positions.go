@@ -14,16 +14,11 @@ const pingEventName = "driver:ping"
 func (h *Hub) receivePositions(client *socket.Socket, userID uuid.UUID) {
 	getTransport(client).handleEvent = func(event []byte) {
 		position, isValid := parsePing(event)
-		_, isRegistered := h.server.Sockets().Sockets().Load(client.Id())
-		switch {
-		case !isRegistered:
-			// The client sent DISCONNECT but kept its connection, which a sign-out would no longer find.
-			client.Conn().Close(false)
-		case !isValid:
+		if !isValid {
 			client.Disconnect(true)
-		default:
-			h.orders.RecordPosition(userID, position)
+			return
 		}
+		h.orders.RecordPosition(userID, position)
 	}
 }
 

@@ -20,8 +20,11 @@ const (
 	maxFrameBurst      = 30
 )
 
-// eventFramePrefix is an Engine.IO MESSAGE that holds a Socket.IO EVENT.
-var eventFramePrefix = []byte("42")
+// The starts of an Engine.IO MESSAGE that holds a Socket.IO DISCONNECT or EVENT.
+var (
+	disconnectFramePrefix = []byte("41")
+	eventFramePrefix      = []byte("42")
+)
 
 var frameBuffers = sync.Pool{New: func() any { return new(bytes.Buffer) }}
 
@@ -111,6 +114,10 @@ func (t *transport) handleFrame(frame io.Reader) error {
 	text.Reset()
 	if _, err := text.ReadFrom(frame); err != nil {
 		return err
+	}
+	// The library would keep the connection without its socket, where neither a sign-out nor the limit per user finds it.
+	if bytes.HasPrefix(text.Bytes(), disconnectFramePrefix) {
+		return io.EOF
 	}
 	if bytes.Equal(text.Bytes(), pongFrame) {
 		t.heartbeat.recordPong()
