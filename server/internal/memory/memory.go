@@ -15,7 +15,7 @@ import (
 )
 
 const (
-	// headroomFactor keeps 10,000 drivers within 600 MB besides the datasets.
+	// headroomFactor is sized for 10,000 drivers in 600 MB besides the datasets.
 	headroomFactor   = 2
 	minHeadroomBytes = 32 << 20
 	// minGCPercent bounds how often large datasets are scanned.
