@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/json"
 	"fmt"
+	"io"
 	"iter"
 	"strings"
 )
@@ -17,7 +18,7 @@ type Received struct {
 }
 
 // encodeBatch writes one line per event, "NAME USER_ID,USER_ID PAYLOAD", so that a listener forwards payloads without parsing them.
-func encodeBatch(batch *bytes.Buffer, events []Event) error {
+func encodeBatch(batch io.Writer, events []Event) error {
 	encoder := json.NewEncoder(batch)
 	for _, event := range events {
 		fmt.Fprintf(batch, "%s %s ", event.Name, strings.Join(event.UserIDs.Strings(), ","))

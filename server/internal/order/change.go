@@ -71,7 +71,7 @@ func LockOrder(tx *gorm.DB, orderID uuid.UUID) (*model.Order, error) {
 }
 
 // SaveOrder stores a locked order as its next version, extends its timeline and sends it to both parties.
-// The writes travel with the commit, so a later query in tx still reads the previous version.
+// It does not store the radius or the recipients. The writes travel with the commit, so a later query in tx still reads the previous version.
 func (s *Service) SaveOrder(tx *gorm.DB, order *model.Order, entries ...model.TimelineEntry) error {
 	return s.applyChange(tx, func(c *change) error {
 		for _, entry := range entries {

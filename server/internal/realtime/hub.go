@@ -47,12 +47,15 @@ func NewHub(authService *auth.Service, orders *order.Service, allowedOrigins *re
 
 	hub := &Hub{auth: authService, orders: orders, server: socket.NewServer(nil, options), upgrader: newUpgrader(allowedOrigins)}
 	hub.server.Use(hub.authenticateSocket)
-	hub.server.ServeHandler(nil)                                 // Creates the engine.
-	_ = hub.server.Engine().On("connection", func(args ...any) { // Never fails.
-		// This callback would start the library's heartbeat.
-		args[0].(engine.Socket).Request().TakeTransportReady()
-	})
+	// ServeHandler creates the engine, and On never fails.
+	hub.server.ServeHandler(nil)
+	_ = hub.server.Engine().On("connection", disableLibraryHeartbeat)
 	return hub
+}
+
+// disableLibraryHeartbeat discards the callback that would start it for a new connection.
+func disableLibraryHeartbeat(args ...any) {
+	args[0].(engine.Socket).Request().TakeTransportReady()
 }
 
 // authenticateSocket rejects a handshake with an error code as the message. Clients retry all but unauthorized.

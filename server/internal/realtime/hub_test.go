@@ -172,15 +172,21 @@ func TestMalformedEventDisconnects(t *testing.T) {
 	}
 }
 
+// openStalledSocket connects a socket that stops reading at its first event.
+func openStalledSocket(t *testing.T, client *testserver.Client) {
+	t.Helper()
+	socket, err := client.API.OpenSocket(t.Context(), apiclient.SocketHandlers{
+		OnEvent: func(event.Name, string) { <-t.Context().Done() }, OnDisconnect: func() {},
+	})
+	require.NoError(t, err)
+	t.Cleanup(socket.Close)
+}
+
 func TestClientThatStopsReadingDelaysNoOther(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	stalled, other := server.CreatePassenger(), server.CreatePassenger()
-	stalledSocket, err := stalled.API.OpenSocket(t.Context(), apiclient.SocketHandlers{
-		OnEvent: func(event.Name, string) { <-t.Context().Done() }, OnDisconnect: func() {},
-	})
-	require.NoError(t, err)
-	t.Cleanup(stalledSocket.Close)
+	openStalledSocket(t, stalled)
 	otherSocket := other.OpenSocket()
 	for range 16 { // More than the kernel buffers for one connection.
 		publishMessage(server, stalled, strings.Repeat("x", 1<<20))
@@ -195,11 +201,7 @@ func TestClientThatFallsTooFarBehindIsDisconnected(t *testing.T) {
 	t.Parallel()
 	server := testserver.Start(t)
 	stalled := server.CreatePassenger()
-	socket, err := stalled.API.OpenSocket(t.Context(), apiclient.SocketHandlers{
-		OnEvent: func(event.Name, string) { <-t.Context().Done() }, OnDisconnect: func() {},
-	})
-	require.NoError(t, err)
-	t.Cleanup(socket.Close)
+	openStalledSocket(t, stalled)
 	testserver.WaitUntil(t, "the server has the socket", func() bool { return server.CountSockets() == 1 })
 	message := event.New(event.PushMessage, api.PushMessage{Body: strings.Repeat("x", 4000)}, stalled.User.ID)
 
