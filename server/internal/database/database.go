@@ -56,6 +56,9 @@ func Open(ctx context.Context, url string, poolSize int) (*DB, error) {
 			SlowThreshold: slowQueryThreshold,
 		})},
 	})
+	if err == nil {
+		err = gormDB.Callback().Query().Replace("gorm:query", runQuery)
+	}
 	if err != nil {
 		pool.Close()
 		return nil, err

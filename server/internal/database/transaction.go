@@ -1,15 +1,14 @@
 package database
 
 import (
+	"cmp"
 	"context"
 	"database/sql"
 	"log/slog"
-	"slices"
 	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/gorm"
 )
 
@@ -26,15 +25,13 @@ const (
 
 type transactionKey struct{}
 
-// transaction sends BEGIN and COMMIT itself, because sql.Tx cannot send other statements along with COMMIT.
+// transaction sends BEGIN and COMMIT itself, because sql.Tx cannot send other statements along with them.
 type transaction struct {
-	connection            *sql.Conn
+	pipeline              pipeline
 	tx                    *gorm.DB
-	atCommitStatements    pgx.Batch
-	afterCommitStatements pgx.Batch
+	afterCommitStatements []*pgx.QueuedQuery
 	afterCommitCallbacks  []func(context.Context)
 	isCommitted           bool
-	isFinished            bool
 }
 
 func findTransaction(ctx context.Context) (*transaction, bool) {
@@ -73,36 +70,15 @@ func (db *DB) Transact(ctx context.Context, body func(tx *gorm.DB) error) error 
 	return nil
 }
 
-// repeatStatements runs batch on another connection. A failure is only logged, because the transaction has committed.
-func (db *DB) repeatStatements(ctx context.Context, batch pgx.Batch) {
+// repeatStatements runs statements on another connection. A failure is only logged, because the transaction has committed.
+func (db *DB) repeatStatements(ctx context.Context, statements []*pgx.QueuedQuery) {
 	ctx, cancel := context.WithTimeout(ctx, commitTimeout)
 	defer cancel()
-	for _, queued := range batch.QueuedQueries {
+	for _, queued := range statements {
 		if _, err := db.Pool.ExecContext(ctx, queued.SQL, queued.Arguments...); err != nil {
 			slog.ErrorContext(ctx, "a statement after COMMIT failed twice", "error", err)
 		}
 	}
-}
-
-// ExecAtCommit runs a statement with $N placeholders in the same round trip as the COMMIT of tx, just before it. Until then,
-// queries do not see its effect, and Transact returns its error. Outside a transaction it runs at once.
-func ExecAtCommit(tx *gorm.DB, statement string, args ...any) error {
-	current, exists := findTransaction(tx.Statement.Context)
-	if !exists {
-		return execNow(tx, statement, args)
-	}
-	_, err := current.queueStatement(&current.atCommitStatements, statement, args)
-	return err
-}
-
-// ScanAtCommit is ExecAtCommit for a query of one value, which an AfterCommit callback can then read. tx must come from Transact.
-func ScanAtCommit(tx *gorm.DB, destination any, query string, args ...any) error {
-	current, _ := findTransaction(tx.Statement.Context)
-	queued, err := current.queueStatement(&current.atCommitStatements, query, args)
-	if err == nil {
-		queued.QueryRow(func(row pgx.Row) error { return row.Scan(destination) })
-	}
-	return err
 }
 
 // ExecAfterCommit runs a statement with $N placeholders in the same round trip as the COMMIT of tx, once that has succeeded.
@@ -113,13 +89,8 @@ func ExecAfterCommit(tx *gorm.DB, statement string, args ...any) error {
 	if !exists {
 		return execNow(tx, statement, args)
 	}
-	_, err := current.queueStatement(&current.afterCommitStatements, statement, args)
-	return err
-}
-
-func execNow(db *gorm.DB, statement string, args []any) error {
-	_, err := db.Statement.ConnPool.ExecContext(db.Statement.Context, statement, args...)
-	return err
+	current.afterCommitStatements = append(current.afterCommitStatements, &pgx.QueuedQuery{SQL: statement, Arguments: args})
+	return current.pipeline.err
 }
 
 // AfterCommit runs callback once tx, which must come from Transact, has committed.
@@ -128,52 +99,49 @@ func AfterCommit(tx *gorm.DB, callback func(ctx context.Context)) {
 	current.afterCommitCallbacks = append(current.afterCommitCallbacks, callback)
 }
 
-func (t *transaction) run(ctx context.Context, pool *sql.DB, body func(tx *gorm.DB) error) (err error) {
-	if t.connection, err = pool.Conn(ctx); err != nil {
+func (t *transaction) run(ctx context.Context, pool *sql.DB, body func(tx *gorm.DB) error) error {
+	connection, err := pool.Conn(ctx)
+	if err != nil {
 		return err
 	}
+	t.pipeline = pipeline{Conn: connection, queue: []*pgx.QueuedQuery{{SQL: "BEGIN"}}}
 	defer t.release(ctx)
-	if _, err := t.connection.ExecContext(ctx, "BEGIN"); err != nil {
-		return err
-	}
-	t.tx.Statement.ConnPool = t.connection
+	t.tx.Statement.ConnPool = &t.pipeline
 	if err := body(t.tx); err != nil {
 		return err
 	}
-	return t.useDriver(func(connection *pgx.Conn) error { return t.commit(ctx, connection) })
+	return t.commit(ctx)
 }
 
-func (t *transaction) queueStatement(batch *pgx.Batch, statement string, args []any) (*pgx.QueuedQuery, error) {
-	if t.isFinished {
-		return nil, sql.ErrTxDone
-	}
-	return batch.Queue(statement, args...), nil
-}
-
-func (t *transaction) commit(ctx context.Context, connection *pgx.Conn) error {
+func (t *transaction) commit(ctx context.Context) error {
 	// In a failed transaction, COMMIT rolls back without an error, and the statements after it would run.
-	if connection.PgConn().TxStatus() == failedStatus {
-		return pgx.ErrTxCommitRollback
-	}
-	if err := ctx.Err(); err != nil {
+	if err := cmp.Or(t.pipeline.err, t.pipeline.useDriver(checkNotFailed), ctx.Err()); err != nil {
 		return err
 	}
 	// A caller who disconnects must not cancel the statements after COMMIT.
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), commitTimeout)
 	defer cancel()
 
-	t.atCommitStatements.Queue("COMMIT").Exec(func(pgconn.CommandTag) error {
+	commit := &pgx.QueuedQuery{SQL: "COMMIT"}
+	commit.Exec(func(pgconn.CommandTag) error {
 		t.isCommitted = true
 		return nil
 	})
-	return connection.SendBatch(ctx, &pgx.Batch{QueuedQueries: slices.Concat(t.atCommitStatements.QueuedQueries, t.afterCommitStatements.QueuedQueries)}).Close()
+	return t.pipeline.sendStatements(ctx, append([]*pgx.QueuedQuery{commit}, t.afterCommitStatements...)...)
+}
+
+func checkNotFailed(connection *pgx.Conn) error {
+	if connection.PgConn().TxStatus() == failedStatus {
+		return pgx.ErrTxCommitRollback
+	}
+	return nil
 }
 
 // release rolls back unless the transaction has ended. If that fails, the pool discards the connection.
 func (t *transaction) release(ctx context.Context) {
-	t.isFinished = true
-	defer t.connection.Close()
-	_ = t.useDriver(func(connection *pgx.Conn) error {
+	t.pipeline.err = sql.ErrTxDone
+	defer t.pipeline.Close()
+	_ = t.pipeline.useDriver(func(connection *pgx.Conn) error {
 		if connection.PgConn().TxStatus() == idleStatus {
 			return nil
 		}
@@ -182,8 +150,4 @@ func (t *transaction) release(ctx context.Context) {
 		_, err := connection.Exec(ctx, "ROLLBACK")
 		return err
 	})
-}
-
-func (t *transaction) useDriver(use func(*pgx.Conn) error) error {
-	return t.connection.Raw(func(driverConnection any) error { return use(driverConnection.(*stdlib.Conn).Conn()) })
 }

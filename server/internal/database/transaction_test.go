@@ -26,8 +26,8 @@ func TestCommitRunsQueuedStatementsInOrder(t *testing.T) {
 	db := testserver.Start(t).DB
 
 	err := db.Transact(t.Context(), func(tx *gorm.DB) error {
-		require.NoError(t, database.ExecAtCommit(tx, "UPDATE cities SET min_fare = $1", 200))
-		return database.ExecAtCommit(tx, raiseFares)
+		require.NoError(t, database.ExecDeferred(tx, "UPDATE cities SET min_fare = $1", 200))
+		return database.ExecDeferred(tx, raiseFares)
 	})
 
 	require.NoError(t, err)
@@ -40,7 +40,7 @@ func TestUnfinishedTransactionChangesNothing(t *testing.T) {
 	expectedFare := getFare(t, db)
 	endings := map[string]func(tx *gorm.DB, cancel context.CancelFunc) error{
 		"body fails":                func(*gorm.DB, context.CancelFunc) error { return assert.AnError },
-		"queued statement fails":    func(tx *gorm.DB, _ context.CancelFunc) error { return database.ExecAtCommit(tx, "SELECT 1 / 0") },
+		"queued statement fails":    func(tx *gorm.DB, _ context.CancelFunc) error { return database.ExecDeferred(tx, "SELECT 1 / 0") },
 		"body ignores a failed one": func(tx *gorm.DB, _ context.CancelFunc) error { tx.Exec("SELECT 1 / 0"); return nil },
 		"context is cancelled":      func(_ *gorm.DB, cancel context.CancelFunc) error { cancel(); return nil },
 	}
@@ -99,7 +99,7 @@ func TestStatementQueuedAfterTheCommitIsRefused(t *testing.T) {
 		return nil
 	}))
 
-	assert.ErrorIs(t, database.ExecAtCommit(committed, raiseFares), sql.ErrTxDone)
+	assert.ErrorIs(t, database.ExecDeferred(committed, raiseFares), sql.ErrTxDone)
 }
 
 func TestPanicReleasesTheLocksOfATransaction(t *testing.T) {

@@ -65,7 +65,7 @@ func PublishRevocations(tx *gorm.DB, sessionIDs []uuid.UUID) error {
 	for _, sessionID := range sessionIDs {
 		events = append(events, New(SessionRevoked, sessionID))
 	}
-	return notify(tx, database.ExecAtCommit, events)
+	return notify(tx, database.ExecDeferred, events)
 }
 
 func notify(tx *gorm.DB, exec func(tx *gorm.DB, statement string, args ...any) error, events []Event) error {

@@ -56,7 +56,7 @@ func (s *Service) Execute(ctx context.Context, request Request, handle func(cont
 		if response.Status >= http.StatusBadRequest {
 			return errRequestRefused
 		}
-		return database.ExecAtCommit(tx,
+		return database.ExecDeferred(tx,
 			"INSERT INTO stored_responses (auth_id, idempotency_key, request_hash, status, body, created_at) VALUES ($1, $2, $3, $4, $5, $6)",
 			request.AuthID, request.Key, request.Hash, response.Status, response.Body, s.Clock.Now())
 	})

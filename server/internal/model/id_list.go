@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype"
 )
 
 // IDList is a uuid[] column.
@@ -35,4 +36,23 @@ func (l *IDList) Scan(value any) error {
 		*l = append(*l, id)
 	}
 	return nil
+}
+
+// SetDimensions implements pgtype.ArraySetter, through which a query in a transaction reads the binary format.
+func (l *IDList) SetDimensions(dimensions []pgtype.ArrayDimension) error {
+	*l = nil
+	if len(dimensions) > 0 {
+		*l = make(IDList, dimensions[0].Length)
+	}
+	return nil
+}
+
+// ScanIndex implements pgtype.ArraySetter.
+func (l *IDList) ScanIndex(index int) any {
+	return (*[16]byte)(&(*l)[index])
+}
+
+// ScanIndexType implements pgtype.ArraySetter.
+func (*IDList) ScanIndexType() any {
+	return new([16]byte)
 }

@@ -37,7 +37,7 @@ func (s *Service) applyChange(tx *gorm.DB, body func(c *change) error) error {
 		return err
 	}
 	for _, entry := range c.timeline {
-		err := database.ExecAtCommit(tx,
+		err := database.ExecDeferred(tx,
 			"INSERT INTO timeline_entries (order_id, kind, actor, status, amount, driver_id, created_at) VALUES ($1, $2, $3, $4, $5, $6, $7)",
 			entry.OrderID, entry.Kind, entry.Actor, entry.Status, entry.Amount, entry.DriverID, entry.CreatedAt)
 		if err != nil {
@@ -84,7 +84,7 @@ func (s *Service) SaveOrder(tx *gorm.DB, order *model.Order, entries ...model.Ti
 
 func (c *change) saveOrder(order *model.Order) (orderViews, error) {
 	order.Version++
-	err := database.ExecAtCommit(c.tx, `
+	err := database.ExecDeferred(c.tx, `
 		UPDATE orders SET version = $2, status = $3, offered_price = $4,
 			driver_id = $5, eta_min = $6, final_price = $7, discount = $8, bonus_spent = $9, amount_due = $10,
 			payment_method = $11, payment_status = $12, is_switched_to_cash = $13, non_payment_reported_at = $14,
@@ -103,7 +103,7 @@ func (c *change) saveOrder(order *model.Order) (orderViews, error) {
 // saveRecipients stores the columns that only dispatch changes, as the order's next version.
 func (c *change) saveRecipients(order *model.Order) error {
 	order.Version++
-	return database.ExecAtCommit(c.tx, "UPDATE orders SET version = $2, radius_m = $3, recipient_ids = $4, former_recipient_ids = $5 WHERE id = $1",
+	return database.ExecDeferred(c.tx, "UPDATE orders SET version = $2, radius_m = $3, recipient_ids = $4, former_recipient_ids = $5 WHERE id = $1",
 		order.ID, order.Version, order.RadiusM, database.NewArray(order.RecipientIDs), database.NewArray(order.FormerRecipientIDs))
 }
 

@@ -9,6 +9,7 @@ import (
 	"porukam/server/api"
 	"porukam/server/internal/apperror"
 	"porukam/server/internal/auth"
+	"porukam/server/internal/database"
 	"porukam/server/internal/model"
 	"porukam/server/internal/usertext"
 )
@@ -24,24 +25,35 @@ func (s *Service) CreateOrder(ctx context.Context, passengerID uuid.UUID, reques
 		if err != nil {
 			return err
 		}
+		// Reading the number along with the drivers lets the INSERT travel with the commit.
+		if err := database.Defer(c.tx).Raw("SELECT nextval('orders_number_seq')").Take(&order.Number).Error; err != nil {
+			return err
+		}
 		drivers, err := c.findEligibleDriversAround(c.tx, toPoint(order.Pickup), order.RadiusM)
 		if err != nil {
 			return err
 		}
 		recipients := selectNewRecipients(order, drivers)
 		order.RecipientIDs = listDriverIDs(recipients)
-		if err := c.tx.Create(&order).Error; err != nil {
+		if err := c.insertOrder(&order); err != nil {
 			return err
 		}
 
 		c.addTimelineEntry(order.ID, model.TimelineEntry{Kind: api.TimelineKindCreated, Actor: api.ActorPassenger, Amount: &order.OfferedPrice})
-		if err := c.sendFeedItems(order, recipients); err != nil {
-			return err
-		}
+		c.sendFeedItems(order, recipients, nil)
 		views, err = c.announceOrder(order)
 		return err
 	})
 	return views.passenger, err
+}
+
+// insertOrder defers the INSERT of an order that has its number. Create would wait for it, to read that column back.
+func (c *change) insertOrder(order *model.Order) error {
+	insert := c.tx.Session(&gorm.Session{DryRun: true}).Create(order)
+	if insert.Error != nil {
+		return insert.Error
+	}
+	return database.ExecDeferred(c.tx, insert.Statement.SQL.String(), insert.Statement.Vars...)
 }
 
 // prepareOrder locks the passenger, checks the request and returns the order without recipients.

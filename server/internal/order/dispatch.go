@@ -152,6 +152,12 @@ func (c *change) applyDispatchUpdate(order *model.Order, update dispatchUpdate) 
 	// The passenger sees the radius and the number of recipients, not who they are.
 	isVisibleToPassenger := update.radiusM != order.RadiusM || len(update.added) != len(update.removedIDs)
 	addedIDs := listDriverIDs(update.added)
+	// Only a driver who had the order before can have made an offer on it.
+	returningIDs := slices.DeleteFunc(slices.Clone(addedIDs), func(id uuid.UUID) bool { return !wasSentTo(*order, id) })
+	offers, err := listOwnOffers(c.tx, []model.Order{*order}, returningIDs...)
+	if err != nil {
+		return err
+	}
 	order.RadiusM = update.radiusM
 	order.RecipientIDs = append(removeIDs(order.RecipientIDs, update.removedIDs), addedIDs...)
 	order.FormerRecipientIDs = append(removeIDs(order.FormerRecipientIDs, addedIDs), update.removedIDs...)
@@ -164,7 +170,8 @@ func (c *change) applyDispatchUpdate(order *model.Order, update dispatchUpdate) 
 		}
 	}
 	c.addStatusEvent(*order, nil, update.removedIDs...)
-	return c.sendFeedItems(*order, update.added)
+	c.sendFeedItems(*order, update.added, offers)
+	return nil
 }
 
 func removeIDs(ids, removedIDs model.IDList) model.IDList {

@@ -66,8 +66,9 @@ func (c *change) lockEligibleDrivers(driverIDs ...uuid.UUID) (model.IDList, erro
 	return listDriverIDs(drivers), err
 }
 
+// lockPresences takes the locks just before the next statement of tx.
 func lockPresences(tx *gorm.DB, driverIDs ...uuid.UUID) error {
-	return tx.Exec("SELECT FROM driver_presences WHERE driver_id IN ? ORDER BY driver_id FOR NO KEY UPDATE", driverIDs).Error
+	return database.Defer(tx).Exec("SELECT FROM driver_presences WHERE driver_id IN ? ORDER BY driver_id FOR NO KEY UPDATE", driverIDs).Error
 }
 
 // describeIneligibility returns the error that tells a driver why they are not eligible.

@@ -82,7 +82,7 @@ func (c *change) insertOffer(order *model.Order, driverID uuid.UUID, request api
 	if offer.Price == order.OfferedPrice {
 		offer.Kind = api.OfferKindAccept
 	}
-	if err := c.tx.Create(&offer).Error; err != nil {
+	if err := database.Defer(c.tx).Create(&offer).Error; err != nil {
 		return offer, err
 	}
 	c.addOfferEntry(offer, api.TimelineKindOfferMade, api.ActorDriver)
@@ -90,7 +90,7 @@ func (c *change) insertOffer(order *model.Order, driverID uuid.UUID, request api
 		return offer, nil
 	}
 	order.FirstOfferAt = &offer.CreatedAt
-	return offer, database.ExecAtCommit(c.tx, "UPDATE orders SET first_offer_at = $2 WHERE id = $1", order.ID, offer.CreatedAt)
+	return offer, database.ExecDeferred(c.tx, "UPDATE orders SET first_offer_at = $2 WHERE id = $1", order.ID, offer.CreatedAt)
 }
 
 func (c *change) announceOffer(order model.Order, offer model.Offer) (api.Offer, error) {

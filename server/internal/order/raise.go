@@ -82,5 +82,10 @@ func (c *change) resendOrder(order *model.Order) (orderViews, error) {
 	if err != nil {
 		return views, err
 	}
-	return views, c.sendFeedItems(*order, recipients)
+	offers, err := listOwnOffers(c.tx, []model.Order{*order}, listDriverIDs(recipients)...)
+	if err != nil {
+		return views, err
+	}
+	c.sendFeedItems(*order, recipients, offers)
+	return views, nil
 }

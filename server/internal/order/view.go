@@ -100,7 +100,7 @@ func findByKey[Row any](tx *gorm.DB, query string, keys []uuid.UUID, getKey func
 	if len(keys) == 0 {
 		return nil, nil
 	}
-	var rows []Row
+	rows := make([]Row, 0, len(keys)) // GORM would allocate 20.
 	err := tx.Raw(query, keys).Find(&rows).Error
 	rowsByKey := make(map[uuid.UUID]Row, len(rows))
 	for _, row := range rows {

@@ -27,13 +27,13 @@ type Notifier struct {
 // Notify sends the text of data.Kind, formatted with args, after tx commits.
 // A failure is only logged, because the app shows the same change when it is opened.
 func (n *Notifier) Notify(tx *gorm.DB, userID uuid.UUID, data api.PushData, args ...any) {
-	var language api.Language
-	if err := database.ScanAtCommit(tx, &language, "SELECT language FROM users WHERE id = $1", userID); err != nil {
+	var language string
+	if err := database.Defer(tx).Raw("SELECT language FROM users WHERE id = ?", userID).Take(&language).Error; err != nil {
 		slog.ErrorContext(tx.Statement.Context, "push notification failed", "kind", data.Kind, "error", err)
 		return
 	}
 	database.AfterCommit(tx, func(ctx context.Context) {
-		text := textsByLanguage[language][data.Kind]
+		text := textsByLanguage[api.Language(language)][data.Kind]
 		if err := n.Sender.Send(ctx, userID, text.title, fmt.Sprintf(text.bodyFormat, args...), data); err != nil {
 			slog.ErrorContext(ctx, "push notification failed", "kind", data.Kind, "error", err)
 		}

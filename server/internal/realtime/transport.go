@@ -2,6 +2,7 @@ package realtime
 
 import (
 	"bytes"
+	"errors"
 	"io"
 	"sync"
 
@@ -20,11 +21,10 @@ const (
 	maxFrameBurst      = 30
 )
 
-// The starts of an Engine.IO MESSAGE that holds a Socket.IO DISCONNECT or EVENT.
-var (
-	disconnectFramePrefix = []byte("41")
-	eventFramePrefix      = []byte("42")
-)
+// eventFramePrefix starts an Engine.IO MESSAGE that holds a Socket.IO EVENT.
+var eventFramePrefix = []byte("42")
+
+var errUnexpectedFrame = errors.New("an authenticated client may send only events and pongs")
 
 var frameBuffers = sync.Pool{New: func() any { return new(bytes.Buffer) }}
 
@@ -36,7 +36,7 @@ type transport struct {
 	writer     frameWriter
 	heartbeat  heartbeat
 	limiter    *rate.Limiter
-	// handleEvent, once set, takes the client's events in place of the library: each is a JSON array of a name and arguments.
+	// handleEvent is set by a successful handshake, after which the library receives no frame. An event is a JSON array of a name and arguments.
 	handleEvent func(event []byte)
 	// The library's listeners. Its own emitter would hold 2 KB for each socket, which every garbage collection scans.
 	onPacket, onDrain, onClose types.EventListener
@@ -91,7 +91,7 @@ func (t *transport) start() {
 	go t.readNextFrame()
 }
 
-// readNextFrame handles one frame and then starts over. It stops on a closed connection, a binary frame, an oversized one or too many.
+// readNextFrame handles one frame and then starts over. It stops on a closed connection, an unexpected frame, an oversized one or too many.
 //
 // Each frame is awaited by a new goroutine: during a garbage collection, a goroutine's first allocation takes 64 KB of the
 // collector's credit, which only its exit returns. A pooled goroutine handles the frame, so that waiting stacks stay small.
@@ -115,19 +115,23 @@ func (t *transport) handleFrame(frame io.Reader) error {
 	if _, err := text.ReadFrom(frame); err != nil {
 		return err
 	}
-	// The library would keep the connection without its socket, where neither a sign-out nor the limit per user finds it.
-	if bytes.HasPrefix(text.Bytes(), disconnectFramePrefix) {
-		return io.EOF
-	}
 	if bytes.Equal(text.Bytes(), pongFrame) {
 		t.heartbeat.recordPong()
 		return nil
 	}
-	if event, isEvent := bytes.CutPrefix(text.Bytes(), eventFramePrefix); isEvent && t.handleEvent != nil {
-		t.handleEvent(event)
-		return nil
+	if t.handleEvent == nil {
+		return t.handleHandshakeFrame(text.String())
 	}
-	received, err := t.Parser().DecodePacket(types.NewStringBufferString(text.String()))
+	event, isEvent := bytes.CutPrefix(text.Bytes(), eventFramePrefix)
+	if !isEvent {
+		return errUnexpectedFrame
+	}
+	t.handleEvent(event)
+	return nil
+}
+
+func (t *transport) handleHandshakeFrame(text string) error {
+	received, err := t.Parser().DecodePacket(types.NewStringBufferString(text))
 	if err == nil {
 		t.onPacket(received)
 	}
