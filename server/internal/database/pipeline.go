@@ -4,6 +4,8 @@ import (
 	"context"
 	"database/sql"
 	"database/sql/driver"
+	"errors"
+	"slices"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
@@ -11,9 +13,9 @@ import (
 	"gorm.io/gorm"
 )
 
-// Defer returns a session whose Find, Exec and Create wait for the next statement of tx, or for its COMMIT, and share that
-// round trip. The order of statements is kept. Until then a destination is not filled, and a failure is reported by that next
-// statement. RowsAffected stays 0. Outside a transaction, statements run at once.
+// Defer returns a session whose Find, Take, Exec and Create are queued and run, in order, in the round trip of the next statement
+// of tx or of its commit. That statement reports their failure. Until then, destinations are not filled and arguments must not change.
+// RowsAffected stays 0. A Create that reads a column back runs at once, and so does everything outside a transaction.
 func Defer(tx *gorm.DB) *gorm.DB {
 	pipe, isInTransaction := tx.Statement.ConnPool.(*pipeline)
 	if !isInTransaction {
@@ -39,8 +41,8 @@ func execNow(db *gorm.DB, statement string, args []any) error {
 
 // pipeline is the gorm.ConnPool of a transaction: a connection that sends its queued statements along with the next one.
 type pipeline struct {
-	*sql.Conn
-	queue []*pgx.QueuedQuery
+	connection *sql.Conn
+	queue      []*pgx.QueuedQuery
 	// err refuses all further statements. After a failed round trip, queued ones may never have run, BEGIN included.
 	err error
 }
@@ -62,8 +64,16 @@ func (p *pipeline) sendStatements(ctx context.Context, statements ...*pgx.Queued
 	return p.err
 }
 
+// sendQueuedQueries sends the queue if the result of a statement in it is read.
+func (p *pipeline) sendQueuedQueries(ctx context.Context) error {
+	if slices.ContainsFunc(p.queue, func(statement *pgx.QueuedQuery) bool { return statement.Fn != nil }) {
+		return p.sendStatements(ctx)
+	}
+	return p.err
+}
+
 func (p *pipeline) useDriver(use func(*pgx.Conn) error) error {
-	return p.Raw(func(driverConnection any) error { return use(driverConnection.(*stdlib.Conn).Conn()) })
+	return p.connection.Raw(func(driverConnection any) error { return use(driverConnection.(*stdlib.Conn).Conn()) })
 }
 
 // ExecContext implements gorm.ConnPool.
@@ -83,15 +93,23 @@ func (p *pipeline) QueryContext(ctx context.Context, query string, args ...any) 
 	if err := p.sendStatements(ctx); err != nil {
 		return nil, err
 	}
-	return p.Conn.QueryContext(ctx, query, args...)
+	return p.connection.QueryContext(ctx, query, args...)
 }
 
 // QueryRowContext implements gorm.ConnPool for Row.
 func (p *pipeline) QueryRowContext(ctx context.Context, query string, args ...any) *sql.Row {
 	if p.sendStatements(ctx) != nil {
-		p.Close() // Only database/sql can put an error into a Row, which it does for a closed connection.
+		// Only database/sql can put an error into a Row, which it does for a cancelled context.
+		var cancel context.CancelFunc
+		ctx, cancel = context.WithCancel(ctx)
+		cancel()
 	}
-	return p.Conn.QueryRowContext(ctx, query, args...)
+	return p.connection.QueryRowContext(ctx, query, args...)
+}
+
+// PrepareContext implements gorm.ConnPool. Its statement would bypass the queue, and pgx prepares every statement anyway.
+func (*pipeline) PrepareContext(context.Context, string) (*sql.Stmt, error) {
+	return nil, errors.New("PrepareStmt is not supported in a transaction")
 }
 
 // deferringPipeline is the gorm.ConnPool of a session from Defer.

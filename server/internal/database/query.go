@@ -9,6 +9,9 @@ import (
 	"gorm.io/gorm/callbacks"
 )
 
+// errDeferredRowMissing is not gorm.ErrRecordNotFound, which the statement that reports it would take for its own.
+var errDeferredRowMissing = errors.New("a deferred Take found no row")
+
 // runQuery replaces GORM's query callback, so that Find and Take in a transaction go through its pipeline.
 // GORM still builds the SQL and maps the rows.
 func runQuery(db *gorm.DB) {
@@ -27,6 +30,9 @@ func runQuery(db *gorm.DB) {
 		if query := buildQuery(db); query != nil {
 			query.Query(func(rows pgx.Rows) error {
 				gorm.Scan(batchRows{rows}, db, 0)
+				if errors.Is(db.Error, gorm.ErrRecordNotFound) {
+					return errDeferredRowMissing
+				}
 				return db.Error
 			})
 			db.Error = pipe.queueStatement(query)
@@ -53,6 +59,9 @@ type batchRows struct {
 }
 
 func (r batchRows) Columns() ([]string, error) {
+	if err := r.Err(); err != nil { // The rows of a failed query have no description.
+		return nil, err
+	}
 	names := make([]string, len(r.FieldDescriptions()))
 	for index, field := range r.FieldDescriptions() {
 		names[index] = field.Name

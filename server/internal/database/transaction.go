@@ -104,7 +104,7 @@ func (t *transaction) run(ctx context.Context, pool *sql.DB, body func(tx *gorm.
 	if err != nil {
 		return err
 	}
-	t.pipeline = pipeline{Conn: connection, queue: []*pgx.QueuedQuery{{SQL: "BEGIN"}}}
+	t.pipeline = pipeline{connection: connection, queue: []*pgx.QueuedQuery{{SQL: "BEGIN"}}}
 	defer t.release(ctx)
 	t.tx.Statement.ConnPool = &t.pipeline
 	if err := body(t.tx); err != nil {
@@ -114,8 +114,12 @@ func (t *transaction) run(ctx context.Context, pool *sql.DB, body func(tx *gorm.
 }
 
 func (t *transaction) commit(ctx context.Context) error {
+	// Reading a result can fail in this process, when it would be too late to hold back a COMMIT in the same round trip.
+	if err := t.pipeline.sendQueuedQueries(ctx); err != nil {
+		return err
+	}
 	// In a failed transaction, COMMIT rolls back without an error, and the statements after it would run.
-	if err := cmp.Or(t.pipeline.err, t.pipeline.useDriver(checkNotFailed), ctx.Err()); err != nil {
+	if err := cmp.Or(t.pipeline.useDriver(checkNotFailed), ctx.Err()); err != nil {
 		return err
 	}
 	// A caller who disconnects must not cancel the statements after COMMIT.
@@ -140,7 +144,7 @@ func checkNotFailed(connection *pgx.Conn) error {
 // release rolls back unless the transaction has ended. If that fails, the pool discards the connection.
 func (t *transaction) release(ctx context.Context) {
 	t.pipeline.err = sql.ErrTxDone
-	defer t.pipeline.Close()
+	defer t.pipeline.connection.Close()
 	_ = t.pipeline.useDriver(func(connection *pgx.Conn) error {
 		if connection.PgConn().TxStatus() == idleStatus {
 			return nil

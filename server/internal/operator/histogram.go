@@ -9,6 +9,7 @@ import (
 )
 
 // histogram is an integer[][] column of pairs, flattened: value, count, value, count.
+// It reads only the text format, so it cannot be queried in a transaction.
 type histogram []int
 
 // GormDataType tells GORM that the slice is a column and not an association.

@@ -19,7 +19,7 @@ var (
 	skippingLock = clause.Locking{Strength: rowLock.Strength, Options: clause.LockingOptionsSkipLocked}
 )
 
-// change is a transaction that collects timeline entries and events, and writes them with the commit.
+// change is a transaction that collects timeline entries and events, and writes them at its end.
 type change struct {
 	*Service
 	tx       *gorm.DB
@@ -71,7 +71,7 @@ func LockOrder(tx *gorm.DB, orderID uuid.UUID) (*model.Order, error) {
 }
 
 // SaveOrder stores a locked order as its next version, extends its timeline and sends it to both parties.
-// It does not store the radius or the recipients. The writes travel with the commit, so a later query in tx still reads the previous version.
+// It does not store the radius or the recipients. The writes are deferred, so the next statement of tx reports their failure.
 func (s *Service) SaveOrder(tx *gorm.DB, order *model.Order, entries ...model.TimelineEntry) error {
 	return s.applyChange(tx, func(c *change) error {
 		for _, entry := range entries {

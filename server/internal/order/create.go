@@ -25,7 +25,7 @@ func (s *Service) CreateOrder(ctx context.Context, passengerID uuid.UUID, reques
 		if err != nil {
 			return err
 		}
-		// Reading the number along with the drivers lets the INSERT travel with the commit.
+		// The search for drivers fills in the number, so that the INSERT can travel with the commit.
 		if err := database.Defer(c.tx).Raw("SELECT nextval('orders_number_seq')").Take(&order.Number).Error; err != nil {
 			return err
 		}
@@ -40,7 +40,7 @@ func (s *Service) CreateOrder(ctx context.Context, passengerID uuid.UUID, reques
 		}
 
 		c.addTimelineEntry(order.ID, model.TimelineEntry{Kind: api.TimelineKindCreated, Actor: api.ActorPassenger, Amount: &order.OfferedPrice})
-		c.sendFeedItems(order, recipients, nil)
+		c.addFeedEvents(order, recipients, nil)
 		views, err = c.announceOrder(order)
 		return err
 	})

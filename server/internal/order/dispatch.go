@@ -170,7 +170,7 @@ func (c *change) applyDispatchUpdate(order *model.Order, update dispatchUpdate) 
 		}
 	}
 	c.addStatusEvent(*order, nil, update.removedIDs...)
-	c.sendFeedItems(*order, update.added, offers)
+	c.addFeedEvents(*order, update.added, offers)
 	return nil
 }
 

@@ -54,7 +54,7 @@ func (s *Service) queryFeed(db *gorm.DB, driverID uuid.UUID) *gorm.DB {
 	return db.Where("status = 'searching' AND expires_at > ? AND ? = ANY(recipient_ids)", s.getTime(), driverID)
 }
 
-func (c *change) sendFeedItems(order model.Order, recipients []eligibleDriver, offers map[ownOfferKey][]model.Offer) {
+func (c *change) addFeedEvents(order model.Order, recipients []eligibleDriver, offers map[ownOfferKey][]model.Offer) {
 	for _, driver := range recipients {
 		c.addEvent(event.OrderNew, c.buildFeedItem(order, driver, offers[ownOfferKey{order.ID, driver.DriverID}]), driver.DriverID)
 	}

@@ -28,16 +28,18 @@ func (s *Service) CreateOffer(ctx context.Context, driverID, orderID uuid.UUID, 
 		if err != nil {
 			return err
 		}
+		isAutoAccepted := order.AutoAccept && offer.Kind == api.OfferKindAccept
+		if !isAutoAccepted {
+			c.notify(order.PassengerID, api.PushKindOfferReceived, order.ID, offer.Price)
+		}
 		if view, err = c.announceOffer(*order, offer); err != nil {
 			return err
 		}
-		if order.AutoAccept && offer.Kind == api.OfferKindAccept {
+		if isAutoAccepted {
 			view.Status = api.OfferStatusAccepted
-			_, err := c.assignOrder(order, offer, api.ActorSystem)
-			return err
+			_, err = c.assignOrder(order, offer, api.ActorSystem)
 		}
-		c.notify(order.PassengerID, api.PushKindOfferReceived, order.ID, offer.Price)
-		return nil
+		return err
 	})
 	view.IsBest = false
 	return view, err

@@ -1,7 +1,9 @@
 package order
 
 import (
+	"bytes"
 	"context"
+	"errors"
 	"maps"
 	"slices"
 	"sync"
@@ -55,12 +57,14 @@ func (s *Service) RecordPosition(driverID uuid.UUID, position api.Position) {
 
 // flushPositions drops what it cannot store, since every driver reports again within seconds.
 func (s *Service) flushPositions(ctx context.Context) error {
-	for batch := range slices.Chunk(s.positions.takeReports(), positionBatchSize) {
-		if err := s.storePositions(ctx, batch); err != nil {
-			return err
-		}
+	reports := s.positions.takeReports()
+	// Ids grow with time, so a batch of adjacent ids touches few pages of the table and its index.
+	slices.SortFunc(reports, func(left, right positionReport) int { return bytes.Compare(left.driverID[:], right.driverID[:]) })
+	var errs []error
+	for batch := range slices.Chunk(reports, positionBatchSize) {
+		errs = append(errs, s.storePositions(ctx, batch))
 	}
-	return nil
+	return errors.Join(errs...)
 }
 
 // storePositions writes the reports and sends driver:location to the parties of the affected trips.

@@ -86,6 +86,6 @@ func (c *change) resendOrder(order *model.Order) (orderViews, error) {
 	if err != nil {
 		return views, err
 	}
-	c.sendFeedItems(*order, recipients, offers)
+	c.addFeedEvents(*order, recipients, offers)
 	return views, nil
 }

@@ -25,7 +25,7 @@ type Notifier struct {
 }
 
 // Notify sends the text of data.Kind, formatted with args, after tx commits.
-// A failure is only logged, because the app shows the same change when it is opened.
+// A failure to send is only logged, because the app shows the same change when it is opened.
 func (n *Notifier) Notify(tx *gorm.DB, userID uuid.UUID, data api.PushData, args ...any) {
 	var language string
 	if err := database.Defer(tx).Raw("SELECT language FROM users WHERE id = ?", userID).Take(&language).Error; err != nil {

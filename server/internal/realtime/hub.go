@@ -110,7 +110,7 @@ func waitForRegistration(ctx context.Context, client *socket.Socket) {
 }
 
 // releaseUnusedState frees about a fifth of the objects that every garbage collection scans for a socket: the room
-// named after the socket, and the listeners for packets, which the transport handles itself from now on.
+// named after the socket, all listeners on the socket, and the connection's listeners for packets, which the transport handles from now on.
 func releaseUnusedState(client *socket.Socket) {
 	client.Leave(socket.Room(client.Id()))
 	client.Clear()
