@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { openMenuItem } from '../support/app-steps';
 import { linkCard } from '../support/cards';
 import { moveNorth, RYAZAN_CENTER } from '../support/geography';
@@ -8,7 +10,7 @@ import {
   searchPlace,
   waitForMap,
 } from '../support/passenger-steps';
-import { completeRide, findPlace, getReferrals } from '../support/rides';
+import { cancelOrder, completeRide, createOrder, findPlace, getReferrals } from '../support/rides';
 import { expect, scene } from '../support/scenes';
 
 const MOSCOW = { lat: 55.7558, lon: 37.6173 };
@@ -74,6 +76,33 @@ scene('map home without a pickup', async ({ backend, openApp, capture, texts }) 
   await expect(page.getByText(home.locating)).toBeVisible();
   await waitForMap(page);
   await capture(page, 'locating');
+});
+
+scene('map home offline', async ({ backend, openApp, capture, texts }) => {
+  const { code: referralCode } = await getReferrals(await backend.createPassenger());
+  const passenger = await backend.createPassenger({ referralCode });
+  // A cancelled order adds a recent place to the sheet and keeps the first-ride discount.
+  for (const query of ['гагарина 7', 'советская 18']) {
+    const dropoff = await findPlace(passenger, query);
+    await cancelOrder(passenger, await createOrder(passenger, { dropoff }));
+  }
+
+  async function disconnectAfterLoad(page: Page) {
+    await expect(getButton(page, /улица Гагарина, 7/)).toBeVisible();
+    await expect(getButton(page, /50\s₽/)).toBeVisible();
+    await waitForMap(page);
+    await page.context().setOffline(true);
+    await expect(page.getByText(texts.errors.offline)).toBeVisible();
+  }
+  const page = await openApp(passenger);
+  await expect(getButton(page, /6\s(km|км)/)).toBeVisible();
+  await disconnectAfterLoad(page);
+  await capture(page, 'map-home-offline');
+
+  const deniedPage = await openApp({ ...passenger, isLocationDenied: true });
+  await expect(deniedPage.getByText(texts.passenger.home.locationOff)).toBeVisible();
+  await disconnectAfterLoad(deniedPage);
+  await capture(deniedPage, 'location-denied-offline');
 });
 
 scene('price offer', async ({ backend, openApp, capture, texts }) => {

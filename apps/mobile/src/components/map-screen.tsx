@@ -51,6 +51,8 @@ export interface MapSceneProps {
   footer?: ReactNode;
   /** See MapSheet. */
   heightRatio?: number;
+  /** See MapSheet. */
+  minMapHeight?: number;
   /** The content of the sheet. */
   children: ReactNode;
 }

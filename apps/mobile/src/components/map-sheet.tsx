@@ -23,17 +23,26 @@ interface MapSheetProps {
    * Without it the sheet is as high as its content, which scrolls when it does not fit.
    */
   heightRatio?: number;
+  /** The height of the map that stays visible below the top bar while the keyboard is closed. */
+  minMapHeight?: number;
   children: ReactNode;
 }
 
-export function MapSheet({ footer, onHeightChange, heightRatio, children }: MapSheetProps) {
+export function MapSheet({
+  footer,
+  onHeightChange,
+  heightRatio,
+  minMapHeight = 0,
+  children,
+}: MapSheetProps) {
   const styles = useStyles();
   const [screenHeight, setScreenHeight] = useState(useWindowDimensions().height);
   const topInset = useMapTopInset();
   const keyboardHeight = useKeyboardHeight();
   const paddingBottom = useBottomPadding();
   // With the keyboard open, the sheet may cover the top bar to keep its field and button visible.
-  const reservedHeight = topInset + (keyboardHeight > 0 ? keyboardHeight - MAP_TOP_BAR_HEIGHT : 0);
+  const reservedHeight =
+    topInset + (keyboardHeight > 0 ? keyboardHeight - MAP_TOP_BAR_HEIGHT : minMapHeight);
   const maxHeight = screenHeight - reservedHeight - HANDLE_HEIGHT;
   const height = heightRatio && Math.round(screenHeight * heightRatio) - HANDLE_HEIGHT;
 

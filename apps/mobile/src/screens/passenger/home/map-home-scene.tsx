@@ -27,7 +27,7 @@ import { useLabelledPlace } from '../places/use-labelled-place';
 import { useNearbyCars } from '../use-nearby-cars';
 import { DestinationChips, RecentDestinations } from './destination-shortcuts';
 import { LocationNotice } from './location-notice';
-import { PickupPin } from './pickup-pin';
+import { PickupPin, usePickupPinAreaHeight } from './pickup-pin';
 import { SavingsPill } from './savings-pill';
 import { usePassengerLocation } from './use-passenger-location';
 
@@ -43,6 +43,7 @@ export function MapHomeScene() {
   const draftPickup = useOrderDraftStore((draft) => draft.pickup);
   const pickup = useLabelledPlace(draftPickup);
   const { cars, nearbyDrivers } = useNearbyCars(isFocused ? draftPickup : undefined);
+  const pinAreaHeight = usePickupPinAreaHeight();
   const [isMapMoving, setIsMapMoving] = useState(false);
 
   useGpsPickup(location.status === 'inside' ? location.position : undefined);
@@ -111,6 +112,7 @@ export function MapHomeScene() {
           onPress={searchPickup}
         />
       }
+      minMapHeight={pinAreaHeight}
       onRecenter={movePickupToDevice}
     >
       {!draftPickup && <LocationNotice location={location} onEnterAddress={searchPickup} />}

@@ -1,9 +1,24 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PICKUP_DOT_SIZE, PickupDot, Text, Touchable } from '../../../components';
-import { createShadow, createThemedStyles, radii } from '../../../theme';
+import { createShadow, createThemedStyles, radii, typography } from '../../../theme';
 
 const STEM_HEIGHT = 28;
+const BUBBLE_VERTICAL_PADDING = 8;
+const MAX_LABEL_LINE_COUNT = 2;
+const MAX_FONT_SCALE = 1.3;
+
+/**
+ * The height of the smallest overlay whose upper half holds a PickupPin. It assumes the longest
+ * label, so that the sheet does not resize when the address changes.
+ */
+export function usePickupPinAreaHeight(): number {
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const textHeight =
+    typography.caption.lineHeight + MAX_LABEL_LINE_COUNT * typography.label.lineHeight;
+  const pinHeight = textHeight * fontScale + 2 * BUBBLE_VERTICAL_PADDING + STEM_HEIGHT;
+  return 2 * pinHeight;
+}
 
 interface PickupPinProps {
   caption: string;
@@ -23,7 +38,7 @@ export function PickupPin({ caption, label, onPress }: PickupPinProps) {
               variant="caption"
               color="onBrandSecondary"
               numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {caption}
             </Text>
@@ -31,8 +46,8 @@ export function PickupPin({ caption, label, onPress }: PickupPinProps) {
               variant="label"
               color="onBrand"
               align="center"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.3}
+              numberOfLines={MAX_LABEL_LINE_COUNT}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {label}
             </Text>
@@ -51,11 +66,11 @@ const useStyles = createThemedStyles(({ colors, dark }) => {
   const backgroundColor = dark ? colors.brandContainer : colors.brand;
   return {
     upperHalf: { height: '50%', alignItems: 'center', justifyContent: 'flex-end' },
-    shadow: { maxWidth: '78%', borderRadius: radii.card, ...createShadow(colors) },
+    shadow: { maxWidth: '88%', borderRadius: radii.card, ...createShadow(colors) },
     bubble: {
       alignItems: 'center',
       paddingHorizontal: 16,
-      paddingVertical: 8,
+      paddingVertical: BUBBLE_VERTICAL_PADDING,
       borderRadius: radii.card,
       backgroundColor,
     },
