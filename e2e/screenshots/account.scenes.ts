@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { CardSession } from '@porukam/api';
 
 import { openMenuItem } from '../support/app-steps';
 import { linkCard } from '../support/cards';
@@ -80,6 +81,21 @@ scene('cards', async ({ backend, openApp, capture, texts }) => {
   await capture(page, 'cards');
   await page.getByRole('button', { name: /\d{4}/ }).filter({ hasNotText: cards.default }).click();
   await capture(page, 'card-actions');
+});
+
+scene('card limit', async ({ backend, openApp, capture, texts }) => {
+  const { cards } = texts.account;
+  const page = await openApp(await backend.createPassenger());
+  // The fake bank has three cards and the limit is five, so the session's status is stubbed.
+  await page.route('**/card-sessions/*', async (route) => {
+    const response = await route.fetch();
+    const session = (await response.json()) as CardSession;
+    await route.fulfill({ response, json: { ...session, status: 'limit_reached' } });
+  });
+  await openMenuItem(page, cards.title, texts);
+  await pressButton(page, cards.link);
+  await expect(page.getByText(texts.errors.codes.card_limit_reached)).toBeVisible();
+  await capture(page, 'card-limit-reached');
 });
 
 scene('referrals and deletion', async ({ backend, openApp, capture, texts }) => {

@@ -11,6 +11,7 @@ import {
   SkeletonRows,
   useBottomPadding,
 } from '../../components';
+import { hasErrorCode } from '../../lib/api-error';
 import { getErrorMessage } from '../../lib/error-messages';
 import { usePlatform } from '../../platform';
 import { useCardSession, useCreateCardSession } from '../../queries/payments';
@@ -36,6 +37,17 @@ export function CardFormScreen() {
   }, [status]);
 
   function renderContent() {
+    if (status === 'limit_reached' || hasErrorCode(error, 'card_limit_reached')) {
+      return (
+        <EmptyState
+          icon="card-outline"
+          tone="warning"
+          title={t('account.cards.limitTitle')}
+          message={t('errors.codes.card_limit_reached')}
+          action={{ label: t('common.close'), onPress: navigation.goBack }}
+        />
+      );
+    }
     if (error) {
       return <ErrorState message={getErrorMessage(error)} onRetry={() => createSession()} />;
     }
@@ -47,17 +59,6 @@ export function CardFormScreen() {
           title={t('account.cards.rejectedTitle')}
           message={t('account.cards.rejectedMessage')}
           action={{ label: t('common.retry'), onPress: () => createSession() }}
-        />
-      );
-    }
-    if (status === 'limit_reached') {
-      return (
-        <EmptyState
-          icon="card-outline"
-          tone="error"
-          title={t('account.cards.rejectedTitle')}
-          message={t('errors.codes.card_limit_reached')}
-          action={{ label: t('common.close'), onPress: navigation.goBack }}
         />
       );
     }

@@ -107,6 +107,15 @@ describe('card form', () => {
     expect(await screen.findByText(/maximum number of cards/)).toBeOnTheScreen();
   });
 
+  test('a session that is refused at the card limit offers no retry', async () => {
+    server.onPost('/card-sessions').reply(409, buildErrorBody('card_limit_reached'));
+
+    await renderScreen(<CardFormScreen />);
+
+    expect(await screen.findByText('Card limit reached')).toBeOnTheScreen();
+    expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
+  });
+
   test('a form that fails to load says so', async () => {
     await renderScreen(<CardFormScreen />);
 

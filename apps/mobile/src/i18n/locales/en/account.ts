@@ -64,6 +64,7 @@ export const account = {
     linked: 'Card linked',
     rejectedTitle: 'The card was not linked',
     rejectedMessage: 'The bank declined it. Check the details or use another card.',
+    limitTitle: 'Card limit reached',
   },
   invite: {
     title: 'Invite friends',

@@ -67,6 +67,7 @@ export const account: Translation<typeof english> = {
     linked: 'Карта привязана',
     rejectedTitle: 'Карта не привязана',
     rejectedMessage: 'Банк отклонил её. Проверьте данные или возьмите другую карту.',
+    limitTitle: 'Достигнут лимит карт',
   },
   invite: {
     title: 'Пригласить друзей',

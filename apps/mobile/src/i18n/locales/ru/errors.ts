@@ -45,7 +45,7 @@ export const errors: Translation<typeof english> = {
     application_changed: 'Анкета изменилась.',
     cards_unavailable: 'Оплата картой недоступна. Можно заплатить наличными.',
     card_in_use: 'Этой картой оплачивается поездка. Удалите её после оплаты.',
-    card_limit_reached: 'Больше карт привязать нельзя. Сначала удалите одну.',
+    card_limit_reached: 'Больше карт привязать нельзя. Сначала\u00a0удалите одну.',
     provider_unavailable: 'Банк не отвечает. Повторите чуть позже.',
     payment_not_due: 'Эту поездку оплачивать не нужно.',
     already_rated: 'Вы уже оценили эту поездку.',
