@@ -109,7 +109,7 @@ func (p *pipeline) QueryRowContext(ctx context.Context, query string, args ...an
 
 // PrepareContext implements gorm.ConnPool. Its statement would bypass the queue, and pgx prepares every statement anyway.
 func (*pipeline) PrepareContext(context.Context, string) (*sql.Stmt, error) {
-	return nil, errors.New("PrepareStmt is not supported in a transaction")
+	return nil, errors.ErrUnsupported
 }
 
 // deferringPipeline is the gorm.ConnPool of a session from Defer.
