@@ -140,6 +140,21 @@ func TestRecipientLosesTheOrderWhileOfflineAndGetsItBack(t *testing.T) {
 	assert.Greater(t, testserver.WaitForEvent[api.FeedItem](socket, event.OrderNew).Version, removal.Version)
 }
 
+func TestReturningRecipientMustStayBelowADeclinedOffer(t *testing.T) {
+	f := startFixture(t)
+	const declinedPrice = 400
+	offer := f.driver.MakeOffer(f.createOrder(), declinedPrice)
+	postOfferAction(f.passenger, offer, "decline")
+	goOffline(f.driver)
+	f.RunJobs()
+	socket := f.driver.OpenSocket()
+
+	f.driver.GoOnline(testserver.Pickup)
+	f.RunJobs()
+
+	assert.Equal(t, declinedPrice-1, testserver.WaitForEvent[api.FeedItem](socket, event.OrderNew).MaxCounterPrice)
+}
+
 func TestPassengerIsToldOfANewRecipient(t *testing.T) {
 	f := startFixture(t)
 	f.createOrder()
