@@ -1,5 +1,5 @@
 -- +goose Up
--- No plan depends on these long values, and sorting them is most of the work of ANALYZE.
+-- No plan depends on these long values, and sorting them slows ANALYZE.
 ALTER TABLE stored_responses
     ALTER idempotency_key SET STATISTICS 0,
     ALTER request_hash SET STATISTICS 0,

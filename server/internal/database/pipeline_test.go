@@ -15,8 +15,6 @@ import (
 	"porukam/server/internal/model"
 )
 
-const selectFare = "SELECT min_fare FROM cities WHERE id = 'ryazan'"
-
 func TestEveryKindOfStatementSeesADeferredWrite(t *testing.T) {
 	t.Parallel()
 	db := testserver.Start(t).DB

@@ -13,11 +13,14 @@ import (
 	"porukam/server/internal/database"
 )
 
-const raiseFares = "UPDATE cities SET min_fare = min_fare + 1"
+const (
+	selectFare = "SELECT min_fare FROM cities WHERE id = 'ryazan'"
+	raiseFares = "UPDATE cities SET min_fare = min_fare + 1"
+)
 
 func getFare(t *testing.T, db *database.DB) (fare int) {
 	t.Helper()
-	require.NoError(t, db.Pool.QueryRow("SELECT min_fare FROM cities WHERE id = 'ryazan'").Scan(&fare))
+	require.NoError(t, db.Pool.QueryRow(selectFare).Scan(&fare))
 	return fare
 }
 

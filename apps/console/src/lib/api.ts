@@ -3,7 +3,7 @@ import createClient from 'openapi-fetch';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
-/** A refusal by the server, or with no `body` a request that got no answer from it. */
+/** A refusal by the server, or with no `body` a request that received no response. */
 export class ApiError extends Error {
   constructor(readonly body?: ErrorBody) {
     super(body?.message ?? 'the server did not answer');

@@ -1,7 +1,7 @@
 import type { ErrorBody, ErrorCode } from '@porukam/api';
 import { isAxiosError } from 'axios';
 
-/** The server's codes, and those of requests that got no response. */
+/** The server's codes, and those of requests that received no response. */
 export type ApiErrorCode = ErrorCode | 'network_error' | 'timeout';
 
 const TRANSIENT_CODES: ApiErrorCode[] = ['network_error', 'timeout', 'service_unavailable'];
